@@ -1,0 +1,1 @@
+export const ADMIN_ERRORS = { last_admin: 409 } as const;

@@ -1,0 +1,1 @@
+export const CALL_ERRORS = { call_full: 409 } as const;

@@ -1,0 +1,1 @@
+export const FILE_ERRORS = { file_too_large: 413 } as const;

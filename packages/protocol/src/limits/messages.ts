@@ -1,0 +1,29 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const DAY_MS = 86_400_000;
+
+/** In Unicode code points, so an emoji counts once. */
+export const MAX_MESSAGE_CHARACTERS = 4000;
+export const MAX_TITLE_CHARACTERS = 64;
+export const MAX_CHAT_MEMBERS = 256;
+export const MAX_DEVICES_PER_PERSON = 5;
+
+/** The longest message in four-byte characters, padded, behind a handshake header. */
+export const MAX_CIPHERTEXT_BYTES = 32 * KIB;
+export const MAX_ROSTER_ENTRY_BYTES = 32 * KIB;
+/** One WebSocket message. A larger fan-out travels as several `message.part` frames. */
+export const MAX_SOCKET_MESSAGE_BYTES = MIB;
+export const MAX_FRAMES_PER_SOCKET_MESSAGE = 256;
+export const MAX_NESTING_DEPTH = 12;
+/** Parts that one connection may have waiting for their `message.send`. */
+export const MAX_STAGED_BYTES = 48 * MIB;
+export const MAX_IDS_PER_FRAME = 1000;
+/** People per page of a broadcast. */
+export const BROADCAST_PAGE_PEOPLE = 200;
+
+export const ENVELOPE_LIFETIME_MS = 30 * DAY_MS;
+/** Resends of one message to one device. */
+export const MAX_REPAIR_ATTEMPTS = 3;
+
+export const HEARTBEAT_INTERVAL_MS = 25_000;
+export const HEARTBEAT_TIMEOUT_MS = 10_000;
