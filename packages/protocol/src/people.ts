@@ -1,0 +1,75 @@
+/** People's devices and prekeys: what a device needs before it can encrypt to them. */
+import { z } from 'zod';
+import { endpoint } from './endpoint.ts';
+import {
+  MAX_CHAIN_ENTRIES,
+  MAX_CHAIN_ENTRY_BYTES,
+  MAX_CHAT_MEMBERS,
+  MAX_DEVICES_PER_PERSON,
+  MAX_ONE_TIME_PREKEYS,
+  MAX_PREKEY_BYTES,
+} from './limits/messages.ts';
+import { binary, id, instant, jsonBytes } from './values.ts';
+
+export const deviceChain = z.array(binary(1, MAX_CHAIN_ENTRY_BYTES)).max(MAX_CHAIN_ENTRIES);
+
+export const personKeys = z.object({
+  userId: id,
+  displayName: z.string().max(200),
+  /** The whole chain of the person's present identity. */
+  chain: z.array(jsonBytes(1, MAX_CHAIN_ENTRY_BYTES)).max(MAX_CHAIN_ENTRIES),
+  /** Every revoked device, whether the member or an admin revoked it, of any identity. */
+  revoked: z.array(z.object({ deviceId: id, at: instant })),
+  /** The devices that a send must cover. None while the person is suspended. */
+  deviceIds: z.array(id).max(MAX_DEVICES_PER_PERSON),
+});
+export type PersonKeys = z.output<typeof personKeys>;
+
+/**
+ * Allowed for myself, people I reach, suspended people whom I would otherwise reach, and either end
+ * of a broadcast right.
+ */
+export const getPersonKeys = endpoint({
+  method: 'GET',
+  path: '/people/:userId/devices',
+  summary: "A person's name and device chain",
+  params: z.object({ userId: id }),
+  response: personKeys,
+});
+
+export const lookUpPeople = endpoint({
+  method: 'POST',
+  path: '/people/lookup',
+  summary: 'Names and device chains of several people. Forbidden and unknown ids are left out.',
+  body: z.object({ userIds: z.array(id).max(MAX_CHAT_MEMBERS) }),
+  response: z.object({ people: z.array(personKeys) }),
+});
+
+const prekey = jsonBytes(1, MAX_PREKEY_BYTES);
+
+/** Also open to a device that waits for approval. Repeating an upload changes nothing. */
+export const uploadPrekeys = endpoint({
+  method: 'PUT',
+  path: '/prekeys',
+  summary: "Replace this device's fallback prekey, or add one-time prekeys",
+  body: z.object({
+    fallback: prekey.optional(),
+    oneTime: z.array(z.object({ id: z.int().nonnegative(), prekey })).max(MAX_ONE_TIME_PREKEYS),
+  }),
+  response: z.object({ oneTimeCount: z.int() }),
+});
+
+/**
+ * One forbidden or unknown device refuses the whole request, and no prekey is used up. My own
+ * devices are allowed while they wait for approval. A device with no fallback yet is left out, and
+ * does not count among a person's `deviceIds`.
+ */
+export const claimPrekeys = endpoint({
+  method: 'POST',
+  path: '/prekeys/claim',
+  summary: 'A prekey bundle for each device. Each one-time prekey is handed out once.',
+  body: z.object({ deviceIds: z.array(id).max(MAX_CHAT_MEMBERS) }),
+  response: z.object({
+    bundles: z.array(z.object({ deviceId: id, fallback: prekey, oneTime: prekey.nullable() })),
+  }),
+});
