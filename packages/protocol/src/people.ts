@@ -18,8 +18,8 @@ export const personKeys = z.object({
   displayName: z.string().max(200),
   /** The whole chain of the person's present identity. */
   chain: z.array(jsonBytes(1, MAX_CHAIN_ENTRY_BYTES)).max(MAX_CHAIN_ENTRIES),
-  /** Every revoked device, whether the member or an admin revoked it, of any identity. */
-  revoked: z.array(z.object({ deviceId: id, at: instant })),
+  /** Every revoked device of any identity, with the length of its chain when it was revoked. */
+  revoked: z.array(z.object({ deviceId: id, at: instant, chainLength: z.int() })),
   /** The devices that a send must cover. None while the person is suspended. */
   deviceIds: z.array(id).max(MAX_DEVICES_PER_PERSON),
 });
@@ -45,7 +45,7 @@ export const lookUpPeople = endpoint({
   response: z.object({ people: z.array(personKeys) }),
 });
 
-const prekey = jsonBytes(1, MAX_PREKEY_BYTES);
+const prekey = z.object({ id, bytes: jsonBytes(1, MAX_PREKEY_BYTES) });
 
 /** Also open to a device that waits for approval. Repeating an upload changes nothing. */
 export const uploadPrekeys = endpoint({
@@ -54,7 +54,7 @@ export const uploadPrekeys = endpoint({
   summary: "Replace this device's fallback prekey, or add one-time prekeys",
   body: z.object({
     fallback: prekey.optional(),
-    oneTime: z.array(z.object({ id: z.int().nonnegative(), prekey })).max(MAX_ONE_TIME_PREKEYS),
+    oneTime: z.array(prekey).max(MAX_ONE_TIME_PREKEYS),
   }),
   response: z.object({ oneTimeCount: z.int() }),
 });
@@ -67,9 +67,9 @@ export const uploadPrekeys = endpoint({
 export const claimPrekeys = endpoint({
   method: 'POST',
   path: '/prekeys/claim',
-  summary: 'A prekey bundle for each device. Each one-time prekey is handed out once.',
+  summary: 'A prekey for each device: a one-time prekey while any is left, then the fallback',
   body: z.object({ deviceIds: z.array(id).max(MAX_CHAT_MEMBERS) }),
   response: z.object({
-    bundles: z.array(z.object({ deviceId: id, fallback: prekey, oneTime: prekey.nullable() })),
+    prekeys: z.array(z.object({ deviceId: id, prekey })),
   }),
 });
