@@ -1,0 +1,26 @@
+export const MAX_GROUP_NAME_CHARACTERS = 64;
+/** Bounds the cost of one reach check. */
+export const MAX_GROUPS_PER_PERSON = 500;
+
+export const MAX_SEARCH_CHARACTERS = 100;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const MAX_CHANGES_PER_REQUEST = 500;
+/** Over all the changes of one request. */
+export const MAX_PEOPLE_PER_REQUEST = 20_000;
+
+/** A preview or a refusal names this many people and counts the rest. */
+export const MAX_PEOPLE_NAMED = 50;
+export const MAX_LOSSES_NAMED_PER_PERSON = 10;
+/** Reach checks that one preview may spend. Past them, its counts are lower bounds. */
+export const MAX_PREVIEW_CHECKS = 2_000_000;
+
+export const MAX_OVERLAP_GROUPS = 24;
+export const MAX_PEOPLE_NAMED_PER_OVERLAP = 5;
+
+export const MAX_IMPORT_BYTES = 4 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 20_000;
+
+export const MAX_LOGO_BYTES = 512 * 1024;
+export const MAX_LOGO_PIXELS_PER_SIDE = 2048;
