@@ -1,0 +1,272 @@
+/**
+ * Workspace lookup, sign-in, the member's own account and devices.
+ *
+ * Signing in takes `startSignIn` for a challenge, a proof (`requestPasscode`, or a passkey over
+ * that challenge), then `signIn`. Later calls carry `Authorization: Bearer TOKEN`.
+ */
+import { z } from 'zod';
+import {
+  devicePlatform,
+  displayName,
+  emailAddress,
+  inviteCode,
+  passcode,
+  signInMethod,
+  workspaceCode,
+} from './accountValues.ts';
+import { endpoint } from './endpoint.ts';
+import {
+  MAX_CHAIN_ENTRY_BYTES,
+  MAX_HANDOVER_BYTES,
+  MAX_PUSH_TOKEN_CHARACTERS,
+  MAX_TRIAL_NOTE_CHARACTERS,
+} from './limits/accounts.ts';
+import { passkeyAssertion, passkeyOptions, passkeyRegistration } from './passkeys.ts';
+import { id, instant, jsonBytes } from './values.ts';
+import { membership, profile, workspace } from './workspace.ts';
+
+const nothing = z.object({});
+const publicKey = jsonBytes(32);
+const chainEntry = jsonBytes(1, MAX_CHAIN_ENTRY_BYTES);
+const challenge = jsonBytes(1, 128);
+const handover = jsonBytes(1, MAX_HANDOVER_BYTES);
+const cursor = z.int().nonnegative();
+const deviceKeys = z.object({ signingKey: publicKey, agreementKey: publicKey });
+
+/**
+ * `pending` waits for approval. `console` is an admin's browser under `browsersAdminOnly`: it is in
+ * no chain, has no socket or mailbox, and may use only admin and account routes.
+ */
+export const deviceStatus = z.enum(['pending', 'active', 'console']);
+export type DeviceStatus = z.output<typeof deviceStatus>;
+
+export const getServerInfo = endpoint({
+  method: 'GET',
+  path: '/server',
+  summary: 'Say what this server offers before a workspace is chosen',
+  response: z.object({ wireVersion: z.int(), acceptsTrialRequests: z.boolean() }),
+});
+
+export const lookUpWorkspace = endpoint({
+  method: 'GET',
+  path: '/workspace/:code',
+  summary: 'Find a workspace. A reply without `id` is a pointer: ask again at `serverBaseUrl`',
+  params: z.object({ code: workspaceCode }),
+  response: z.union([
+    workspace.extend({ methods: z.array(signInMethod) }),
+    workspace.pick({ code: true, serverBaseUrl: true, deploymentMode: true }),
+  ]),
+});
+
+export const requestTrial = endpoint({
+  method: 'POST',
+  path: '/trials',
+  summary: 'Ask the provider for a trial workspace',
+  body: z.object({
+    organisation: displayName,
+    name: displayName,
+    email: emailAddress,
+    note: z.string().trim().max(MAX_TRIAL_NOTE_CHARACTERS).optional(),
+  }),
+  response: nothing,
+});
+
+export const inspectInvite = endpoint({
+  method: 'POST',
+  path: '/sign-in/invite',
+  summary: 'Read an invite without using it up',
+  body: z.object({ workspace: workspaceCode, invite: inviteCode }),
+  response: z.object({
+    workspaceId: id,
+    userId: id,
+    displayName: z.string(),
+    email: z.string(),
+    methods: z.array(signInMethod),
+    /** Redeeming it revokes the person's present devices. */
+    replacesIdentity: z.boolean(),
+  }),
+});
+
+export const requestPasscode = endpoint({
+  method: 'POST',
+  path: '/sign-in/passcode',
+  summary: 'Email a passcode. The reply is the same whether or not the address has an account',
+  body: z.union([
+    z.object({ workspace: workspaceCode, invite: inviteCode }),
+    z.object({ workspace: workspaceCode, email: emailAddress }),
+  ]),
+  response: nothing,
+});
+
+export const startSignIn = endpoint({
+  method: 'POST',
+  path: '/sign-in/challenge',
+  summary: 'Get a challenge, and options to create a passkey (with an invite) or to use one',
+  body: z.object({ workspace: workspaceCode, invite: inviteCode.optional() }),
+  response: z.object({ challenge, passkeyOptions }),
+});
+
+const passcodeProof = z.object({ method: z.literal('passcode'), passcode });
+const signInFields = {
+  workspace: workspaceCode,
+  challenge,
+  device: z.object({
+    name: displayName,
+    platform: devicePlatform,
+    keys: deviceKeys,
+    /** Over the challenge. Every device signs, so it need not know whether it is returning. */
+    signature: jsonBytes(64),
+  }),
+};
+
+export const signIn = endpoint({
+  method: 'POST',
+  path: '/sign-in',
+  summary: 'Sign in a first device with an invite, or a returning or further device by email',
+  body: z.discriminatedUnion('with', [
+    z.object({
+      with: z.literal('invite'),
+      ...signInFields,
+      invite: inviteCode,
+      genesis: chainEntry,
+      proof: z.discriminatedUnion('method', [
+        passcodeProof,
+        z.object({ method: z.literal('passkey'), registration: passkeyRegistration }),
+      ]),
+    }),
+    z.object({
+      with: z.literal('email'),
+      ...signInFields,
+      email: emailAddress,
+      proof: z.discriminatedUnion('method', [
+        passcodeProof,
+        z.object({ method: z.literal('passkey'), assertion: passkeyAssertion }),
+      ]),
+    }),
+  ]),
+  response: z.object({ token: z.string(), deviceId: id, status: deviceStatus, membership }),
+});
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/sign-out',
+  summary: 'Void this token. A waiting device or an admin-only browser is also forgotten',
+  response: nothing,
+});
+
+export const getMembership = endpoint({
+  method: 'GET',
+  path: '/account',
+  summary: 'Read my workspace, its policy and my profile',
+  response: membership,
+});
+
+export const updateProfile = endpoint({
+  method: 'PATCH',
+  path: '/account',
+  summary: 'Change my name',
+  body: z.object({ displayName }),
+  response: profile,
+});
+
+export const startPasskeyCreation = endpoint({
+  method: 'POST',
+  path: '/account/passkeys/challenge',
+  summary: 'Get the options for adding a passkey',
+  response: z.object({ challenge, passkeyOptions }),
+});
+
+export const addPasskey = endpoint({
+  method: 'POST',
+  path: '/account/passkeys',
+  summary: 'Add a passkey to my account',
+  body: z.object({ challenge, registration: passkeyRegistration }),
+  response: nothing,
+});
+
+export const getDeviceStatus = endpoint({
+  method: 'GET',
+  path: '/device',
+  summary: 'Read the state of this device. Once declined or expired, its token is unauthenticated',
+  response: z.object({
+    status: deviceStatus,
+    /** For the link code. Null only for an admin-only browser. */
+    identityKey: publicKey.nullable(),
+    /** Empty until the device is active. */
+    chain: z.array(chainEntry),
+    hasHandover: z.boolean(),
+  }),
+});
+
+export const getHandover = endpoint({
+  method: 'GET',
+  path: '/device/handover',
+  summary: 'Fetch what the approving device left for this one',
+  response: z.object({ fromDeviceId: id, handover }),
+});
+
+export const deleteHandover = endpoint({
+  method: 'DELETE',
+  path: '/device/handover',
+  summary: 'Delete the handover once it is stored',
+  response: nothing,
+});
+
+export const setPushToken = endpoint({
+  method: 'PUT',
+  path: '/device/push-token',
+  summary: 'Register this device for wake-ups, or unregister it with null',
+  body: z.object({ pushToken: z.string().min(1).max(MAX_PUSH_TOKEN_CHARACTERS).nullable() }),
+  response: nothing,
+});
+
+export const linkedDevice = z.object({
+  id,
+  name: z.string(),
+  platform: devicePlatform,
+  status: deviceStatus,
+  keys: deviceKeys,
+  createdAt: instant,
+  lastSeenAt: instant.nullable(),
+});
+export type LinkedDevice = z.output<typeof linkedDevice>;
+
+export const listDevices = endpoint({
+  method: 'GET',
+  path: '/devices',
+  summary: 'List my devices, waiting ones included, with my chain',
+  response: z.object({
+    devices: z.array(linkedDevice),
+    chain: z.array(chainEntry),
+    /** Revoked devices of this identity, whether or not the chain says so yet. */
+    revokedDeviceIds: z.array(id),
+  }),
+});
+
+const deviceParams = z.object({ deviceId: id });
+
+export const approveDevice = endpoint({
+  method: 'POST',
+  path: '/devices/:deviceId/approval',
+  summary: 'Add a waiting device to my chain',
+  params: deviceParams,
+  body: z.object({ entry: chainEntry, handover, cursor }),
+  response: nothing,
+});
+
+export const dismissDevice = endpoint({
+  method: 'DELETE',
+  path: '/devices/:deviceId',
+  summary: 'Decline a waiting device, or sign out an admin-only browser',
+  params: deviceParams,
+  response: nothing,
+});
+
+export const revokeDevice = endpoint({
+  method: 'POST',
+  path: '/devices/:deviceId/revocation',
+  summary: 'Revoke one of my devices, this one included, with a signed chain entry',
+  params: deviceParams,
+  body: z.object({ entry: chainEntry }),
+  response: nothing,
+});

@@ -1,0 +1,47 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+export const MAX_NAME_CHARACTERS = 100;
+export const MAX_EMAIL_CHARACTERS = 254;
+export const MAX_TRIAL_NOTE_CHARACTERS = 1000;
+export const MAX_PUSH_TOKEN_CHARACTERS = 2048;
+
+/** JSON bodies, unless a route declares its own limit. */
+export const MAX_BODY_BYTES = 256 * KIB;
+export const MAX_CHAIN_ENTRY_BYTES = KIB;
+/** Each added or revoked device takes one entry. */
+export const MAX_CHAIN_ENTRIES = 1000;
+export const MAX_HANDOVER_BYTES = 16 * MIB;
+export const MAX_PASSKEYS_PER_PERSON = 10;
+/** Waiting devices, and admin-only browsers, per person. A newer one displaces the oldest. */
+export const MAX_UNCHAINED_DEVICES = 5;
+export const MAX_WAITING_TRIAL_REQUESTS = 10_000;
+
+export const INVITE_LIFETIME_MS = 7 * DAY_MS;
+export const CHALLENGE_LIFETIME_MS = 10 * MINUTE_MS;
+export const PENDING_DEVICE_LIFETIME_MS = HOUR_MS;
+/** An admin-only browser holds no keys worth keeping, so its sign-in lasts a working day. */
+export const CONSOLE_LIFETIME_MS = 12 * HOUR_MS;
+
+export const PASSCODE_DIGITS = 8;
+export const PASSCODE_LIFETIME_MS = 10 * MINUTE_MS;
+/** Wrong guesses that void one passcode. */
+export const MAX_PASSCODE_ATTEMPTS = 5;
+
+export interface Rate {
+  name: string;
+  count: number;
+  perMs: number;
+}
+
+/** Per network address. Generous, because a whole office shares one. */
+export const PUBLIC_REQUEST_RATE: Rate = { name: 'public', count: 1200, perMs: MINUTE_MS };
+export const TRIAL_REQUEST_RATE: Rate = { name: 'trial', count: 5, perMs: HOUR_MS };
+/** Per device. */
+export const DEVICE_REQUEST_RATE: Rate = { name: 'device', count: 3000, perMs: MINUTE_MS };
+export const APPROVAL_RATE: Rate = { name: 'approval', count: 30, perMs: HOUR_MS };
+/** Per email address, whether or not it has an account. */
+export const PASSCODE_MAIL_RATE: Rate = { name: 'passcode', count: 5, perMs: 15 * MINUTE_MS };

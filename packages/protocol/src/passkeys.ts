@@ -1,0 +1,30 @@
+/** WebAuthn's JSON forms, as far as the server reads them. Other fields are dropped. */
+import { z } from 'zod';
+
+const base64Url = z.string().max(16_384);
+
+const credential = {
+  id: z.string().max(1400),
+  rawId: z.string().max(1400),
+  type: z.literal('public-key').default('public-key'),
+};
+
+export const passkeyRegistration = z.object({
+  ...credential,
+  response: z.object({ clientDataJSON: base64Url, attestationObject: base64Url }),
+});
+export type PasskeyRegistration = z.output<typeof passkeyRegistration>;
+
+export const passkeyAssertion = z.object({
+  ...credential,
+  response: z.object({
+    clientDataJSON: base64Url,
+    authenticatorData: base64Url,
+    signature: base64Url,
+  }),
+});
+export type PasskeyAssertion = z.output<typeof passkeyAssertion>;
+
+/** `PublicKeyCredentialCreationOptionsJSON` or `…RequestOptionsJSON`, for the platform to use as is. */
+export const passkeyOptions = z.record(z.string(), z.unknown());
+export type PasskeyOptions = z.output<typeof passkeyOptions>;
