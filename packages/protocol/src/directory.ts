@@ -37,12 +37,10 @@ export const searchContacts = endpoint({
     ...searchFields,
     groupId: id.optional(),
     /**
-     * For the picker: those chosen so far, or the people already in a call. The answer
+     * For the picker: those chosen so far, with the chat's or call's present members. The answer
      * leaves them out, and holds only people who may sit with every one of them.
      */
     chosenIds: z.array(id).max(MAX_CHAT_MEMBERS).optional(),
-    /** For adding to a group chat: its members count as chosen, suspended ones too. */
-    chatId: z.string().max(64).optional(),
   }),
   response: pageOf(contact),
 });

@@ -35,6 +35,15 @@ export function requireEveryPair(
   }
 }
 
+/** For people whom the caller says that they sit with, who may be suspended. */
+export function requireSeatmates(
+  organisation: Organisation,
+  callerId: string,
+  otherIds: readonly string[],
+): void {
+  if (!otherIds.every((id) => maySitTogether(organisation, callerId, id))) throw forbidden();
+}
+
 export function requireBroadcastRight(
   organisation: Organisation,
   senderId: string,
@@ -56,7 +65,7 @@ export function mayClaimPrekeys(
   );
 }
 
-/** Device chains and control messages, which also pass from a recipient back to a broadcaster. */
+/** Control messages, which also pass from a recipient back to a broadcaster. */
 export function mayExchangeKeys(
   organisation: Organisation,
   callerId: string,
@@ -76,12 +85,24 @@ export function requirePrekeyAccess(
   if (!mayClaimPrekeys(organisation, callerId, otherId)) throw forbidden();
 }
 
+/** Also a suspended colleague, who still holds a seat in the caller's group chats. */
+export function maySeeDevices(
+  organisation: Organisation,
+  callerId: string,
+  otherId: string,
+): boolean {
+  return (
+    mayExchangeKeys(organisation, callerId, otherId) ||
+    (reaches(organisation, callerId, callerId) && maySitTogether(organisation, callerId, otherId))
+  );
+}
+
 export function requireKeyAccess(
   organisation: Organisation,
   callerId: string,
   otherId: string,
 ): void {
-  if (!mayExchangeKeys(organisation, callerId, otherId)) throw forbidden();
+  if (!maySeeDevices(organisation, callerId, otherId)) throw forbidden();
 }
 
 /** Asked again inside an admin's write, since another admin may just have demoted them. */

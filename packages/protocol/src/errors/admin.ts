@@ -3,6 +3,8 @@ export const ADMIN_ERRORS = {
   already_a_member: 409,
   /** Such as reinstating someone who is not suspended. */
   wrong_member_status: 409,
+  /** The organisation has changed since the preview. Nothing was done: preview again. */
+  stale_preview: 409,
   group_name_taken: 409,
   /** `details` is a `SeparationConflict`. */
   in_separated_groups: 409,

@@ -24,3 +24,6 @@ export const MAX_IMPORT_ROWS = 20_000;
 
 export const MAX_LOGO_BYTES = 512 * 1024;
 export const MAX_LOGO_PIXELS_PER_SIDE = 2048;
+
+/** In one download. `bulkhead audit export` has no limit. */
+export const MAX_AUDIT_EXPORT_ROWS = 100_000;
