@@ -34,6 +34,8 @@ export interface CallHost {
 
   /** Rejects with a `Refusal`, or with `Unreachable` when offline or cut off. */
   request<R extends SocketRequest>(request: R, fields: RequestFields<R>): Promise<RequestResult<R>>;
+  /** Pings with a short time-out, and reconnects at once if the server is silent. */
+  probeConnection(): void;
   /** Every frame whose event starts with `call.`, in order, still to be checked. */
   onFrame(listener: (frame: Frame) => void): () => void;
 

@@ -1,0 +1,169 @@
+/**
+ * Typed tables over the platform's ordered store. Each value is sealed together with its key, so a
+ * row cannot be moved. Transactions run one at a time and must not wait for the network.
+ */
+import { seal, unseal, utf8, type Primitives } from '@bulkhead/crypto';
+import { pack, unpackTrusted } from '@bulkhead/protocol/framing';
+import { StoreFailure } from '../errors.ts';
+import { Emitter } from '../observable.ts';
+import type { OrderedStore, StoreWrite } from '../platform.ts';
+import {
+  boundsOf,
+  KEY_END,
+  type Changes,
+  type Reader,
+  type RowRange,
+  type Table,
+} from './table.ts';
+import { Transaction } from './transaction.ts';
+
+export { table, type Table } from './table.ts';
+
+/** Enough for the sessions of the largest group several times over. */
+const CACHED_ROWS_PER_TABLE = 4096;
+const ERASE_PAGE_ROWS = 2000;
+
+export class Store implements Reader {
+  readonly #backing: OrderedStore;
+  readonly #primitives: Primitives;
+  readonly #key: Uint8Array | null;
+  readonly #caches = new Map<Table<unknown>, Map<string, unknown>>();
+  readonly #commits = new Emitter<ReadonlyMap<Table<unknown>, Changes<unknown>>>();
+  #lastTurn: Promise<unknown> = Promise.resolve();
+  /** Counts finished writes, so that a read which one overtook is not cached. */
+  #generation = 0;
+
+  /** Without a key, as in a locked app, only plain tables can be read. */
+  constructor(backing: OrderedStore, primitives: Primitives, key: Uint8Array | null) {
+    this.#backing = backing;
+    this.#primitives = primitives;
+    this.#key = key;
+  }
+
+  async get<Row>(table: Table<Row>, key: string): Promise<Row | undefined> {
+    const cache = this.#caches.get(table);
+    if (cache?.has(key)) return cache.get(key) as Row | undefined;
+    return (await this.getMany(table, [key]))[0];
+  }
+
+  async getMany<Row>(table: Table<Row>, keys: readonly string[]): Promise<(Row | undefined)[]> {
+    const cache = this.#caches.get(table);
+    const rows = keys.map((key) => cache?.get(key) as Row | undefined);
+    const misses = keys.flatMap((key, index) => (cache?.has(key) ? [] : [{ key, index }]));
+    if (misses.length === 0) return rows;
+    const generation = this.#generation;
+    const values = await guarded(this.#backing.get(misses.map(({ key }) => table.prefix + key)));
+    await Promise.all(
+      misses.map(async ({ key, index }, position) => {
+        const value = values[position];
+        rows[index] = value && (await this.#decode(table, table.prefix + key, value));
+        if (generation === this.#generation) this.#remember(table, key, rows[index]);
+      }),
+    );
+    return rows;
+  }
+
+  async range<Row>(table: Table<Row>, range: RowRange = {}): Promise<[string, Row][]> {
+    const { from, to } = boundsOf(range);
+    const { prefix } = table;
+    const { limit, reverse } = range;
+    const entries = await guarded(
+      this.#backing.range({ from: prefix + from, to: prefix + to, limit, reverse }),
+    );
+    return Promise.all(
+      entries.map(async ([key, value]) => [
+        key.slice(prefix.length),
+        await this.#decode(table, key, value),
+      ]),
+    );
+  }
+
+  transact<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
+    return this.#inTurn(async () => {
+      const transaction = new Transaction(this);
+      const result = await work(transaction);
+      if (transaction.changes.size > 0) await this.#commit(transaction.changes);
+      for (const followUp of transaction.followUps) followUp();
+      return result;
+    });
+  }
+
+  onChange<Row>(table: Table<Row>, listener: (changes: Changes<Row>) => void): () => void {
+    return this.#commits.subscribe((commit) => {
+      const changes = commit.get(table);
+      if (changes) listener(changes as Changes<Row>);
+    });
+  }
+
+  /** Deletes every row under a key prefix, without telling `onChange`. Safe to repeat. */
+  erase(prefix: string): Promise<void> {
+    return this.#inTurn(async () => {
+      const range = { from: prefix, to: prefix + KEY_END, limit: ERASE_PAGE_ROWS };
+      for (;;) {
+        const page = await guarded(this.#backing.range(range));
+        if (page.length === 0) break;
+        await guarded(this.#backing.write(page.map(([key]) => [key, null])));
+      }
+      this.#caches.clear();
+      this.#generation++;
+      await guarded(this.#backing.scrub());
+    });
+  }
+
+  scrub(): Promise<void> {
+    return this.#inTurn(() => guarded(this.#backing.scrub()));
+  }
+
+  close(): Promise<void> {
+    return this.#inTurn(() => this.#backing.close());
+  }
+
+  #inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = this.#lastTurn.then(work);
+    this.#lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+
+  async #commit(changes: Map<Table<unknown>, Map<string, unknown>>): Promise<void> {
+    const writes: Promise<StoreWrite>[] = [];
+    for (const [table, rows] of changes) {
+      for (const [key, row] of rows) writes.push(this.#encode(table, table.prefix + key, row));
+    }
+    await guarded(this.#backing.write(await Promise.all(writes)));
+    this.#generation++;
+    for (const [table, rows] of changes) {
+      for (const [key, row] of rows) this.#remember(table, key, row);
+    }
+    this.#commits.emit(changes);
+  }
+
+  #remember(table: Table<unknown>, key: string, row: unknown): void {
+    if (!table.cached) return;
+    let cache = this.#caches.get(table);
+    if (!cache) this.#caches.set(table, (cache = new Map()));
+    if (cache.size >= CACHED_ROWS_PER_TABLE && !cache.has(key)) cache.clear();
+    cache.set(key, row);
+  }
+
+  async #encode(table: Table<unknown>, key: string, row: unknown): Promise<StoreWrite> {
+    if (row === undefined) return [key, null];
+    if (table.plain) return [key, pack(row)];
+    return [key, await seal(this.#primitives, this.#unlockedKey(), pack(row), utf8(key))];
+  }
+
+  async #decode<Row>(table: Table<Row>, key: string, value: Uint8Array): Promise<Row> {
+    if (table.plain) return unpackTrusted(value) as Row;
+    const opened = await guarded(unseal(this.#primitives, this.#unlockedKey(), value, utf8(key)));
+    return unpackTrusted(opened) as Row;
+  }
+
+  #unlockedKey(): Uint8Array {
+    if (!this.#key) throw new StoreFailure('The store is locked.');
+    return this.#key;
+  }
+}
+
+const guarded = <Result>(operation: Promise<Result>): Promise<Result> =>
+  operation.catch((cause: unknown) => {
+    throw new StoreFailure('The device store could not be read or written.', cause);
+  });
