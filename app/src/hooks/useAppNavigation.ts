@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
+import type { SignedInRoutes } from '../navigation/routes';
+import { useIsWide } from './useIsWide';
+
+export type AppNavigation = NativeStackNavigationProp<SignedInRoutes>;
+
+export const useAppNavigation = (): AppNavigation => useNavigation<AppNavigation>();
+
+/** Shows a conversation over the Chats list, or beside it in a wide window. */
+export function useOpenChat(): (chatId: string) => void {
+  const navigation = useAppNavigation();
+  const wide = useIsWide();
+  return useCallback(
+    (chatId) => {
+      const params = { chatId: wide ? chatId : undefined };
+      navigation.navigate('Tabs', { screen: 'Chats', params }, { pop: true });
+      if (!wide) navigation.navigate('Conversation', { chatId });
+    },
+    [navigation, wide],
+  );
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from 'vite';
+import { worklets } from './worklets.mts';
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig({
+  root: import.meta.dirname,
+  plugins: [worklets()],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS],
+  },
+  oxc: { jsx: { runtime: 'automatic' } },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: {
+      // React Native libraries publish JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      transform: { jsx: { runtime: 'automatic' } },
+    },
+  },
+});
