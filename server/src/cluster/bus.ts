@@ -6,14 +6,20 @@ import type { Logger } from 'pino';
 import type { Storage } from '../database/storage.ts';
 import type { ClusterEvent } from './events.ts';
 
+export type Scope = 'everywhere' | 'this process' | 'other processes';
+
 /** Names a kind of event and fixes its payload, which is anything that MessagePack carries. */
 export interface Topic<Payload> {
   readonly name: string;
+  readonly scope: Scope;
   /** Never set. It only carries the type. */
   readonly payload?: Payload;
 }
 
-export const topic = <Payload>(name: string): Topic<Payload> => ({ name });
+export const topic = <Payload>(name: string, scope: Scope = 'everywhere'): Topic<Payload> => ({
+  name,
+  scope,
+});
 
 /** The bus, which publishes at once, or a write, which publishes if and when it commits. */
 export interface Publisher {
@@ -55,12 +61,12 @@ export class Bus implements Publisher {
     this.#gapHooks.push(hook);
   }
 
-  publish<Payload>({ name }: Topic<Payload>, payload: Payload): void {
+  publish<Payload>({ name, scope }: Topic<Payload>, payload: Payload): void {
     // One announcement at a time keeps this node's events in order.
-    if (this.#unannounced.push([name, payload]) === 1) {
+    if (scope !== 'this process' && this.#unannounced.push([name, payload]) === 1) {
       this.#announcing = this.#announcing.then(() => this.#guarded(() => this.#announce()));
     }
-    this.deliver([[name, payload]]);
+    if (scope !== 'other processes') this.deliver([[name, payload]]);
   }
 
   /** Hands events to this process's subscribers only. */

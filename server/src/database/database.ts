@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { Bus } from '../cluster/bus.ts';
-import type { Clock } from '../jobs/clock.ts';
+import type { Clock } from '../clock.ts';
 import type { Engine } from './columns.ts';
 import { GroupCommit } from './groupCommit.ts';
 import { migrate } from './migrations.ts';

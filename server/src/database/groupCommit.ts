@@ -9,7 +9,7 @@ import { MAX_QUEUED_WRITES } from '@bulkhead/protocol/limits/traffic';
 import { CompiledQuery } from 'kysely';
 import type { Logger } from 'pino';
 import type { Bus } from '../cluster/bus.ts';
-import type { Clock } from '../jobs/clock.ts';
+import type { Clock } from '../clock.ts';
 import { explainFailure } from './failures.ts';
 import type { Queries } from './schema.ts';
 import type { Storage } from './storage.ts';
@@ -89,7 +89,7 @@ export class GroupCommit {
         const batch = { workspaceId, db, engine: storage.engine, now: clock.now(), counters };
         for (const job of jobs) outcomes.push(await runJob(job, batch, jobs.length > 1));
         await saveCounters(batch, found);
-        const events = outcomes.flatMap(({ write }) => write.events);
+        const events = outcomes.flatMap(({ write }) => write.remoteEvents);
         if (events.length > 0) await storage.announce(db, events);
       });
     } catch (error) {
@@ -107,7 +107,7 @@ export class GroupCommit {
       }
     }
     for (const { write, settle } of outcomes) {
-      bus.deliver(write.events);
+      bus.deliver(write.localEvents);
       settle();
     }
   }
@@ -119,6 +119,7 @@ async function runJob(job: Job, batch: Batch, hasCompany: boolean): Promise<Outc
   if (hasCompany) await batch.db.executeQuery(SAVEPOINT);
   try {
     const result = await job.run(write);
+    for (const step of write.deferredSteps) await step();
     if (hasCompany) await batch.db.executeQuery(RELEASE);
     return { write, settle: () => job.resolve(result) };
   } catch (error) {

@@ -4,7 +4,7 @@ import { primaryKey, required, type SchemaTools } from './columns.ts';
 export interface WorkspaceCounters {
   /** Rises when members, groups, separations or grants change. */
   organisationVersion: number;
-  /** Rises when devices, rosters, chat timers or the policy change. */
+  /** Rises when devices, rosters or a chat's timer or standing change. */
   routingVersion: number;
   /** The last place given out in the workspace's order of mail. */
   sequence: number;

@@ -5,11 +5,16 @@ import type { Engine } from './columns.ts';
 import type { Queries } from './schema.ts';
 import type { WorkspaceCounters } from './tables.ts';
 
-export interface Write extends Publisher {
+/** A handle with its engine, for the few queries that each engine spells its own way. */
+export interface Source {
+  readonly db: Queries;
+  readonly engine: Engine;
+}
+
+export interface Write extends Source, Publisher {
   readonly workspaceId: string;
   /** Sees the jobs before this one, which `database.read` does not until they commit. */
   readonly db: Queries;
-  readonly engine: Engine;
   /** The clock when the batch took its lock. */
   readonly now: number;
   /**
@@ -17,6 +22,8 @@ export interface Write extends Publisher {
    * back if the job fails.
    */
   readonly counters: WorkspaceCounters;
+  /** Runs as the job's last step, so that many small changes can be saved with one statement. */
+  defer(step: () => Promise<void>): void;
   /** Runs once the batch is on disk, before its events are delivered and `write` resolves. */
   afterCommit(hook: () => void): void;
   /** Runs if this job or its batch fails, latest first. For undoing changes made in memory. */
@@ -31,7 +38,9 @@ export class JobWrite implements Write {
   readonly engine: Engine;
   readonly now: number;
   readonly counters: WorkspaceCounters;
-  readonly events: ClusterEvent[] = [];
+  readonly localEvents: ClusterEvent[] = [];
+  readonly remoteEvents: ClusterEvent[] = [];
+  readonly deferredSteps: (() => Promise<void>)[] = [];
   readonly commitHooks: (() => void)[] = [];
   readonly #rollbackHooks: (() => void)[] = [];
 
@@ -45,8 +54,13 @@ export class JobWrite implements Write {
     this.onRollback(() => Object.assign(batch.counters, before));
   }
 
-  publish<Payload>({ name }: Topic<Payload>, payload: Payload): void {
-    this.events.push([name, payload]);
+  publish<Payload>({ name, scope }: Topic<Payload>, payload: Payload): void {
+    if (scope !== 'other processes') this.localEvents.push([name, payload]);
+    if (scope !== 'this process') this.remoteEvents.push([name, payload]);
+  }
+
+  defer(step: () => Promise<void>): void {
+    this.deferredSteps.push(step);
   }
 
   afterCommit(hook: () => void): void {

@@ -1,7 +1,7 @@
 /** Timed jobs. Each period, whichever node claims a job first runs it. */
 import type { Logger } from 'pino';
 import { type Database, WHOLE_SERVER } from '../database/database.ts';
-import type { Clock } from './clock.ts';
+import type { Clock } from '../clock.ts';
 
 const TICK_MS = 1000;
 

@@ -1,2 +1,43 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
 /** Writes waiting in one workspace on one node, past which the server answers `unavailable`. */
 export const MAX_QUEUED_WRITES = 20_000;
+
+/** Sockets on one node that have not yet been admitted, and how long each has to say `hello`. */
+export const MAX_UNGREETED_SOCKETS = 20_000;
+export const HELLO_TIMEOUT_MS = 10_000;
+/** The rest wait their turn, so that a wave of reconnections does not hold up messages. */
+export const MAX_CONCURRENT_HELLOS = 24;
+/** Per device, across the cluster. It also bounds how often a device gets a fresh frame budget. */
+export const HELLO_ALLOWANCE = { limit: 120, windowMs: MINUTE_MS };
+
+/** A frame costs one unit, and every `FRAME_UNIT_BYTES` of a socket message costs one more. */
+export const FRAME_BURST_UNITS = 12_000;
+export const FRAME_UNITS_PER_SECOND = 2000;
+export const FRAME_UNIT_BYTES = 8 * KIB;
+/** Once over its budget, a connection has every request refused for this long. */
+export const FRAME_PENALTY_MS = 1000;
+/** Past either of these, the server stops reading a socket until it has answered some. */
+export const MAX_UNANSWERED_REQUESTS = 256;
+export const MAX_UNANSWERED_BYTES = 2 * MIB;
+
+/** Mail that a device may have been sent without acknowledging it. */
+export const MAIL_WINDOW_ITEMS = 1000;
+export const MAIL_WINDOW_BYTES = MIB;
+/** A connection that leaves this much unread is closed. Its mail stays in its mailbox. */
+export const MAX_UNREAD_BYTES = 8 * MIB;
+/** What one sender may have waiting in one mailbox, measured after every `MAILBOX_AUDIT_BYTES`. */
+export const MAX_WAITING_BYTES_PER_SENDER = 64 * MIB;
+export const MAILBOX_AUDIT_BYTES = 16 * MIB;
+
+/** Claims by one person on one device. A broadcast claims from many devices, but once from each. */
+export const PREKEY_CLAIM_ALLOWANCE = { limit: 30, windowMs: HOUR_MS };
+/** Per person. */
+export const CHAT_CHANGE_ALLOWANCE = { limit: 600, windowMs: HOUR_MS };
+export const BROADCAST_ALLOWANCE = { limit: 120, windowMs: HOUR_MS };
+export const DELETION_ALLOWANCE = { limit: 3000, windowMs: HOUR_MS };
+/** Per sending device. */
+export const REPAIR_ALLOWANCE = { limit: 3000, windowMs: HOUR_MS };

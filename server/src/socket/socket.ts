@@ -1,0 +1,88 @@
+/** The WebSocket endpoint: accepts connections, and closes those that have gone quiet. */
+import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+import { SOCKET_PATH } from '@bulkhead/protocol/frames';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  HEARTBEAT_TIMEOUT_MS,
+  MAX_SOCKET_MESSAGE_BYTES,
+} from '@bulkhead/protocol/limits/messages';
+import {
+  HELLO_TIMEOUT_MS,
+  MAX_CONCURRENT_HELLOS,
+  MAX_UNGREETED_SOCKETS,
+} from '@bulkhead/protocol/limits/traffic';
+import type { FastifyInstance } from 'fastify';
+import pLimit from 'p-limit';
+import { type WebSocket, WebSocketServer } from 'ws';
+import type { Services } from '../services.ts';
+import { Connection, type SocketContext } from './connection.ts';
+import { FRAME_HANDLERS } from './frameTable.ts';
+
+const WATCH_INTERVAL_MS = 5000;
+/** A browser slows a hidden tab's timers, but still answers the protocol's own ping. */
+const PROBE_AFTER_MS = HEARTBEAT_INTERVAL_MS + HEARTBEAT_TIMEOUT_MS;
+const DEAD_AFTER_MS = PROBE_AFTER_MS + HEARTBEAT_INTERVAL_MS;
+const CLOSE_TIMEOUT_MS = 2000;
+
+const ignore = (): void => undefined;
+
+/** Upgrades bypass Fastify, whose request and reply would live as long as each connection. */
+export function registerSocket(app: FastifyInstance, services: Services): void {
+  const { sessions, presence } = services.messaging;
+  const context: SocketContext = {
+    services,
+    handlers: new Map(FRAME_HANDLERS.map((handler) => [handler.request.event, handler])),
+    inTurn: pLimit(MAX_CONCURRENT_HELLOS),
+  };
+  const connections = new Map<WebSocket, Connection>();
+  const server = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: MAX_SOCKET_MESSAGE_BYTES,
+    clientTracking: false,
+    closeTimeout: CLOSE_TIMEOUT_MS,
+  });
+
+  // Shared by every socket, which saves each of them its own closures.
+  function onMessage(this: WebSocket, bytes: Buffer): void {
+    connections.get(this)?.receive(bytes);
+  }
+  function onPong(this: WebSocket): void {
+    const connection = connections.get(this);
+    if (connection?.session) connection.heardAt = performance.now();
+  }
+  function onClose(this: WebSocket): void {
+    const session = connections.get(this)?.session;
+    connections.delete(this);
+    if (session) sessions.remove(session);
+  }
+
+  app.server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
+    if (connections.size - sessions.count >= MAX_UNGREETED_SOCKETS) return void stream.destroy();
+    server.handleUpgrade(request, stream, head, (socket) => {
+      connections.set(socket, new Connection(socket, context));
+      // After an error, such as an oversized message, the library closes the socket with its code.
+      socket.on('message', onMessage).on('pong', onPong).on('close', onClose).on('error', ignore);
+    });
+  });
+
+  const watch = setInterval(() => {
+    const now = performance.now();
+    for (const [socket, { heardAt, hasSpoken }] of connections) {
+      if (now - heardAt > (hasSpoken ? DEAD_AFTER_MS : HELLO_TIMEOUT_MS)) socket.terminate();
+      else if (now - heardAt > PROBE_AFTER_MS) socket.ping();
+    }
+  }, WATCH_INTERVAL_MS).unref();
+  const stopRenewing = presence.keepRenewing();
+
+  app.addHook('preClose', async () => {
+    clearInterval(watch);
+    stopRenewing();
+    server.close();
+    for (const { link, session } of connections.values()) {
+      link.close('goingAway');
+      if (session) sessions.remove(session);
+    }
+  });
+}
