@@ -2,6 +2,7 @@
  * What the call state machine needs from a platform: a mesh of audio links, and the device that
  * rings and plays them. Who may be linked, and how signals travel, is the caller's business.
  */
+import type { RelayAccess } from '@bulkhead/protocol/relay';
 import type { CallDevice } from './callDevice.ts';
 
 export interface CallMedia {
@@ -10,13 +11,6 @@ export interface CallMedia {
   /** One mesh per call. It opens nothing until the first `connect`. */
   createMesh(options: MeshOptions): Mesh;
   readonly device: CallDevice;
-}
-
-/** Short-lived TURN credentials for one call. */
-export interface RelayAccess {
-  urls: string[];
-  username: string;
-  credential: string;
 }
 
 export interface MeshOptions {

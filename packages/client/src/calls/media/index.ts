@@ -1,3 +1,4 @@
+export type { RelayAccess } from '@bulkhead/protocol/relay';
 export type { AudioRoute, CallDevice, DeviceEvent, DevicePhase } from './callDevice.ts';
 export type {
   CallMedia,
@@ -6,5 +7,4 @@ export type {
   LinkStatus,
   Mesh,
   MeshOptions,
-  RelayAccess,
 } from './callMedia.ts';
