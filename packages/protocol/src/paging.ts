@@ -1,10 +1,10 @@
 /** Lists that are searched and read a page at a time. */
 import { z } from 'zod';
-import { MAX_PAGE_SIZE, MAX_SEARCH_CHARACTERS } from './limits/admin.ts';
+import { MAX_CURSOR_CHARACTERS, MAX_PAGE_SIZE, MAX_SEARCH_CHARACTERS } from './limits/admin.ts';
 
 export const pageFields = {
   /** The `next` of the page before. */
-  cursor: z.string().max(2000).optional(),
+  cursor: z.string().max(MAX_CURSOR_CHARACTERS).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).optional(),
 };
 

@@ -46,9 +46,12 @@ function areSeparated(facts: ReachFacts, a: ReachPerson, b: ReachPerson): boolea
   return false;
 }
 
+export const isOrdinary = (facts: ReachFacts, groupId: string): boolean =>
+  facts.groups.get(groupId)?.kind === 'ordinary';
+
 function shareOrdinaryGroup(facts: ReachFacts, a: ReachPerson, b: ReachPerson): boolean {
   for (const groupId of a.groupIds) {
-    if (b.groupIds.has(groupId) && facts.groups.get(groupId)?.kind === 'ordinary') return true;
+    if (b.groupIds.has(groupId) && isOrdinary(facts, groupId)) return true;
   }
   return false;
 }
@@ -86,6 +89,34 @@ export function firstConflict(facts: ReachFacts, ids: readonly string[]): Pair |
     if (b !== undefined) return [a, b];
   }
   return undefined;
+}
+
+/**
+ * `maySitTogether` with every one of `ids`, prepared once so that a picker can try thousands of
+ * candidates against a full chat.
+ */
+export function maySitWithAll(facts: ReachFacts, ids: readonly string[]): (id: string) => boolean {
+  const seated = ids.flatMap((id) => facts.people.get(id) ?? []);
+  if (seated.length < ids.length || !seated.every(({ status }) => keepsSeat(status))) {
+    return () => false;
+  }
+  const theirGroupIds = [...new Set(seated.flatMap(({ groupIds }) => [...groupIds]))];
+  const barred = new Set(
+    theirGroupIds.flatMap((groupId) => [...(facts.groups.get(groupId)?.separatedFrom ?? [])]),
+  );
+  const common = new Set(
+    theirGroupIds.filter(
+      (groupId) => isOrdinary(facts, groupId) && seated.every((one) => one.groupIds.has(groupId)),
+    ),
+  );
+  return (id) => {
+    const person = facts.people.get(id);
+    if (!person || !keepsSeat(person.status) || intersects(barred, person.groupIds)) return false;
+    return (
+      intersects(common, person.groupIds) ||
+      seated.every((one) => one === person || shareOrdinaryGroup(facts, person, one))
+    );
+  };
 }
 
 /** A broadcaster belongs to the group and holds a grant for it, which admins do not need. */

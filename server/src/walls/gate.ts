@@ -35,13 +35,13 @@ export function requireEveryPair(
   }
 }
 
-/** For people whom the caller says that they sit with, who may be suspended. */
-export function requireSeatmates(
+/** Where a suspended colleague counts: as a seat in a chat, whom nothing is delivered to. */
+export function requireSharedSeat(
   organisation: Organisation,
   callerId: string,
-  otherIds: readonly string[],
+  otherId: string,
 ): void {
-  if (!otherIds.every((id) => maySitTogether(organisation, callerId, id))) throw forbidden();
+  if (!maySitTogether(organisation, callerId, otherId)) throw forbidden();
 }
 
 export function requireBroadcastRight(
@@ -86,11 +86,7 @@ export function requirePrekeyAccess(
 }
 
 /** Also a suspended colleague, who still holds a seat in the caller's group chats. */
-export function maySeeDevices(
-  organisation: Organisation,
-  callerId: string,
-  otherId: string,
-): boolean {
+export function maySeeKeys(organisation: Organisation, callerId: string, otherId: string): boolean {
   return (
     mayExchangeKeys(organisation, callerId, otherId) ||
     (reaches(organisation, callerId, callerId) && maySitTogether(organisation, callerId, otherId))
@@ -102,7 +98,7 @@ export function requireKeyAccess(
   callerId: string,
   otherId: string,
 ): void {
-  if (!maySeeDevices(organisation, callerId, otherId)) throw forbidden();
+  if (!maySeeKeys(organisation, callerId, otherId)) throw forbidden();
 }
 
 /** Asked again inside an admin's write, since another admin may just have demoted them. */

@@ -1,3 +1,5 @@
+import type { Rate } from './accounts.ts';
+
 export const MAX_GROUP_NAME_CHARACTERS = 64;
 /** Bounds the cost of one reach check. */
 export const MAX_GROUPS_PER_PERSON = 500;
@@ -5,10 +7,13 @@ export const MAX_GROUPS_PER_PERSON = 500;
 export const MAX_SEARCH_CHARACTERS = 100;
 export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+/** A cursor holds a folded name, and folding can turn one character into eighteen. */
+export const MAX_CURSOR_CHARACTERS = 4000;
 
 export const MAX_CHANGES_PER_REQUEST = 500;
 /** Over all the changes of one request. */
 export const MAX_PEOPLE_PER_REQUEST = 20_000;
+export const MAX_CHANGES_BODY_BYTES = 1024 * 1024;
 
 /** A preview or a refusal names this many people and counts the rest. */
 export const MAX_PEOPLE_NAMED = 50;
@@ -21,9 +26,14 @@ export const MAX_PEOPLE_NAMED_PER_OVERLAP = 5;
 
 export const MAX_IMPORT_BYTES = 4 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 20_000;
+/** Reports put a title and a date above their headings. */
+export const MAX_ROWS_ABOVE_HEADINGS = 20;
 
 export const MAX_LOGO_BYTES = 512 * 1024;
 export const MAX_LOGO_PIXELS_PER_SIDE = 2048;
 
 /** In one download. `bulkhead audit export` has no limit. */
 export const MAX_AUDIT_EXPORT_ROWS = 100_000;
+
+/** Per device, for the calls that read a whole file or the whole audit log. */
+export const HEAVY_ADMIN_RATE: Rate = { name: 'admin-heavy', count: 60, perMs: 60_000 };

@@ -1,0 +1,25 @@
+import type { ShownInvite } from '@bulkhead/protocol/adminValues';
+import { MAX_NAME_CHARACTERS } from '@bulkhead/protocol/limits/accounts';
+import { deliverInvites } from '../accounts/inviteMail.ts';
+import type { Invite } from '../accounts/invites.ts';
+import type { Services } from '../services.ts';
+import { known } from '../walls/gate.ts';
+
+/** Stands in until the person chooses a name. */
+export const nameFromEmail = (email: string): string =>
+  email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_CHARACTERS));
+
+/** Emails the invites, and returns those that the admin must pass on instead. */
+export async function sendOrShow(
+  services: Services,
+  workspaceId: string,
+  invites: Invite[],
+): Promise<ShownInvite[]> {
+  const deliveries = await deliverInvites(services, workspaceId, invites);
+  const { people } = await services.walls.current(workspaceId);
+  return deliveries
+    .filter(({ emailed }) => !emailed)
+    .map(({ userId, code, link, expiresAt }) => {
+      return { email: known(people.get(userId)).email, code, link, expiresAt };
+    });
+}

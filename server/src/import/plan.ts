@@ -1,0 +1,106 @@
+/** Compares a roster with the organisation, and gives the edits that would bring it in. */
+import type { ImportedMember, ImportError, ImportReport } from '@bulkhead/protocol/adminImport';
+import { MAX_GROUPS_PER_PERSON } from '@bulkhead/protocol/limits/admin';
+import { nameFromEmail } from '../admin/invitations.ts';
+import { newId } from '../secrets.ts';
+import type { OrganisationChange } from '../walls/change.ts';
+import { draftChange, type Edit } from '../walls/edits.ts';
+import {
+  describeStraddler,
+  inTooManyGroups,
+  losesLastAdmin,
+  straddlers,
+} from '../walls/invariants.ts';
+import {
+  groupNameKey,
+  isActiveAdmin,
+  personByEmail,
+  type Organisation,
+} from '../walls/organisation.ts';
+import { readRoster, type RosterEntry } from './roster.ts';
+
+export interface ImportPlan {
+  edits: Edit[];
+  change: OrganisationChange;
+  report: ImportReport;
+}
+
+type GroupRef = { id: string; name: string };
+
+/** The workspace's rules, each broken one traced to the row that breaks it. */
+function ruleErrors(change: OrganisationChange, entries: RosterEntry[]): ImportError[] {
+  const rows = new Map(entries.map(({ email, row }) => [email, row]));
+  const error = ({ email }: { email: string }, message: string): ImportError => {
+    return { row: rows.get(email) ?? 1, message };
+  };
+  const demoted = change.people.filter(
+    ({ before, after }) => isActiveAdmin(before) && !isActiveAdmin(after),
+  );
+  return [
+    ...straddlers(change).map((one) => error(one.person, describeStraddler(one))),
+    ...inTooManyGroups(change).map((person) =>
+      error(person, `${person.email} would be in more than ${MAX_GROUPS_PER_PERSON} groups`),
+    ),
+    ...(losesLastAdmin(change) ? demoted : []).map(({ after }) =>
+      error(after, `Making ${after.email} a member would leave the workspace without an admin`),
+    ),
+  ];
+}
+
+export function planImport(organisation: Organisation, file: Uint8Array): ImportPlan {
+  const existing = organisation.groups.values();
+  const { entries, errors, ignoredColumns } = readRoster(
+    file,
+    existing.map(({ name }) => name),
+  );
+  const groups = new Map<string, GroupRef>(existing.map((one) => [groupNameKey(one.name), one]));
+  const edits: Edit[] = [];
+  const newGroups: string[] = [];
+
+  function groupCalled(name: string): GroupRef {
+    const found = groups.get(groupNameKey(name));
+    if (found) return found;
+    const created = { id: newId(), name };
+    groups.set(groupNameKey(name), created);
+    edits.push({ type: 'group.create', ...created, kind: 'ordinary' });
+    newGroups.push(name);
+    return created;
+  }
+
+  const members: ImportedMember[] = [];
+  for (const { row, email, ...entry } of entries) {
+    const person = personByEmail(organisation, email);
+    if (person?.status === 'removed') {
+      errors.push({ row, message: `${email} was removed. Invite them again, or delete this row` });
+      continue;
+    }
+    const id = person?.id ?? newId();
+    const displayName = entry.name ?? person?.displayName ?? nameFromEmail(email);
+    const role = entry.role ?? person?.role ?? 'member';
+    const theirs = [...new Set(entry.groups.map(groupCalled))];
+    if (theirs.length > MAX_GROUPS_PER_PERSON) {
+      errors.push({ row, message: `The row lists more than ${MAX_GROUPS_PER_PERSON} groups` });
+      continue;
+    }
+    edits.push({ type: person ? 'person.update' : 'person.add', id, email, displayName, role });
+    for (const group of theirs)
+      edits.push({ type: 'group.assign', groupId: group.id, userIds: [id] });
+    members.push({ email, name: displayName, groups: theirs.map(({ name }) => name), role });
+  }
+
+  const change = draftChange(organisation, edits);
+  const invited = change.people.filter(({ before }) => !before).length;
+  const report: ImportReport = {
+    applied: false,
+    members,
+    errors: [...errors, ...ruleErrors(change, entries)].sort((a, b) => a.row - b.row),
+    invited,
+    updated: change.people.length - invited,
+    unchanged: members.length - change.people.length,
+    newGroups,
+    ignoredColumns,
+    preview: null,
+    invites: [],
+  };
+  return { edits, change, report };
+}

@@ -1,0 +1,99 @@
+/** Turns a CSV file into its heading row and the rows below, numbered as a spreadsheet does. */
+import type { ImportError } from '@bulkhead/protocol/adminImport';
+import { MAX_IMPORT_ROWS, MAX_ROWS_ABOVE_HEADINGS } from '@bulkhead/protocol/limits/admin';
+import { CsvError, parse } from 'csv-parse/sync';
+import { ensureString } from 'ensure-string';
+import { findColumns, type Columns } from './columns.ts';
+
+/** Excel separates with semicolons wherever the decimal mark is a comma. */
+const DELIMITERS = [',', ';', '\t', '|'];
+
+export interface Sheet {
+  headings: string[];
+  columns: Columns;
+  rows: { row: number; cells: string[] }[];
+}
+
+interface Layout {
+  delimiter: string;
+  row: number;
+  headings: string[];
+  columns: Columns;
+}
+
+/** Spaces of every width become one, and the invisible marks that pasting leaves are dropped. */
+const tidy = (cell: string): string =>
+  cell
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+    .replace(/[^\S\r\n]+/g, ' ')
+    .trim();
+
+/** A fault in the CSV itself ends the reading, and comes with the rows before it. */
+function readRecords(text: string, delimiter: string, most: number): [string[][], CsvError?] {
+  const records: string[][] = [];
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: true,
+      to: most,
+      on_record: (cells: string[]) => {
+        records.push(cells.map(tidy));
+        return cells;
+      },
+    });
+  } catch (error) {
+    if (error instanceof CsvError) return [records, error];
+    throw error;
+  }
+  return [records];
+}
+
+/** The delimiter and row under which the most headings make sense. Titles may stand above it. */
+function findLayout(text: string): Layout | undefined {
+  const recognised = ({ columns }: Layout): number => Object.values(columns).flat().length;
+  return DELIMITERS.flatMap((delimiter) =>
+    readRecords(text, delimiter, MAX_ROWS_ABOVE_HEADINGS + 1)[0].map((headings, index) => {
+      return { delimiter, row: index + 1, headings, columns: findColumns(headings) };
+    }),
+  )
+    .filter(({ columns }) => columns.email.length > 0)
+    .sort((a, b) => recognised(b) - recognised(a) || b.headings.length - a.headings.length)[0];
+}
+
+export function readSheet(file: Uint8Array): Sheet | ImportError {
+  const text = ensureString(file);
+  if (text.includes('\0')) {
+    return { row: 1, message: 'This is not a CSV file. In Excel, use Save As and "CSV UTF-8"' };
+  }
+  const layout = findLayout(text);
+  if (!layout) {
+    return {
+      row: 1,
+      message: 'No column is headed "email". Start with the headings: email, name, groups, role',
+    };
+  }
+  const { headings, columns } = layout;
+  const { groups, ...single } = columns;
+  const [repeated] = Object.values(single).find((indexes) => indexes.length > 1) ?? [];
+  if (repeated !== undefined) {
+    return { row: layout.row, message: `Two columns mean "${headings[repeated]}". Keep only one` };
+  }
+
+  const lastRow = layout.row + MAX_IMPORT_ROWS;
+  const [records, fault] = readRecords(text, layout.delimiter, lastRow + 1);
+  if (fault) return { row: records.length + 1, message: 'A quotation mark (") is never closed' };
+  if (records.length > lastRow) {
+    return { row: lastRow + 1, message: `A file can have ${MAX_IMPORT_ROWS} rows. Split this one` };
+  }
+  const rows = records
+    .map((cells, index) => ({ row: index + 1, cells }))
+    .slice(layout.row)
+    // Reports repeat their headings on each page.
+    .filter(({ cells }) => cells.some(Boolean) && cells.join() !== headings.join());
+  if (rows.length === 0) return { row: layout.row, message: 'Nobody is listed below the headings' };
+  return { headings, columns, rows };
+}
