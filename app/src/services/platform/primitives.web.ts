@@ -1,0 +1,1 @@
+export { webPrimitives as primitives } from '@bulkhead/crypto/adapters/webCrypto';

@@ -1,0 +1,3 @@
+import NativeSteadyClock from '../../native/NativeSteadyClock';
+
+export const steadyTime = (): number => NativeSteadyClock.now();
