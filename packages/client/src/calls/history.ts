@@ -1,0 +1,80 @@
+/** This device's call history. The server's copy, where policy keeps one, only fills its gaps. */
+import { readCallHistory, type CallRecord } from '@bulkhead/protocol/calls';
+import { CALL_HISTORY_LENGTH } from '@bulkhead/protocol/limits/calls';
+import type { CallHost } from '../callHost.ts';
+import { Signal } from '../observable.ts';
+import { table } from '../store/store.ts';
+import type { HistoryEntry } from './views.ts';
+
+const ENTRIES = table<HistoryEntry>('calls');
+const FETCHED_UNTIL = table<number>('callsFetched');
+const ONLY_ROW = 'until';
+
+const newestFirst = (entries: Iterable<HistoryEntry>): HistoryEntry[] =>
+  [...entries].sort((a, b) => b.startedAt - a.startedAt);
+
+export class CallHistory {
+  /** Newest first. Null until it has been read. */
+  readonly entries = new Signal<readonly HistoryEntry[] | null>(null);
+  readonly #host: CallHost;
+
+  constructor(host: CallHost) {
+    this.#host = host;
+  }
+
+  load(): Promise<void> {
+    return this.#change(() => []);
+  }
+
+  async save(records: readonly CallRecord[], { silently } = { silently: false }): Promise<void> {
+    const added: HistoryEntry[] = [];
+    await this.#change((entries) =>
+      records.flatMap((record) => {
+        const earlier = entries.get(record.callId);
+        if (earlier && earlier.version > record.version) return [];
+        const seen = silently || record.outcome !== 'missed' || (earlier?.seen ?? false);
+        const entry = { ...record, seen };
+        if (!earlier && !silently) added.push(entry);
+        return [entry];
+      }),
+    );
+    for (const { chatId, callId, seen } of added) {
+      if (chatId === null || this.#host.chatMemberIds(chatId) === null) continue;
+      await this.#host.addCallNotice(chatId, callId, { unread: !seen });
+    }
+  }
+
+  async fetch(): Promise<void> {
+    const { store } = this.#host;
+    const since = await store.get(FETCHED_UNTIL, ONLY_ROW);
+    const { records, until } = await this.#host.request(readCallHistory, { since: since ?? 0 });
+    // Calls from before this device existed are not news to its owner.
+    await this.save(records, { silently: since === undefined });
+    await store.transact((transaction) => transaction.put(FETCHED_UNTIL, ONLY_ROW, until));
+  }
+
+  markSeen(): Promise<void> {
+    return this.#change((entries) =>
+      [...entries.values()].filter(({ seen }) => !seen).map((entry) => ({ ...entry, seen: true })),
+    );
+  }
+
+  #change(edit: (entries: ReadonlyMap<string, HistoryEntry>) => HistoryEntry[]): Promise<void> {
+    return this.#host.store.transact(async (transaction) => {
+      const loaded = this.entries.get();
+      const entries = new Map(
+        loaded?.map((entry) => [entry.callId, entry]) ?? (await transaction.range(ENTRIES)),
+      );
+      const edited = edit(entries);
+      if (loaded && edited.length === 0) return;
+      for (const entry of edited) {
+        entries.set(entry.callId, entry);
+        transaction.put(ENTRIES, entry.callId, entry);
+      }
+      const kept = newestFirst(entries.values());
+      for (const { callId } of kept.splice(CALL_HISTORY_LENGTH))
+        transaction.delete(ENTRIES, callId);
+      transaction.afterCommit(() => this.entries.set(kept));
+    });
+  }
+}

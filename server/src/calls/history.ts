@@ -1,0 +1,84 @@
+/** Each person's call history, which lets a device learn of calls it was offline for. */
+import type { CallRecord } from '@bulkhead/protocol/calls';
+import { CALL_HISTORY_LENGTH, CALL_HISTORY_LIFETIME_MS } from '@bulkhead/protocol/limits/calls';
+import { WHOLE_SERVER, type Database } from '../database/database.ts';
+import type { Write } from '../database/write.ts';
+import type { TimedJob } from '../jobs/scheduler.ts';
+import type { OrganisationChange } from '../walls/change.ts';
+import type { Organisation } from '../walls/organisation.ts';
+import type { Announcement } from './switchboard.ts';
+
+const HOUR_MS = 3_600_000;
+
+const keepsHistory = ({ policy }: Organisation): boolean => policy.metadataMode !== 'none';
+
+export async function saveHistory(
+  { db, workspaceId, now }: Write,
+  organisation: Organisation,
+  announcements: readonly Announcement[],
+): Promise<void> {
+  const rows = announcements
+    .filter(
+      ({ userId, state }) => !state.open && organisation.people.get(userId)?.status !== 'removed',
+    )
+    .map(({ userId, state }) => ({
+      workspaceId,
+      userId,
+      callId: state.callId,
+      savedAt: now,
+      record: JSON.stringify(state.record),
+    }));
+  if (rows.length === 0 || !keepsHistory(organisation)) return;
+  await db
+    .insertInto('callHistory')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['workspaceId', 'userId', 'callId']).doUpdateSet((row) => ({
+        savedAt: now,
+        record: row.ref('excluded.record'),
+      })),
+    )
+    .execute();
+}
+
+export async function readHistory(
+  { db, workspaceId }: Write,
+  userId: string,
+  since: number,
+): Promise<CallRecord[]> {
+  const rows = await db
+    .selectFrom('callHistory')
+    .select('record')
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .where('savedAt', '>=', since)
+    .orderBy('savedAt', 'desc')
+    .limit(CALL_HISTORY_LENGTH)
+    .execute();
+  return rows.map(({ record }) => JSON.parse(record) as CallRecord);
+}
+
+/** Erases everyone's when the metadata mode becomes none, and a person's when they are removed. */
+export async function eraseHistoryAfter(
+  { db, workspaceId }: Write,
+  { before, after, people }: OrganisationChange,
+): Promise<void> {
+  const erase = db.deleteFrom('callHistory').where('workspaceId', '=', workspaceId);
+  if (keepsHistory(before) && !keepsHistory(after)) await erase.execute();
+  for (const person of people) {
+    if (person.after.status === 'removed') await erase.where('userId', '=', person.id).execute();
+  }
+}
+
+export const historyExpiryJob = (database: Database): TimedJob => ({
+  name: 'calls.expireHistory',
+  everyMs: HOUR_MS,
+  async run(now) {
+    await database.write(WHOLE_SERVER, ({ db }) =>
+      db
+        .deleteFrom('callHistory')
+        .where('savedAt', '<', now - CALL_HISTORY_LIFETIME_MS)
+        .execute(),
+    );
+  },
+});

@@ -1,0 +1,154 @@
+/** A call in progress as the server keeps it, the moves of one seat, and each person's view. */
+import {
+  isJoined,
+  isRung,
+  type CallOutcome,
+  type CallRecord,
+  type CallState,
+  type Seat,
+  type SeatState,
+} from '@bulkhead/protocol/calls';
+import { MAX_CALL_GUESTS, RING_TIMEOUT_MS, SEAT_LEASE_MS } from '@bulkhead/protocol/limits/calls';
+
+export interface Participant {
+  userId: string;
+  deviceId: string;
+}
+
+export interface LiveSeat extends Seat {
+  /** When the ring or the lease runs out. */
+  dueAt: number;
+  /** Of earlier stays. Null until they have been in the call with someone. */
+  talkedMs: number | null;
+  /** Someone added from outside the chat is not told which chat it is. */
+  inChat: boolean;
+  isStarter: boolean;
+  /** Everyone who has had a seat at the same time, and so was within their reach. */
+  metIds: string[];
+}
+
+export interface LiveCall {
+  id: string;
+  chatId: string | null;
+  /** Rises with every change that is announced. */
+  version: number;
+  conference: boolean;
+  startedAt: number;
+  answeredAt: number | null;
+  /** In order of first invitation. */
+  seats: LiveSeat[];
+}
+
+export const seatOf = (call: LiveCall, userId: string): LiveSeat | undefined =>
+  call.seats.find((seat) => seat.userId === userId);
+
+/** Between two joined devices, or a joined one and any device of someone who is being rung. */
+export function maySignal(call: LiveCall, from: Participant, to: Participant): boolean {
+  const ends = [from, to].map(({ userId, deviceId }) => {
+    const seat = seatOf(call, userId);
+    return { joined: seat?.deviceId === deviceId, rung: seat !== undefined && isRung(seat) };
+  });
+  return ends.some(({ joined }) => joined) && ends.every(({ joined, rung }) => joined || rung);
+}
+
+export function addSeat(call: LiveCall, userId: string, inChat: boolean): LiveSeat {
+  const seat: LiveSeat = {
+    userId,
+    state: 'invited',
+    deviceId: null,
+    invitedBy: null,
+    stay: call.version,
+    joinedAt: null,
+    dueAt: 0,
+    talkedMs: null,
+    inChat,
+    isStarter: call.seats.length === 0,
+    metIds: [],
+  };
+  call.seats.push(seat);
+  call.conference ||= call.seats.length > 2;
+  return seat;
+}
+
+export function ring(call: LiveCall, seat: LiveSeat, inviterId: string, now: number): void {
+  seat.state = 'invited';
+  seat.invitedBy = inviterId;
+  seat.stay = call.version;
+  seat.dueAt = now + RING_TIMEOUT_MS;
+}
+
+export function join(call: LiveCall, seat: LiveSeat, deviceId: string, now: number): void {
+  if (!isRung(seat)) seat.stay = call.version;
+  if (call.seats.some(isJoined)) call.answeredAt ??= now;
+  seat.state = 'joined';
+  seat.deviceId = deviceId;
+  seat.joinedAt = now;
+  seat.dueAt = now + SEAT_LEASE_MS;
+}
+
+function talkTime(call: LiveCall, seat: LiveSeat, now: number): number | null {
+  if (seat.joinedAt === null || call.answeredAt === null) return seat.talkedMs;
+  return (seat.talkedMs ?? 0) + Math.max(0, now - Math.max(seat.joinedAt, call.answeredAt));
+}
+
+export function vacate(call: LiveCall, seat: LiveSeat, state: SeatState, now: number): void {
+  seat.talkedMs = talkTime(call, seat, now);
+  seat.state = state;
+  seat.deviceId = null;
+  seat.joinedAt = null;
+}
+
+export function introduceSeats(call: LiveCall): void {
+  const userIds = call.seats.map(({ userId }) => userId);
+  for (const seat of call.seats) {
+    const met = new Set([...seat.metIds, ...userIds]);
+    met.delete(seat.userId);
+    seat.metIds = [...met].slice(0, MAX_CALL_GUESTS);
+  }
+}
+
+function outcomeWithoutTalk(call: LiveCall, seat: LiveSeat): CallOutcome {
+  if (!seat.isStarter) return seat.state === 'declined' ? 'declined' : 'missed';
+  const answers = call.seats.filter((other) => other !== seat).map(({ state }) => state);
+  if (answers.some((state) => !['unanswered', 'declined', 'busy'].includes(state))) {
+    return 'cancelled';
+  }
+  const outcomes = ['unanswered', 'declined', 'busy'] as const;
+  return outcomes.find((outcome) => answers.includes(outcome)) ?? 'cancelled';
+}
+
+function recordOf(call: LiveCall, seat: LiveSeat, now: number): CallRecord {
+  const talkedMs = talkTime(call, seat, now);
+  return {
+    callId: call.id,
+    version: call.version,
+    chatId: seat.inChat ? call.chatId : null,
+    mode: call.conference ? 'conference' : 'one_to_one',
+    direction: seat.isStarter ? 'outgoing' : 'incoming',
+    outcome: talkedMs === null ? outcomeWithoutTalk(call, seat) : 'completed',
+    peerIds: seat.metIds,
+    startedAt: call.startedAt,
+    durationMs: talkedMs ?? 0,
+  };
+}
+
+/** Once the call has ended or they have lost their seat, a person sees no seat but their own. */
+export function stateFor(call: LiveCall, viewer: LiveSeat, now: number): CallState {
+  const open = call.seats.includes(viewer) && call.seats.some(isJoined);
+  const seats = open ? call.seats : [viewer];
+  return {
+    callId: call.id,
+    version: call.version,
+    open,
+    answeredAt: call.answeredAt,
+    seats: seats.map(({ userId, state, deviceId, invitedBy, stay, joinedAt }) => ({
+      userId,
+      state,
+      deviceId,
+      invitedBy: seats.some((seat) => seat.userId === invitedBy) ? invitedBy : null,
+      stay,
+      joinedAt,
+    })),
+    record: recordOf(call, viewer, now),
+  };
+}
