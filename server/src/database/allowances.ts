@@ -12,16 +12,15 @@ export interface Allowance {
  * it used, so a failed guess must be counted in a job that returns.
  */
 export async function spendAllowance(write: Write, key: string, rule: Allowance): Promise<void> {
-  const refusal = (await spendAllowances(write, [key], rule)).get(key);
-  if (refusal) throw refusal;
+  await spendAllowances(write, [key], rule);
 }
 
-/** Uses one of each distinct key's allowance, and returns the refusals of those with none left. */
+/** Uses one of each distinct key's allowance, and returns how much of each is now used. */
 export async function spendAllowances(
   { db, workspaceId, now }: Write,
   keys: readonly string[],
   { limit, windowMs }: Allowance,
-): Promise<Map<string, Refusal>> {
+): Promise<Map<string, number>> {
   if (keys.length === 0) return new Map();
   const rows = await db
     .insertInto('allowances')
@@ -43,8 +42,9 @@ export async function spendAllowances(
     )
     .returning(['key', 'used', 'resetsAt'])
     .execute();
-  const spent = rows.filter(({ used }) => used > limit);
-  return new Map(spent.map(({ key, resetsAt }) => [key, rateLimited(resetsAt - now)]));
+  const spent = rows.find(({ used }) => used > limit);
+  if (spent) throw rateLimited(spent.resetsAt - now);
+  return new Map(rows.map(({ key, used }) => [key, used]));
 }
 
 export const rateLimited = (retryAfterMs: number): Refusal =>

@@ -11,12 +11,13 @@ const SQLITE_ROWS_PER_INSERT = 64;
 
 export function isOneOf(
   { engine }: Pick<Source, 'engine'>,
-  column: string,
+  column: string | RawBuilder<unknown>,
   values: Iterable<string | number>,
 ): RawBuilder<SqlBool> {
+  const subject = typeof column === 'string' ? sql.ref(column) : column;
   return engine === 'postgres'
-    ? sql`${sql.ref(column)} = any(${[...values]})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify([...values])}))`;
+    ? sql`${subject} = any(${[...values]})`
+    : sql`${subject} in (select value from json_each(${JSON.stringify([...values])}))`;
 }
 
 type PostgresType = 'text' | 'bigint' | 'bytea';
@@ -27,11 +28,12 @@ export type BulkInsert<Row> = (source: Source, rows: readonly Row[]) => Promise<
 export function bulkInsert<Table extends keyof Tables>(
   table: Table,
   types: Record<keyof Tables[Table], PostgresType>,
+  onConflict = '',
 ): BulkInsert<Tables[Table]> {
   const columns = Object.keys(types) as (keyof Tables[Table] & string)[];
   const head = `insert into "${table}" (${columns.map((column) => `"${column}"`).join(', ')})`;
   const arrays = columns.map((column, index) => `$${index + 1}::${types[column]}[]`);
-  const postgresText = `${head} select * from unnest(${arrays.join(', ')})`;
+  const postgresText = `${head} select * from unnest(${arrays.join(', ')}) ${onConflict}`;
   const tuple = `(${columns.map(() => '?').join(', ')})`;
   const sqliteTexts: string[] = [];
 
@@ -47,7 +49,7 @@ export function bulkInsert<Table extends keyof Tables>(
       const parameters: unknown[] = [];
       for (const row of chunk) for (const column of columns) parameters.push(row[column]);
       const text = (sqliteTexts[chunk.length] ??=
-        `${head} values ${chunk.map(() => tuple).join()}`);
+        `${head} values ${chunk.map(() => tuple).join()} ${onConflict}`);
       await db.executeQuery(CompiledQuery.raw(text, parameters));
     }
   };

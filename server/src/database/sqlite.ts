@@ -18,7 +18,9 @@ function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
     memoMethod: (text) => connection.prepare(text),
   });
   return {
-    prepare: (text) => statements.memo(text),
+    // A pragma takes effect when it is prepared.
+    prepare: (text) =>
+      text.startsWith('pragma') ? connection.prepare(text) : statements.memo(text),
     close: () => connection.close(),
     get inTransaction() {
       return connection.inTransaction;
@@ -70,7 +72,15 @@ export function openSqlite(file: string, log: Logger): Storage {
       await writer.deleteFrom('pendingEvents').execute();
     },
     async checkpoint() {
-      await sql`pragma wal_checkpoint(TRUNCATE)`.execute(writer);
+      // Waiting for another process's read, such as a backup, would stop this whole process.
+      await writer.connection().execute(async (db) => {
+        await sql`pragma busy_timeout = 0`.execute(db);
+        try {
+          await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db);
+        } finally {
+          await sql`pragma busy_timeout = ${sql.lit(BUSY_TIMEOUT_MS)}`.execute(db);
+        }
+      });
     },
     async vacuum() {
       await sql`vacuum`.execute(writer);

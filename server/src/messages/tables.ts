@@ -1,3 +1,4 @@
+import type { RetentionSeconds } from '@bulkhead/protocol/retention';
 import { sql } from 'kysely';
 import { primaryKey, required, type SchemaTools } from '../database/columns.ts';
 
@@ -15,7 +16,7 @@ export interface MessageRow {
   audienceId: string | null;
   sentAt: number;
   order: number;
-  retentionSeconds: number | null;
+  retentionSeconds: RetentionSeconds;
   /** When the sweep next clears or removes it. */
   sweepAt: number | null;
 }

@@ -1,7 +1,7 @@
 /** A frame handler is plain data, so that the socket can dispatch from a table and a test walk it. */
 import type { RequestFields, RequestResult, SocketRequest } from '@bulkhead/protocol/frames';
 import type { Write } from '../database/write.ts';
-import { confirmCaller } from '../devices/tokens.ts';
+import { asCaller } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
 import type { Services } from '../services.ts';
 import type { Organisation } from '../walls/organisation.ts';
@@ -59,8 +59,7 @@ export function writeAs<Result>(
   { caller, services }: { caller: Caller; services: Pick<Services, 'database' | 'walls'> },
   job: (write: Write, organisation: Organisation) => Promise<Result>,
 ): Promise<Result> {
-  return services.database.write(caller.workspaceId, async (write) => {
-    await confirmCaller(write, caller);
-    return job(write, await services.walls.inWrite(write));
-  });
+  return asCaller(services, caller, async (write) =>
+    job(write, await services.walls.inWrite(write)),
+  );
 }

@@ -2,6 +2,7 @@ import { Refusal } from '@bulkhead/protocol/errors';
 import type { Envelope } from '@bulkhead/protocol/frames';
 import { MAX_STAGED_BYTES } from '@bulkhead/protocol/limits/messages';
 import type { Caller } from '../http/access.ts';
+import type { Feed } from '../mailbox/feed.ts';
 import type { Link } from './link.ts';
 import type { EndCode } from './live.ts';
 
@@ -15,6 +16,7 @@ export class Session {
   readonly caller: Caller;
   readonly mode: SessionMode;
   readonly link: Link;
+  feed: Feed | undefined;
   #staged: Map<string, { envelopes: Envelope[]; bytes: number }> | undefined;
   #stagedBytes = 0;
 

@@ -16,6 +16,7 @@ import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { Services } from '../services.ts';
+import { announceChange } from './announcements.ts';
 import { Connection, type SocketContext } from './connection.ts';
 import { FRAME_HANDLERS } from './frameTable.ts';
 
@@ -35,14 +36,16 @@ export function registerSocket(app: FastifyInstance, services: Services): void {
     handlers: new Map(FRAME_HANDLERS.map((handler) => [handler.request.event, handler])),
     inTurn: pLimit(MAX_CONCURRENT_HELLOS),
   };
+  services.walls.subscribe((change) => announceChange(services, change));
   const connections = new Map<WebSocket, Connection>();
-  const server = new WebSocketServer({
+  const options = {
     noServer: true,
     path: SOCKET_PATH,
     maxPayload: MAX_SOCKET_MESSAGE_BYTES,
     clientTracking: false,
     closeTimeout: CLOSE_TIMEOUT_MS,
-  });
+  };
+  const server = new WebSocketServer(options);
 
   // Shared by every socket, which saves each of them its own closures.
   function onMessage(this: WebSocket, bytes: Buffer): void {

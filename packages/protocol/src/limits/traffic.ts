@@ -34,7 +34,9 @@ export const MAX_WAITING_BYTES_PER_SENDER = 64 * MIB;
 export const MAILBOX_AUDIT_BYTES = 16 * MIB;
 
 /** Claims by one person on one device. A broadcast claims from many devices, but once from each. */
-export const PREKEY_CLAIM_ALLOWANCE = { limit: 30, windowMs: HOUR_MS };
+export const PREKEY_CLAIM_ALLOWANCE = { limit: 200, windowMs: HOUR_MS };
+/** Of those, how many get a one-time prekey. The rest get the fallback. */
+export const ONE_TIME_PREKEYS_PER_CLAIMANT = 10;
 /** Per person. */
 export const CHAT_CHANGE_ALLOWANCE = { limit: 600, windowMs: HOUR_MS };
 export const BROADCAST_ALLOWANCE = { limit: 120, windowMs: HOUR_MS };

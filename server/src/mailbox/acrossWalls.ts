@@ -1,0 +1,92 @@
+/** Finds and drops the waiting mail that a change to the organisation has put behind a wall. */
+import { addressOf } from '@bulkhead/protocol/chatId';
+import { broadcastReaches, type ReachFacts, reaches } from '@bulkhead/protocol/reach';
+import { sql } from 'kysely';
+import { loadBroadcastTargets } from '../broadcasts/targets.ts';
+import { isOneOf } from '../database/bulk.ts';
+import type { Source, Write } from '../database/write.ts';
+import { messageKey } from '../messages/ledger.ts';
+import type { OrganisationChange } from '../walls/change.ts';
+import { dropMail } from './dropping.ts';
+import type { Routing } from './routing.ts';
+import type { MailRow } from './tables.ts';
+
+type Walled = Pick<MailRow, 'deviceId' | 'seq' | 'kind'>;
+
+/** A suspension is not a wall: what was sent before it still waits for its recipient. */
+function ignoringSuspension({ people, groups }: ReachFacts): ReachFacts {
+  return {
+    groups,
+    people: {
+      get(id) {
+        const person = people.get(id);
+        return person?.status === 'suspended' ? { ...person, status: 'active' } : person;
+      },
+    },
+  };
+}
+
+export async function findWalledMail(
+  source: Source,
+  change: OrganisationChange,
+): Promise<Walled[]> {
+  const { workspaceId, narrowedIds } = change;
+  if (narrowedIds.size === 0) return [];
+  const candidates = await source.db
+    .selectFrom('mail')
+    .innerJoin('devices', 'devices.id', 'mail.deviceId')
+    .select(['deviceId', 'seq', 'kind', 'senderId', 'chatId', 'messageId', 'devices.userId'])
+    .where('devices.workspaceId', '=', workspaceId)
+    .where('senderId', 'is not', null)
+    .where((row) =>
+      row.or([isOneOf(source, 'senderId', narrowedIds), isOneOf(source, 'userId', narrowedIds)]),
+    )
+    .$narrowType<{ senderId: string }>()
+    .execute();
+
+  const broadcastKeyOf = ({
+    chatId,
+    senderId,
+    messageId,
+  }: (typeof candidates)[0]): string | null =>
+    chatId && messageId && addressOf(chatId).type === 'broadcast'
+      ? messageKey(senderId, messageId)
+      : null;
+  const broadcastKeys = new Set(candidates.flatMap((row) => broadcastKeyOf(row) ?? []));
+  const targets = await loadBroadcastTargets(source, broadcastKeys);
+  const facts = ignoringSuspension(change.after);
+
+  return candidates.filter((row) => {
+    const { senderId, userId, kind } = row;
+    if (senderId === userId) return false;
+    const broadcastKey = broadcastKeyOf(row);
+    if (broadcastKey) return !broadcastReaches(facts, senderId, userId, targets.get(broadcastKey));
+    if (reaches(facts, senderId, userId)) return false;
+    const followsBroadcasts = kind === 'control' || kind === 'notice';
+    return !(
+      followsBroadcasts &&
+      (broadcastReaches(facts, senderId, userId) || broadcastReaches(facts, userId, senderId))
+    );
+  });
+}
+
+export async function dropWalledMail(
+  write: Write,
+  routing: Routing,
+  change: OrganisationChange,
+): Promise<void> {
+  const walled = await findWalledMail(write, change);
+  if (walled.length === 0) return;
+  const deviceIds = new Set(walled.map(({ deviceId }) => deviceId));
+  const places = walled.map(({ deviceId, seq }) => `${deviceId}${seq}`);
+  await dropMail(
+    write,
+    routing,
+    (row) =>
+      row.and([
+        isOneOf(write, 'deviceId', deviceIds),
+        isOneOf(write, sql`"deviceId" || seq`, places),
+      ]),
+    'no_reach',
+  );
+}

@@ -1,0 +1,33 @@
+import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
+import { bulkInsert } from '../database/bulk.ts';
+import type { Write } from '../database/write.ts';
+import type { FaultRow } from './tables.ts';
+
+const saveFaults = bulkInsert(
+  'deliveryFaults',
+  {
+    workspaceId: 'text',
+    messageKey: 'text',
+    deviceId: 'text',
+    attempt: 'bigint',
+    state: 'text',
+    forgetAt: 'bigint',
+  },
+  'on conflict ("messageKey", "deviceId") do update set attempt = excluded.attempt, state = excluded.state',
+);
+
+export function recordFaults(
+  write: Write,
+  state: FaultRow['state'],
+  faults: readonly Pick<FaultRow, 'messageKey' | 'deviceId' | 'attempt'>[],
+): Promise<void> {
+  const shared = {
+    workspaceId: write.workspaceId,
+    state,
+    forgetAt: write.now + ENVELOPE_LIFETIME_MS,
+  };
+  return saveFaults(
+    write,
+    faults.map((fault) => ({ ...fault, ...shared })),
+  );
+}
