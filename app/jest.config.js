@@ -1,0 +1,33 @@
+const standIn = (name) => `<rootDir>/test/standIns/${name}`;
+
+/** Packages that ship only as ES modules or as source. */
+const NEEDS_BABEL = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  '@expo',
+  '@reduxjs',
+  '@scure',
+  '@noble',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${NEEDS_BABEL.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.ts'],
+  // Only native code is replaced. The app's own phone adapters run as they are.
+  moduleNameMapper: {
+    '^node:sqlite$': standIn('nodeSqlite'),
+    '^@op-engineering/op-sqlite$': standIn('opSqlite'),
+    '^react-native-keychain$': standIn('keychain'),
+    '^react-native-notify-kit$': standIn('notifyKit'),
+  },
+};

@@ -1,0 +1,1 @@
+export { onNotificationOpened } from './tray.web';

@@ -1,0 +1,2 @@
+/** Jest 29 does not know this built-in module by name. */
+export const { DatabaseSync } = process.getBuiltinModule('node:sqlite');
