@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Short-lived TURN credentials for one device in one call. */
+/** Short-lived TURN credentials for one person in one call. */
 export const relayAccess = z.object({
   urls: z.array(z.string().regex(/^turns?:/)).min(1),
   username: z.string(),

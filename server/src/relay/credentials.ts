@@ -1,6 +1,6 @@
 /**
  * Time-limited TURN credentials in the form that coturn's `use-auth-secret` checks: the username
- * carries its expiry, and the password is its HMAC. The call and the device appear only as keyed
+ * carries its expiry, and the password is its HMAC. The call and the person appear only as keyed
  * tags, so a relay's log names nobody and links no two calls.
  */
 import { createHmac } from 'node:crypto';
@@ -9,13 +9,13 @@ import { RELAY_ACCESS_LIFETIME_MS } from '@bulkhead/protocol/limits/media';
 export interface RelayUser {
   workspaceId: string;
   callId: string;
-  deviceId: string;
+  userId: string;
 }
 
 export interface Ticket {
   expiresAt: number;
   call: string;
-  /** One device in one call. */
+  /** One person in one call. */
   holder: string;
 }
 
@@ -26,9 +26,9 @@ export const passwordFor = (secret: string, username: string): string =>
   createHmac('sha1', secret).update(username).digest('base64');
 
 export function usernameFor(secret: string, user: RelayUser, now: number): string {
-  const { workspaceId, callId, deviceId } = user;
+  const { workspaceId, callId, userId } = user;
   const expiry = Math.floor((now + RELAY_ACCESS_LIFETIME_MS) / 1000);
-  return `${expiry}:${tag(secret, workspaceId, callId)}-${tag(secret, workspaceId, callId, deviceId)}`;
+  return `${expiry}:${tag(secret, workspaceId, callId)}-${tag(secret, workspaceId, callId, userId)}`;
 }
 
 export function readTicket(username: string): Ticket | null {

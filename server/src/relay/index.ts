@@ -10,7 +10,7 @@ export type RelaySettings =
   | { kind: 'external'; urls: string[]; secret: string };
 
 export interface Relay {
-  /** The caller has already checked that this device belongs in this call. */
+  /** The caller has already checked that this person belongs in this call. */
   issue(user: RelayUser): RelayAccess;
   /** Open allocations, or null when the relay is another program's. */
   allocations(): number | null;

@@ -5,7 +5,7 @@
  */
 import { randomInt } from 'node:crypto';
 import {
-  MAX_ALLOCATIONS_PER_DEVICE,
+  MAX_ALLOCATIONS_PER_PERSON,
   MAX_RELAY_ALLOCATIONS,
   MAX_RELAY_STRANGERS,
   MAX_RELAYED_BYTES_PER_SECOND,
@@ -17,8 +17,8 @@ import type { Clock } from '../clock.ts';
 import { passwordFor, readTicket, type Ticket } from './credentials.ts';
 import { createTurnSession, type PendingAllocation, type TurnSession } from './turnSession.ts';
 
-/** Reserved for documentation (RFC 5737), so it can never be mistaken for a real host. */
-const RELAYED_IP = '192.0.2.1';
+/** Only a label inside TURN messages, and reserved for documentation (RFC 5737). */
+const RELAYED_IP = '203.0.113.1';
 const LOWEST_PORT = 1024;
 const PORT_COUNT = 65_536;
 
@@ -47,6 +47,10 @@ export class Switchboard {
 
   get allocations(): number {
     return this.#byPort.size;
+  }
+
+  get strangers(): number {
+    return this.#strangers.size;
   }
 
   receive(packet: Uint8Array, source: Address): void {
@@ -115,7 +119,7 @@ export class Switchboard {
     const held = this.#heldBy.get(ticket?.holder ?? '') ?? 0;
     if (
       !ticket ||
-      held >= MAX_ALLOCATIONS_PER_DEVICE ||
+      held >= MAX_ALLOCATIONS_PER_PERSON ||
       this.allocations >= MAX_RELAY_ALLOCATIONS
     ) {
       return pending.reject();

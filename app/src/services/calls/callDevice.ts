@@ -1,7 +1,7 @@
 /** Turns the phase of a call into sounds, an audio session and a notification. */
 import type { CallDevice, DeviceEvent, DevicePhase } from '@bulkhead/client/calls/media/index';
-import { RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import { HeldEvents } from '../platform/heldEvents';
+import { previewsWanted } from '../push/preferences';
 import { createAudioSession } from './audioSession';
 import { createCallNotification } from './callNotification';
 import { startBackgroundTimer } from './callWindow';
@@ -12,7 +12,8 @@ const events = new HeldEvents<DeviceEvent>();
 const audio = createAudioSession(events.emit);
 const showNotification = createCallNotification((event) => {
   // There may be no engine yet to stop the ringing.
-  if (event.kind === 'action' && event.action === 'decline') stopRinging(event.callId);
+  const declined = event.kind === 'action' && event.action === 'decline';
+  if (declined && current.kind === 'incoming') present({ kind: 'idle' });
   events.emit(event);
 });
 let current: DevicePhase = { kind: 'idle' };
@@ -32,7 +33,8 @@ function present(phase: DevicePhase): void {
   if (oldSound && oldSound !== newSound) audio.play(null);
   if (inCall(phase) !== inCall(previous)) audio.setInCall(inCall(phase));
   if (newSound && oldSound !== newSound) audio.play(newSound);
-  showNotification(phase);
+  const nameless = phase.kind === 'incoming' && !previewsWanted.get();
+  showNotification(nameless ? { ...phase, callerName: null } : phase);
 }
 
 export const callDevice: CallDevice = {
@@ -41,14 +43,3 @@ export const callDevice: CallDevice = {
   subscribe: events.listen,
   startTimer: startBackgroundTimer,
 };
-
-/** Rings before the engine runs, as after a cold start under app lock. It stops by itself. */
-export function ring(call: { callId: string; callerName: string | null }): void {
-  if (current.kind !== 'idle') return;
-  present({ kind: 'incoming', ...call });
-  startBackgroundTimer(RING_TIMEOUT_MS, () => stopRinging(call.callId));
-}
-
-export function stopRinging(callId: string): void {
-  if (current.kind === 'incoming' && current.callId === callId) present({ kind: 'idle' });
-}

@@ -1,9 +1,8 @@
 /** Credentials open new allocations for this long. An open allocation outlives them. */
 export const RELAY_ACCESS_LIFETIME_MS = 10 * 60_000;
-export const RELAY_ACCESS_RENEWAL_MS = RELAY_ACCESS_LIFETIME_MS / 2;
 
 /** One per link, network and restart: those of a lost network linger until they go idle. */
-export const MAX_ALLOCATIONS_PER_DEVICE = 256;
+export const MAX_ALLOCATIONS_PER_PERSON = 256;
 export const MAX_RELAY_ALLOCATIONS = 20_000;
 /** Addresses that have been challenged and not yet answered. The oldest makes room. */
 export const MAX_RELAY_STRANGERS = 2048;

@@ -48,7 +48,7 @@ export interface Mesh {
   /** On hold nothing is sent or played, and the others see it. */
   setHeld(held: boolean): void;
   /**
-   * Takes renewed credentials and at once restarts the links that are down. Call it whenever the
+   * Takes renewed credentials and hurries the links that are down. Call it whenever the
    * socket comes back, and before the credentials expire.
    */
   resume(relay: RelayAccess): void;

@@ -127,13 +127,17 @@ export class Link {
     this.#negotiation.restart();
   }
 
+  /** Signals and credentials work again, so whatever was waiting for either need wait no longer. */
+  resume(): void {
+    const { hasAddress, heard } = this.#negotiation;
+    if (hasAddress && !heard) this.#negotiation.announce();
+    if (!hasAddress && this.state === 'reconnecting') this.restart();
+  }
+
   tick(): void {
     if (this.#closed) return;
     this.#presence.tick();
-    const due = this.#verified
-      ? this.#monitor.needsReading(this.#presence.peer.sending)
-      : this.#connection.connectionState === 'connected';
-    if (due) this.#read();
+    if (!this.#verified || this.#monitor.needsReading(this.#presence.peer.sending)) this.#read();
     this.#retry();
   }
 
@@ -164,7 +168,9 @@ export class Link {
   }
 
   async #takeReading(): Promise<void> {
-    if (this.#closed) return;
+    // WebRTC caches its certificate statistics, and asking too early caches their absence.
+    const shookHands = ['connected', 'failed'].includes(this.#connection.connectionState);
+    if (this.#closed || !(this.#verified || shookHands)) return;
     const askedAt = performance.now();
     const expectsAudio = this.#presence.peer.sending;
     // Reading fails only when the connection closes meanwhile.

@@ -48,7 +48,6 @@ export interface RtcStats {
 
 export interface RtcConnection {
   readonly connectionState: string;
-  readonly iceGatheringState: string;
   createDataChannel(
     label: string,
     options: { negotiated: true; id: number; ordered: false; maxRetransmits: number },

@@ -81,7 +81,7 @@ export class RtcMesh implements Mesh {
 
   resume(relay: RelayAccess): void {
     this.#relay = relay;
-    for (const link of this.#links.values()) if (link.state !== 'connected') link.restart();
+    for (const link of this.#links.values()) link.resume();
   }
 
   close(): void {
