@@ -27,6 +27,7 @@ module.exports = {
   moduleNameMapper: {
     '^node:sqlite$': standIn('nodeSqlite'),
     '^@op-engineering/op-sqlite$': standIn('opSqlite'),
+    '^react-native-biometrics$': standIn('biometrics'),
     '^react-native-keychain$': standIn('keychain'),
     '^react-native-notify-kit$': standIn('notifyKit'),
   },

@@ -12,6 +12,7 @@ export async function getGenericPassword({ service }) {
   if (entry?.accessControl && phone.biometricPrompt === 'cancelled') {
     throw Object.assign(new Error('User canceled the operation.'), { code: 'E_AUTH_CANCELED' });
   }
+  if (entry?.accessControl && phone.biometricPrompt === 'enrolmentChanged') return false;
   return entry ?? false;
 }
 

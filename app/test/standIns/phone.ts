@@ -8,7 +8,7 @@ let folder: string | undefined;
 export const phone = {
   keychain: new Map<string, { username: string; password: string; accessControl?: string }>(),
   /** What the next biometric prompt ends in. */
-  biometricPrompt: 'matches' as 'matches' | 'cancelled',
+  biometricPrompt: 'matches' as 'matches' | 'cancelled' | 'enrolmentChanged',
   managedConfig: {} as Record<string, string>,
   tray: new Map<string, { title: string; body?: string; android: { timeoutAfter?: number } }>(),
   capture: { block: false, hideInSwitcher: false },

@@ -56,6 +56,3 @@ jest.mock(
 );
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => undefined) }));
 jest.mock('react-native-passkey', () => ({ Passkey: { isSupported: () => true } }));
-jest.mock('react-native-biometrics', () =>
-  jest.fn(() => ({ isSensorAvailable: async () => ({ available: true }) })),
-);

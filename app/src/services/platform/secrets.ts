@@ -32,5 +32,6 @@ export const secrets = keychainSecrets({
 });
 
 export async function deleteAllSecrets(): Promise<void> {
-  for (const service of await getAllGenericPasswordServices()) await secrets.delete(service);
+  const services = await getAllGenericPasswordServices({ skipUIAuth: true });
+  for (const service of services) await secrets.delete(service);
 }

@@ -1,6 +1,6 @@
 /** Secrets wrapped under a key that scripts can use but never read. */
 import type { Secrets } from '@bulkhead/client/platform';
-import { NONCE_BYTES } from '@bulkhead/crypto';
+import { NONCE_BYTES } from '@bulkhead/crypto/primitives';
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface Schema extends DBSchema {
