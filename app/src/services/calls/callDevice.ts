@@ -1,15 +1,14 @@
 /** Turns the phase of a call into sounds, an audio session and a notification. */
 import type { CallDevice, DeviceEvent, DevicePhase } from '@bulkhead/client/calls/media/index';
-import { HeldEvents } from '../platform/heldEvents';
+import { Emitter } from '@bulkhead/client/observable';
 import { previewsWanted } from '../push/preferences';
 import { createAudioSession } from './audioSession';
 import { createCallNotification } from './callNotification';
 import { startBackgroundTimer } from './callWindow';
 import type { CallSound } from './types';
 
-// Accept can be pressed while the app is still starting, or locked.
-const events = new HeldEvents<DeviceEvent>();
-const audio = createAudioSession(events.emit);
+const events = new Emitter<DeviceEvent>();
+const audio = createAudioSession((event) => events.emit(event));
 const showNotification = createCallNotification((event) => {
   // There may be no engine yet to stop the ringing.
   const declined = event.kind === 'action' && event.action === 'decline';
@@ -40,6 +39,6 @@ function present(phase: DevicePhase): void {
 export const callDevice: CallDevice = {
   present,
   selectRoute: (route) => audio.selectRoute(route),
-  subscribe: events.listen,
+  subscribe: events.subscribe,
   startTimer: startBackgroundTimer,
 };

@@ -11,7 +11,9 @@ import notifee, {
   EventType,
 } from 'react-native-notify-kit';
 import { t } from '../../translations';
+import { reportFault } from '../platform/faults';
 import { inForeground } from '../platform/foreground';
+import { literalText } from '../push/literalText';
 import { onNotificationEvent } from '../push/notificationEvents';
 import type { Emit, ShowNotification } from './types';
 
@@ -48,7 +50,7 @@ async function showIncoming(callId: string, callerName: string | null): Promise<
   await notifee.displayNotification({
     id: INCOMING,
     title: t('callNotifications.incoming'),
-    ...(callerName !== null && { body: callerName }),
+    ...(callerName !== null && { body: literalText(callerName) }),
     data: { callId },
     ios: { categoryId: INCOMING, sound: 'default' },
     android: {
@@ -107,7 +109,7 @@ export function createCallNotification(emit: Emit): ShowNotification {
   }
 
   // A call must go on where the system refuses its notification.
-  const refresh = inTurn(() => update().catch(() => undefined));
+  const refresh = inTurn(() => update().catch(reportFault));
   inForeground.subscribe(refresh);
   // The service lasts until it is stopped, and keeps JavaScript's timers running meanwhile.
   if (Platform.OS === 'android')
