@@ -4,7 +4,7 @@ import { appendAudit, type AuditEvent } from '../audit/log.ts';
 import type { Write } from '../database/write.ts';
 import { confirmCaller } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices } from '../services.ts';
 import type { OrganisationChange } from '../walls/change.ts';
 import type { Edit } from '../walls/edits.ts';
 import { requireAdmin } from '../walls/gate.ts';
@@ -25,7 +25,7 @@ export interface AdminWrite {
 
 /** Runs an admin's action in one write, provided that they are still an admin when it begins. */
 export function asAdmin<Result>(
-  { database, walls }: Pick<Services, 'database' | 'walls'>,
+  { database, walls }: Pick<CoreServices, 'database' | 'walls'>,
   actor: Actor,
   job: (admin: AdminWrite) => Promise<Result>,
 ): Promise<Result> {

@@ -2,7 +2,7 @@ import type { ShownInvite } from '@bulkhead/protocol/adminValues';
 import { MAX_NAME_CHARACTERS } from '@bulkhead/protocol/limits/accounts';
 import { deliverInvites } from '../accounts/inviteMail.ts';
 import type { Invite } from '../accounts/invites.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices } from '../services.ts';
 import { known } from '../walls/gate.ts';
 
 /** Stands in until the person chooses a name. */
@@ -11,7 +11,7 @@ export const nameFromEmail = (email: string): string =>
 
 /** Emails the invites, and returns those that the admin must pass on instead. */
 export async function sendOrShow(
-  services: Services,
+  services: CoreServices,
   workspaceId: string,
   invites: Invite[],
 ): Promise<ShownInvite[]> {

@@ -1,15 +1,19 @@
 /** What a change would cut and open, worked out on a version that is never stored. */
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ChangePreview, ReachShift } from '@bulkhead/protocol/adminChanges';
+import { isPresent } from '@bulkhead/protocol/calls';
 import {
   MAX_LOSSES_NAMED_PER_PERSON,
   MAX_PEOPLE_NAMED,
   MAX_PREVIEW_CHECKS,
 } from '@bulkhead/protocol/limits/admin';
 import { mayBroadcastTo, reaches } from '@bulkhead/protocol/reach';
+import { loadCalls } from '../calls/store.ts';
+import { countAffected } from '../chats/walls.ts';
+import type { Queries } from '../database/schema.ts';
 import { groupLabel, groupmateIds } from '../directory/contacts.ts';
 import { byName, firstByName } from '../directory/listing.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices } from '../services.ts';
 import type { OrganisationChange } from '../walls/change.ts';
 import type { Organisation, Person } from '../walls/organisation.ts';
 import { firstPeople, personLabel } from './views.ts';
@@ -78,8 +82,19 @@ function broadcastRightsLost({
   return { total: rights.length, rights: rights.slice(0, MAX_PEOPLE_NAMED) };
 }
 
+async function countCallsCut(
+  db: Queries,
+  { workspaceId, after }: OrganisationChange,
+): Promise<number> {
+  const calls = await loadCalls({ db, workspaceId }, 'workspace');
+  return calls
+    .map(({ seats }) => seats.filter(isPresent))
+    .filter((seats) => seats.some((a) => seats.some((b) => !reaches(after, a.userId, b.userId))))
+    .length;
+}
+
 export async function previewOf(
-  { database, messaging, calls }: Services,
+  { database }: CoreServices,
   change: OrganisationChange,
 ): Promise<ChangePreview> {
   const { before, after } = change;
@@ -88,7 +103,7 @@ export async function previewOf(
     lost: await shift(before, after, change.narrowedIds),
     gained: await shift(after, before, change.widenedIds),
     broadcastRightsLost: broadcastRightsLost(change),
-    ...(await messaging.chats.countAffected(database.read, change)),
-    calls: await calls.countAffected(database.read, change),
+    ...(await countAffected(database, change)),
+    calls: await countCallsCut(database.read, change),
   };
 }

@@ -3,12 +3,12 @@ import { issueInvites } from '../accounts/invites.ts';
 import { asAdmin, requireVersion, type Actor } from '../admin/adminWrite.ts';
 import { sendOrShow } from '../admin/invitations.ts';
 import { previewOf } from '../admin/preview.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices } from '../services.ts';
 import { changesNothing } from '../walls/change.ts';
 import { planImport } from './plan.ts';
 
 export async function importMembers(
-  services: Services,
+  services: CoreServices,
   actor: Actor,
   {
     file,

@@ -1,6 +1,10 @@
 /** Turns a CSV file into its heading row and the rows below, numbered as a spreadsheet does. */
 import type { ImportError } from '@bulkhead/protocol/adminImport';
-import { MAX_IMPORT_ROWS, MAX_ROWS_ABOVE_HEADINGS } from '@bulkhead/protocol/limits/admin';
+import {
+  MAX_IMPORT_BYTES,
+  MAX_IMPORT_ROWS,
+  MAX_ROWS_ABOVE_HEADINGS,
+} from '@bulkhead/protocol/limits/admin';
 import { CsvError, parse } from 'csv-parse/sync';
 import { ensureString } from 'ensure-string';
 import { findColumns, type Columns } from './columns.ts';
@@ -65,6 +69,9 @@ function findLayout(text: string): Layout | undefined {
 }
 
 export function readSheet(file: Uint8Array): Sheet | ImportError {
+  if (file.length > MAX_IMPORT_BYTES) {
+    return { row: 1, message: `A file can have ${MAX_IMPORT_BYTES / 2 ** 20} MB. Split this one` };
+  }
   const text = ensureString(file);
   if (text.includes('\0')) {
     return { row: 1, message: 'This is not a CSV file. In Excel, use Save As and "CSV UTF-8"' };

@@ -3,7 +3,13 @@
  * checks, and gets the same refusal whether the id is out of reach or invented.
  */
 import { Refusal } from '@bulkhead/protocol/errors';
-import { broadcastReaches, firstConflict, mayBroadcastTo, reaches } from '@bulkhead/protocol/reach';
+import {
+  broadcastReaches,
+  firstConflict,
+  mayBroadcastTo,
+  maySitTogether,
+  reaches,
+} from '@bulkhead/protocol/reach';
 import { isActiveAdmin, type Organisation, type Person } from './organisation.ts';
 
 export const forbidden = (): Refusal => new Refusal('forbidden');
