@@ -65,9 +65,16 @@ export class Switchboard {
       if (!seatOf(existing, caller.userId)?.isStarter) throw forbidden();
       return callId;
     }
-    requireEveryPair(this.#organisation, caller.userId, invited.userIds);
     if (invited.userIds.includes(caller.userId)) throw new Refusal('invalid_request');
-    const crossed = this.#crossedCall(caller.userId, chatId, invited.userIds);
+    // A suspended member keeps their place in a chat, and must not stop the others from calling.
+    const userIds = invited.userIds.filter(
+      (userId) =>
+        !invited.chatMemberIds.includes(userId) ||
+        this.#organisation.people.get(userId)?.status !== 'suspended',
+    );
+    if (userIds.length === 0) throw forbidden();
+    requireEveryPair(this.#organisation, caller.userId, userIds);
+    const crossed = this.#crossedCall(caller.userId, chatId, userIds);
     if (crossed) {
       this.#leaveOtherCalls(caller, null, crossed);
       if (this.#canContinue(crossed)) {
@@ -88,7 +95,7 @@ export class Switchboard {
     this.#calls.set(callId, call);
     this.#touch(call);
     join(call, addSeat(call, caller.userId, true), caller.deviceId, this.#now);
-    this.add(caller, callId, invited);
+    this.add(caller, callId, { ...invited, userIds });
     return callId;
   }
 

@@ -1,6 +1,7 @@
 /** Calls as the screens and the phone see them: things to observe, and things to do. */
 import { addToCall } from '@bulkhead/protocol/calls';
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
+import { RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import type { CallHost } from '../callHost.ts';
 import { UntrustedKeys } from '../errors.ts';
 import { Signal, type Observable } from '../observable.ts';
@@ -47,6 +48,8 @@ export class Calls {
   readonly #history: CallHistory;
   readonly #driver: CallDriver;
   readonly #subscriptions: (() => void)[];
+  /** Pressed on the notification while the app was starting, before the call showed here. */
+  #earlyAction: { event: DeviceEvent & { kind: 'action' }; until: number } | null = null;
 
   constructor(host: CallHost, media: CallMedia) {
     this.#host = host;
@@ -79,7 +82,8 @@ export class Calls {
     if (this.#findHeld(userIds)) return this.#obstacle.set('untrusted_keys');
     if (!(await this.#mayTalk())) return;
     const directId = userIds.length === 1 ? directChatIdOf(this.#host.me.userId, firstId) : null;
-    this.#driver.dispatch({ type: 'dial', chatId: chatId ?? directId, userIds });
+    const isMyChat = chatId !== null && this.#host.chatMemberIds(chatId) !== null;
+    this.#driver.dispatch({ type: 'dial', chatId: isMyChat ? chatId : directId, userIds });
   }
 
   /** Answers the call that rings, or joins one of `ongoing`. */
@@ -158,10 +162,11 @@ export class Calls {
       setIfChanged(this.#routes, { available: event.available, selected: event.selected });
     } else if (event.kind === 'interruption') {
       this.#driver.dispatch({ type: 'hold', held: event.interrupted });
-    } else if (event.callId === this.#current.get()?.callId) {
-      if (event.action !== 'accept') this.hangUp();
-      else this.accept(event.callId).catch(reportUnlessExpected(this.#host));
-    }
+    } else if (event.callId !== this.#current.get()?.callId) {
+      this.#earlyAction = { event, until: this.#host.clock.monotonic() + RING_TIMEOUT_MS };
+    } else if (event.action === 'accept') {
+      this.accept(event.callId).catch(reportUnlessExpected(this.#host));
+    } else this.hangUp();
   }
 
   #showEnd(reason: EndReason): void {
@@ -177,6 +182,10 @@ export class Calls {
     setIfChanged(this.#current, call);
     setIfChanged(this.#ongoing, ongoingCallsOf(state, me.userId));
     setIfChanged(this.#phase, this.#phaseOf(call));
+    const early = this.#earlyAction;
+    if (!early || early.event.callId !== call?.callId) return;
+    this.#earlyAction = null;
+    if (clock.monotonic() < early.until) this.#hearDevice(early.event);
   }
 
   #phaseOf(call: CallView | null): DevicePhase {

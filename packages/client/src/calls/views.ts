@@ -32,6 +32,7 @@ export interface ParticipantView {
 
 export interface CallView {
   callId: string;
+  myId: string;
   status: CallStatus;
   chatId: string | null;
   /** Who invited me. Null if I started the call. */
@@ -124,6 +125,7 @@ export function callViewOf(state: MachineState, myId: string, now: number): Call
     session.links.some((link) => link.deviceId === deviceId && link.verified);
   return {
     callId: session.callId,
+    myId,
     status,
     chatId: invitation ? invitation.chatId : (dialled?.chatId ?? null),
     callerId: invitation?.from?.userId ?? null,
