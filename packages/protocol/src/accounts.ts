@@ -238,8 +238,8 @@ export const listDevices = endpoint({
   response: z.object({
     devices: z.array(linkedDevice),
     chain: z.array(chainEntry),
-    /** Revoked devices of this identity, whether or not the chain says so yet. */
-    revokedDeviceIds: z.array(id),
+    /** Every revoked device, whether or not the chain says so, with the chain's length then. */
+    revoked: z.array(z.object({ deviceId: id, chainLength: z.int() })),
   }),
 });
 

@@ -6,11 +6,11 @@ import type { Queries } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
 import { hashSecret } from '../secrets.ts';
-import type { Services } from '../services.ts';
+import type { CoreServices } from '../services.ts';
 
 const TOKEN_BYTES = 32;
 
-type TokenServices = Pick<Services, 'database' | 'clock'>;
+type TokenServices = Pick<CoreServices, 'database' | 'clock'>;
 
 export const authenticate = (services: TokenServices, token: string): Promise<Caller> =>
   callerOf(services, hashSecret(token));
@@ -22,6 +22,17 @@ export const callerOf = ({ database, clock }: TokenServices, tokenHash: string):
 /** For a write that must not happen if the caller was cut off while the request was on its way. */
 export const confirmCaller = (write: Write, caller: Caller): Promise<Caller> =>
   readCaller(write.db, write.now, caller.tokenHash);
+
+/** Runs `job` in a write of the caller's workspace, once the caller is confirmed. */
+export const asCaller = <Result>(
+  { database }: Pick<CoreServices, 'database'>,
+  caller: Caller,
+  job: (write: Write) => Promise<Result>,
+): Promise<Result> =>
+  database.write(caller.workspaceId, async (write) => {
+    await confirmCaller(write, caller);
+    return job(write);
+  });
 
 async function readCaller(db: Queries, now: number, tokenHash: string): Promise<Caller> {
   const row = await db
@@ -35,7 +46,7 @@ async function readCaller(db: Queries, now: number, tokenHash: string): Promise<
     .executeTakeFirst();
   if (!row) throw signInAgain();
   const { status, deviceStatus, voided, expiresAt, ...caller } = row;
-  if (deviceStatus === 'revoked') throw status === 'removed' ? accountRemoved() : deviceRevoked();
+  if (deviceStatus === 'revoked') throw refusalForRevoked(status);
   requireGoodStanding(status);
   if (voided || (expiresAt !== null && expiresAt <= now)) throw signInAgain();
   return { ...caller, deviceStatus, tokenHash };
@@ -43,8 +54,11 @@ async function readCaller(db: Queries, now: number, tokenHash: string): Promise<
 
 const signInAgain = (): Refusal => new Refusal('unauthenticated', 'Sign in again');
 const accountRemoved = (): Refusal => new Refusal('account_removed', 'This account was removed');
-export const deviceRevoked = (): Refusal =>
-  new Refusal('device_revoked', 'This device was revoked');
+
+export const refusalForRevoked = (status: MemberStatus): Refusal =>
+  status === 'removed'
+    ? accountRemoved()
+    : new Refusal('device_revoked', 'This device was revoked');
 
 export function requireGoodStanding(status: MemberStatus): void {
   if (status === 'removed') throw accountRemoved();

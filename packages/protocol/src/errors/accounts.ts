@@ -24,4 +24,6 @@ export const ACCOUNT_ERRORS = {
   /** The workspace keeps browsers to the Admin tab. */
   browser_not_allowed: 403,
   workspace_code_taken: 409,
+  /** The request did not come over TLS, directly or through a declared proxy. */
+  tls_required: 403,
 } as const;

@@ -18,6 +18,8 @@ export const MAX_HANDOVER_BYTES = 16 * MIB;
 export const MAX_PASSKEYS_PER_PERSON = 10;
 /** Waiting devices, and admin-only browsers, per person. A newer one displaces the oldest. */
 export const MAX_UNCHAINED_DEVICES = 5;
+/** A request waits for this many invites to be mailed. If they went, the rest follow after it. */
+export const MAX_INVITES_AWAITED = 20;
 export const MAX_WAITING_TRIAL_REQUESTS = 10_000;
 
 export const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -37,11 +39,21 @@ export interface Rate {
   perMs: number;
 }
 
-/** Per network address. Generous, because a whole office shares one. */
-export const PUBLIC_REQUEST_RATE: Rate = { name: 'public', count: 1200, perMs: MINUTE_MS };
+/** Defaults for each node's flood limits. An address gets plenty, because an office shares one. */
+export const PUBLIC_REQUESTS_PER_MINUTE = 1200;
+export const DEVICE_REQUESTS_PER_MINUTE = 3000;
+/** Addresses and devices whose requests a node counts at once. */
+export const MAX_COUNTED_CLIENTS = 100_000;
+
+/** Per network address. */
 export const TRIAL_REQUEST_RATE: Rate = { name: 'trial', count: 5, perMs: HOUR_MS };
 /** Per device. */
-export const DEVICE_REQUEST_RATE: Rate = { name: 'device', count: 3000, perMs: MINUTE_MS };
 export const APPROVAL_RATE: Rate = { name: 'approval', count: 30, perMs: HOUR_MS };
+export const PROFILE_EDIT_RATE: Rate = { name: 'profile', count: 30, perMs: HOUR_MS };
 /** Per email address, whether or not it has an account. */
 export const PASSCODE_MAIL_RATE: Rate = { name: 'passcode', count: 5, perMs: 15 * MINUTE_MS };
+
+/** A client that sends nothing for this long in the middle of a request is dropped. */
+export const STALLED_REQUEST_MS = MINUTE_MS;
+/** What requests in progress get to finish when the server stops. */
+export const SHUTDOWN_GRACE_MS = 10_000;

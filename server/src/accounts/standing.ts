@@ -1,0 +1,64 @@
+/** What suspension, removal, erasure and the browser policy do to sign-ins, in the same write. */
+import type { Write } from '../database/write.ts';
+import { deleteIdentity } from '../devices/chains.ts';
+import { devicesOf, isUnchained } from '../devices/queries.ts';
+import { type DeviceServices, forgetDevice, removeDevice } from '../devices/removal.ts';
+import { voidTokens } from '../devices/tokens.ts';
+import type { OrganisationChange, PersonChange } from '../walls/change.ts';
+import { isErased } from '../walls/edits.ts';
+import { withdrawInvite } from './invites.ts';
+import { deletePasskeys } from './passkeys.ts';
+
+async function closeAccount(services: DeviceServices, write: Write, userId: string): Promise<void> {
+  for (const device of await devicesOf(write, userId)) await removeDevice(services, write, device);
+  await withdrawInvite(write, userId);
+  await deletePasskeys(write, userId);
+  await write.db
+    .deleteFrom('passcodes')
+    .where((row) => row.and({ workspaceId: write.workspaceId, userId }))
+    .execute();
+}
+
+async function followPerson(
+  services: DeviceServices,
+  write: Write,
+  { id: userId, before, after }: PersonChange,
+): Promise<void> {
+  if (!before) return;
+  const became = after.status === before.status ? null : after.status;
+  if (became === 'suspended') await voidTokens(write, { userId });
+  if (became === 'removed') await closeAccount(services, write, userId);
+  // Nameless devices and their void tokens stay, so that one that was offline still wipes itself.
+  if (isErased(after)) await deleteIdentity(write, userId);
+  if (before.role === 'admin' && after.role !== 'admin') {
+    const consoles = (await devicesOf(write, userId)).filter(({ status }) => status === 'console');
+    for (const device of consoles) await forgetDevice(services, write, device);
+  }
+}
+
+/** Under the policy no browser is a chat device, and without it none is an admin-only one. */
+async function followBrowserPolicy(
+  services: DeviceServices,
+  write: Write,
+  isAdminOnly: boolean,
+): Promise<void> {
+  const browsers = await write.db
+    .selectFrom('devices')
+    .select(['id', 'userId', 'status'])
+    .where((row) => row.and({ workspaceId: write.workspaceId, platform: 'web' }))
+    .execute();
+  for (const browser of isAdminOnly ? browsers : browsers.filter(isUnchained)) {
+    await removeDevice(services, write, browser);
+  }
+}
+
+export async function followStanding(
+  services: DeviceServices,
+  write: Write,
+  { people, before, after }: OrganisationChange,
+): Promise<void> {
+  for (const person of people) await followPerson(services, write, person);
+  if (after.policy.browsersAdminOnly !== before.policy.browsersAdminOnly) {
+    await followBrowserPolicy(services, write, after.policy.browsersAdminOnly);
+  }
+}

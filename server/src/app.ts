@@ -1,0 +1,41 @@
+/** Assembles the HTTP side: protections, the API, the socket and the browser app. */
+import { readFileSync } from 'node:fs';
+import { MAX_BODY_BYTES, STALLED_REQUEST_MS } from '@bulkhead/protocol/limits/accounts';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { registerBrowserApp } from './http/browserApp.ts';
+import { sendRefusal } from './http/errors.ts';
+import { acceptOnlyJson } from './http/jsonBody.ts';
+import { registerOpenApi } from './http/openApi.ts';
+import { registerRoutes } from './http/registerRoutes.ts';
+import { ROUTES } from './http/routeTable.ts';
+import { registerSecurity } from './http/security.ts';
+import type { Services } from './services.ts';
+import { registerSocket } from './socket/socket.ts';
+
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { tls, trustedProxies, appDirectory } = services.config;
+  const app: FastifyInstance = Fastify({
+    https: tls && { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) },
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: STALLED_REQUEST_MS,
+    frameworkErrors: sendRefusal,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendRefusal);
+  acceptOnlyJson(app);
+  app.addHook('onResponse', async (req, { statusCode, elapsedTime }) => {
+    req.log.debug({ req, statusCode, ms: Math.round(elapsedTime) }, 'Answered');
+  });
+
+  await registerSecurity(app, services.config);
+  await registerOpenApi(app);
+  await registerRoutes(app, services, ROUTES);
+  registerSocket(app, services);
+  await registerBrowserApp(app, appDirectory);
+  return app;
+}

@@ -1,0 +1,96 @@
+/** Puts the table of routes on Fastify: rate, then access, then the body, then the handler. */
+import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
+import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import ipaddr from 'ipaddr.js';
+import { authenticate } from '../devices/tokens.ts';
+import type { Services } from '../services.ts';
+import { type Caller, requireAccess } from './access.ts';
+import { nulRefusal } from './jsonBody.ts';
+import type { Route } from './route.ts';
+
+const MINUTE_MS = 60_000;
+
+/** One IPv6 subscriber holds a whole /64, so that is what counts as an address. */
+function networkOf({ ip }: FastifyRequest): string {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+function countRequest(services: Services, kind: 'public' | 'device', key: string): void {
+  const count = services.config.requestsPerMinute[kind];
+  services.limiter.consumeLocally({ name: kind, count, perMs: MINUTE_MS }, key);
+}
+
+async function identify(services: Services, request: FastifyRequest): Promise<Caller> {
+  try {
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    if (!token) throw new Refusal('unauthenticated', 'Sign in first');
+    return await authenticate(services, token);
+  } catch (error) {
+    if (isRefusal(error, 'unauthenticated')) countRequest(services, 'public', networkOf(request));
+    throw error;
+  }
+}
+
+async function admit(
+  services: Services,
+  { access, options }: Route,
+  request: FastifyRequest,
+): Promise<Caller | null> {
+  const caller = access === 'public' ? null : await identify(services, request);
+  const key = caller?.deviceId ?? networkOf(request);
+  countRequest(services, caller ? 'device' : 'public', key);
+  if (caller && access !== 'public') requireAccess(caller, access);
+  if (request.url.includes('%00')) throw nulRefusal();
+  if (options.rate) await services.limiter.consume(options.rate, key);
+  return caller;
+}
+
+function toFastifyRoute(services: Services, route: Route): RouteOptions {
+  const { method, path, summary, params, query, body, response } = route.endpoint;
+  const callers = new WeakMap<FastifyRequest, Caller | null>();
+  return {
+    method,
+    url: path,
+    bodyLimit: route.options.bodyLimit,
+    schema: {
+      summary,
+      description: `Access: ${route.access}`,
+      security: route.access === 'public' ? [] : [{ token: [] }],
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      response: { 200: response },
+    },
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
+      callers.set(request, await admit(services, route, request));
+    },
+    async handler(request, reply) {
+      const input = { params: request.params, query: request.query, body: request.body };
+      const caller = callers.get(request) ?? null;
+      return route.handler({ ...input, caller, services, request, reply } as Parameters<
+        Route['handler']
+      >[0]);
+    },
+  };
+}
+
+export async function registerRoutes(
+  app: FastifyInstance,
+  services: Services,
+  routes: readonly Route[],
+): Promise<void> {
+  await app.register(async (streaming) => {
+    streaming.removeAllContentTypeParsers();
+    streaming.addContentTypeParser('application/octet-stream', (_request, _stream, done) =>
+      done(null),
+    );
+    for (const route of routes) {
+      if (route.options.streamsBody) streaming.route(toFastifyRoute(services, route));
+    }
+  });
+  for (const route of routes) {
+    if (!route.options.streamsBody) app.route(toFastifyRoute(services, route));
+  }
+}

@@ -1,0 +1,51 @@
+/** An empty data folder and database: SQLite, or a new one on the PostgreSQL at TEST_DATABASE_URL. */
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+import { type Environment, readConfig } from '../../src/config/config.ts';
+import type { DatabaseLocation } from '../../src/database/database.ts';
+
+export interface Place {
+  dataDirectory: string;
+  location: DatabaseLocation;
+  /** Settings that put a server or a command here, on free ports, with no flood limit. */
+  env: Environment;
+  remove(): Promise<void>;
+}
+
+async function runOn(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** Pass null for SQLite whatever the environment says. */
+export async function createPlace(
+  postgresUrl: string | null = process.env.TEST_DATABASE_URL || null,
+): Promise<Place> {
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'bulkhead-'));
+  const name = `bulkhead_${randomBytes(8).toString('hex')}`;
+  const env: Environment = {
+    BULKHEAD_DATA: dataDirectory,
+    PORT: '0',
+    RELAY_PORT: '0',
+    PUBLIC_REQUESTS_PER_MINUTE: '1000000000',
+    DEVICE_REQUESTS_PER_MINUTE: '1000000000',
+  };
+  if (postgresUrl) {
+    await runOn(postgresUrl, `create database ${name}`);
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
+    env.SERVER_SECRET = randomBytes(32).toString('hex');
+  }
+  return {
+    dataDirectory,
+    env,
+    location: readConfig(env).database,
+    async remove() {
+      await rm(dataDirectory, { recursive: true, force: true });
+      if (postgresUrl) await runOn(postgresUrl, `drop database if exists ${name} with (force)`);
+    },
+  };
+}

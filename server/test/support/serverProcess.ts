@@ -1,0 +1,90 @@
+/** The real server in a child process, for measuring it alone or killing it. */
+import { type ChildProcess, fork } from 'node:child_process';
+import { on, once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { readConfig } from '../../src/config/config.ts';
+import { createLog } from '../../src/log.ts';
+import type { Mail } from '../../src/mail/mailer.ts';
+import { closeServices, openServices } from '../../src/services.ts';
+import { TestClock } from './clock.ts';
+import { Inbox } from './mail.ts';
+import { createPlace } from './place.ts';
+import { keepLog, type TestServerOptions, type TestTarget } from './server.ts';
+
+export type ChildReport = { port: number } | { mail: Mail } | { advanced: true };
+
+export interface ServerProcess extends TestTarget {
+  child: ChildProcess;
+  /** SIGKILL. `restart` brings it back. */
+  kill(): Promise<void>;
+}
+
+async function nextReport<Key extends string>(
+  child: ChildProcess,
+  key: Key,
+): Promise<Extract<ChildReport, Record<Key, unknown>>> {
+  for await (const [report] of on(child, 'message', { close: ['exit'] })) {
+    if (key in report) return report;
+  }
+  throw new Error(`The server process ended with code ${child.exitCode}`);
+}
+
+async function end(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
+  if (child.kill(signal)) await once(child, 'exit');
+}
+
+/** Its `services` are the test's own, on the same database, as an operator's command has them. */
+export async function startServerProcess(options: TestServerOptions = {}): Promise<ServerProcess> {
+  const place = options.place ?? (await createPlace());
+  const clock = options.clock ?? new TestClock();
+  const mail = options.mail instanceof Inbox ? options.mail : new Inbox();
+  const logs: string[] = [];
+  const env = { ...place.env, ...options.env };
+
+  async function start(): Promise<ChildProcess> {
+    const mailMode = options.mail === 'configured' ? 'configured' : 'captured';
+    const child = fork(new URL('serverMain.ts', import.meta.url), [`${clock.offsetMs}`, mailMode], {
+      env: { PATH: process.env.PATH, ...env },
+      execArgv: [],
+      serialization: 'advanced',
+      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    });
+    createInterface(child.stdout!).on('line', (line) => keepLog(logs).write(`${line}\n`));
+    child.on('message', (report: ChildReport) => {
+      if ('mail' in report) void mail.send(report.mail);
+    });
+    env.PORT = String((await nextReport(child, 'port')).port);
+    return child;
+  }
+
+  const child = await start();
+  const log = createLog('warn', keepLog(logs));
+  const services = await openServices(readConfig(env), { clock, log, mailer: mail });
+  const server: ServerProcess = {
+    url: `http://localhost:${env.PORT}`,
+    child,
+    services,
+    place,
+    clock,
+    mail,
+    logs,
+    async advance(ms) {
+      clock.advance(ms);
+      const advanced = nextReport(server.child, 'advanced');
+      server.child.send({ offsetMs: clock.offsetMs });
+      await advanced;
+    },
+    stop: () => end(server.child, 'SIGTERM'),
+    kill: () => end(server.child, 'SIGKILL'),
+    async restart() {
+      await server.stop();
+      server.child = await start();
+    },
+    async close() {
+      await server.stop();
+      await closeServices(services);
+      if (!options.place) await place.remove();
+    },
+  };
+  return server;
+}
