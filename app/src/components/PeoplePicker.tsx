@@ -12,7 +12,7 @@ import { Chip } from './Chip';
 import { PagedList } from './PagedList';
 import { CheckRow } from './Row';
 import { SearchField } from './SearchField';
-import { EmptyState } from './States';
+import { EmptyState, NoMatches } from './States';
 
 export const groupNamesOf = (contact: Contact): string =>
   contact.groups.map(({ name }) => name).join(', ');
@@ -74,7 +74,7 @@ export function PeoplePicker({ chosen, onChange, limit, presentIds = [] }: Props
         )}
         empty={
           search ? (
-            <EmptyState title={t('common.noMatches')} text={t('common.noMatchesHint')} />
+            <NoMatches />
           ) : (
             <EmptyState
               icon={Users}

@@ -78,3 +78,8 @@ export function ErrorState({
     />
   );
 }
+
+export function NoMatches(): ReactElement {
+  const { t } = useTranslation();
+  return <EmptyState title={t('common.noMatches')} text={t('common.noMatchesHint')} />;
+}

@@ -1,4 +1,4 @@
-/** HTTP calls through React Query. Every query's key starts with its endpoint's path. */
+/** Loading through React Query. The key of an endpoint's query starts with its path. */
 import type { Endpoint, EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint';
 import type { Page } from '@bulkhead/protocol/paging';
 import {
@@ -7,10 +7,11 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  type QueryKey,
   type UseMutationResult,
-  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { Loadable } from '../components/Loaded';
 import type { Paged } from '../components/PagedList';
 import { useEngine } from '../context/EngineContext';
 
@@ -19,17 +20,56 @@ interface QueryOptions {
   refetchInterval?: number;
 }
 
+/** React Query would join a first request that hangs, so Retry gives that one up first. */
+function useAfresh(queryKey: QueryKey): (fetch: () => unknown) => () => Promise<unknown> {
+  const queries = useQueryClient();
+  return (fetch) => () => queries.cancelQueries({ queryKey, exact: true }).then(() => fetch());
+}
+
+/** For anything that is loaded once and can fail, such as an engine method's answer. */
+export function useLoad<Data>(
+  queryKey: QueryKey,
+  queryFn: () => Promise<Data>,
+  options?: QueryOptions,
+): Loadable<Data> {
+  const { data, error, isFetching, refetch } = useQuery({ ...options, queryKey, queryFn });
+  return { data, error, isFetching, refetch: useAfresh(queryKey)(refetch) };
+}
+
+export function usePages<Item, Cursor>(
+  queryKey: QueryKey,
+  loadPage: (
+    cursor: Cursor | undefined,
+  ) => Promise<{ items: Item[]; next: Cursor | null; total?: number }>,
+  options?: QueryOptions,
+): Paged<Item> & { total: number | undefined } {
+  const afresh = useAfresh(queryKey);
+  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...options,
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(pageParam as Cursor | undefined),
+    initialPageParam: undefined as Cursor | undefined,
+    getNextPageParam: (page) => page.next,
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    total: data?.pages[0]?.total,
+    error,
+    isFetching,
+    hasNextPage,
+    fetchNextPage,
+    refetch: afresh(refetch),
+  };
+}
+
 export function useEndpoint<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E>,
   options?: QueryOptions,
-): UseQueryResult<EndpointOutput<E>> {
+): Loadable<EndpointOutput<E>> {
   const { api } = useEngine();
-  return useQuery({
-    ...options,
-    queryKey: [endpoint.path, 'one', input],
-    queryFn: () => api.call(endpoint, input),
-  });
+  return useLoad([endpoint.path, 'one', input], () => api.call(endpoint, input), options);
 }
 
 type ItemOf<E extends Endpoint> = EndpointOutput<E> extends Page<infer Item> ? Item : never;
@@ -43,25 +83,12 @@ export function usePagedEndpoint<E extends Endpoint>(
   const { api } = useEngine();
   const part = endpoint.body ? 'body' : 'query';
   const fields = (input as Partial<Record<typeof part, object>>)[part];
-  const { data, error, isFetching, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...options,
-    queryKey: [endpoint.path, 'pages', input],
-    queryFn: ({ pageParam: cursor }) =>
+  return usePages(
+    [endpoint.path, 'pages', input],
+    (cursor: string | undefined) =>
       api.call(endpoint, { ...input, [part]: { ...fields, cursor } }) as Promise<Page<ItemOf<E>>>,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.next,
-    placeholderData: keepPreviousData,
-  });
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
-  return {
-    data: items,
-    total: data?.pages[0]?.total,
-    error,
-    isFetching,
-    refetch,
-    hasNextPage,
-    fetchNextPage,
-  };
+    options,
+  );
 }
 
 /** A call that changes something. On success every query is refetched, so no list is left stale. */

@@ -1,4 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ChatRoutes } from '../screens/chats/routes';
+import type { ContactRoutes } from '../screens/contacts/routes';
+import type { DeviceRoutes } from '../screens/device/routes';
+import type { SettingsRoutes } from '../screens/settings/routes';
 
 export type TabRoutes = {
   /** `chatId` is the conversation in the second pane of a wide window. */
@@ -9,27 +13,10 @@ export type TabRoutes = {
   Admin: undefined;
 };
 
-export type MessagingRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Conversation: { chatId: string };
-  ChatInfo: { chatId: string };
-  Retention: { chatId: string };
-  AddMembers: { chatId: string };
-  NewChat: undefined;
-  NewGroup: undefined;
-  Broadcast: undefined;
-  Contact: { userId: string };
-  SafetyNumber: { userId: string };
-};
-
-export type SettingsRoutes = {
-  Profile: undefined;
-  Devices: undefined;
-  MyPolicies: undefined;
-  DeletionRequest: undefined;
-};
-
-export type SignedInRoutes = MessagingRoutes & SettingsRoutes;
+export type SignedInRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & ChatRoutes &
+  ContactRoutes &
+  SettingsRoutes &
+  DeviceRoutes;
 
 export type SignedOutRoutes = {
   Welcome: undefined;

@@ -17,10 +17,22 @@ export const dayLabel = (at: number, now: number): string => dayName(at, now, 'd
 
 /** For the corner of a row: the time today, else the day. */
 export const shortTime = (at: number, now: number): string =>
-  moment(at).isSame(now, 'day') ? clockTime(at) : dayName(at, now, 'ddd', 'll');
+  isSameDay(at, now) ? clockTime(at) : dayName(at, now, 'ddd', 'll');
 
 export const dayAndTime = (at: number, now: number): string =>
   `${dayName(at, now, 'dddd', 'll')}, ${clockTime(at)}`;
 
 export const retentionLabel = (seconds: RetentionSeconds): string =>
-  t(`common.retention.${seconds ?? 'off'}`);
+  t(seconds === null ? 'common.retention.off' : `common.retention.${seconds}s`);
+
+export const isSameDay = (first: number, second: number): boolean =>
+  moment(first).isSame(second, 'day');
+
+/** "4:59" in the last hour, and before that whole hours or days. */
+export function countdownText(msLeft: number): string {
+  const left = moment.duration(Math.max(0, Math.ceil(msLeft / 1000)), 'seconds');
+  if (left.asHours() < 1) return moment.utc(left.asMilliseconds()).format('m:ss');
+  return left.asDays() <= 1
+    ? t('conversation.message.hoursLeft', { count: Math.round(left.asHours()) })
+    : t('conversation.message.daysLeft', { count: Math.round(left.asDays()) });
+}

@@ -1,15 +1,14 @@
 /** Form rules. Each defers to the schema that the server applies, and adds the wording. */
 import { displayName, emailAddress } from '@bulkhead/protocol/accountValues';
 import { MAX_NAME_CHARACTERS } from '@bulkhead/protocol/limits/accounts';
+import { MAX_TITLE_CHARACTERS } from '@bulkhead/protocol/limits/messages';
+import { characterCount } from '@bulkhead/protocol/payloads';
 import { string, type StringSchema } from 'yup';
 import { t } from '../translations';
 
 interface WireSchema {
   safeParse(value: unknown): { success: boolean };
 }
-
-/** In code points, as every limit on text is counted. */
-export const lengthOf = (text: string): number => [...text].length;
 
 /** A required field. `problemWith` gives the message for a value that is filled in but wrong. */
 export const requiredText = (
@@ -25,7 +24,7 @@ export const matching = (schema: WireSchema, message: string): StringSchema =>
   requiredText((text) => !schema.safeParse(text).success && message);
 
 export const tooLong = (text: string, limit: number): string | false =>
-  lengthOf(text) > limit && t('common.tooLong', { limit });
+  characterCount(text) > limit && t('common.tooLong', { limit });
 
 export const emailRule = matching(emailAddress, t('common.invalidEmail'));
 
@@ -34,3 +33,5 @@ export const nameRule = requiredText(
     tooLong(text, MAX_NAME_CHARACTERS) ||
     (!displayName.safeParse(text).success && t('common.singleLine')),
 );
+
+export const chatTitleRule = requiredText((text) => tooLong(text, MAX_TITLE_CHARACTERS));

@@ -1,4 +1,5 @@
 export const common = {
+  productName: 'Bulkhead',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -49,11 +50,11 @@ export const common = {
   people_other: '{{count, number}} people',
   retention: {
     off: 'Off',
-    300: '5 minutes',
-    3600: '1 hour',
-    86400: '1 day',
-    604800: '7 days',
-    2592000: '30 days',
+    '300s': '5 minutes',
+    '3600s': '1 hour',
+    '86400s': '1 day',
+    '604800s': '7 days',
+    '2592000s': '30 days',
   },
   picker: {
     search: 'Search people',

@@ -1,10 +1,15 @@
-import type { ErrorCode } from '@bulkhead/protocol/errors';
+import type { SendFailure } from '@bulkhead/client';
 
 const TRY_AGAIN = 'Something changed meanwhile. Try again.';
 
 /** A code without an entry gets `unknown`. */
 export const errors = {
   unknown: 'Something went wrong. Try again.',
+  insecure_address: 'A server address must start with https://',
+  untrusted_keys: 'Someone’s keys have changed or could not be checked.',
+  upload_failed: 'The file could not be uploaded.',
+  store_failure: 'This device’s storage could not be used. Free some space, then try again.',
+
   invalid_request: 'The server could not accept that. Check what you entered.',
   unsupported_version: 'This app is too old for the server. Update it.',
   unauthenticated: 'You were signed out. Sign in again.',
@@ -58,4 +63,6 @@ export const errors = {
   answered_elsewhere: 'Answered on another device.',
 
   file_too_large: 'File exceeds 100 MB',
-} as const satisfies Partial<Record<ErrorCode | 'unknown', string>>;
+} as const satisfies Partial<
+  Record<SendFailure | 'unknown' | 'insecure_address' | 'store_failure', string>
+>;

@@ -1,4 +1,23 @@
+import { callNotifications } from './callNotifications';
+import { calls } from './calls';
+import { chats } from './chats';
 import { common } from './common';
+import { contacts } from './contacts';
+import { conversation } from './conversation';
+import { device } from './device';
 import { errors } from './errors';
+import { settings } from './settings';
+import { signIn } from './signIn';
 
-export const en = { common, errors } as const;
+export const en = {
+  callNotifications,
+  calls,
+  chats,
+  common,
+  contacts,
+  conversation,
+  device,
+  errors,
+  settings,
+  signIn,
+} as const;

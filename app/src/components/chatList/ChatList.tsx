@@ -1,0 +1,102 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../context/EngineContext';
+import { useMembership } from '../../context/MembershipContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useAppNavigation, useOpenChat } from '../../hooks/useAppNavigation';
+import { useObservable } from '../../hooks/useObservable';
+import { useDevices } from '../../hooks/useViews';
+import { titleOf } from '../../utils/chatText';
+import { mayBroadcast } from '../../utils/rights';
+import { Avatar } from '../Avatar';
+import { Banner } from '../Banner';
+import { IconButton } from '../IconButton';
+import { List } from '../PagedList';
+import { Screen } from '../Screen';
+import { SearchField } from '../SearchField';
+import { EmptyState, NoMatches } from '../States';
+import { ChatRow } from './ChatRow';
+
+const folded = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+function WaitingDeviceBanner(): ReactElement | null {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!useDevices().data?.some(({ status }) => status === 'pending')) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Smartphone}
+      text={t('chats.deviceWaiting')}
+      actions={[{ label: t('chats.review'), onPress: () => navigation.navigate('Devices') }]}
+      style={tw`mx-5 mb-2`}
+    />
+  );
+}
+
+export function ChatList({ selectedId }: { selectedId?: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openChat = useOpenChat();
+  const { workspace, me } = useMembership();
+  const chats = useObservable(useEngine().chats.list);
+  const [search, setSearch] = useState('');
+  const wanted = folded(search.trim());
+  const shown = useMemo(
+    () => (wanted ? chats.filter((chat) => folded(titleOf(chat, me.id)).includes(wanted)) : chats),
+    [chats, wanted, me.id],
+  );
+  const newChat = { label: t('chats.newChat'), onPress: () => navigation.navigate('NewChat') };
+
+  return (
+    <Screen
+      root
+      title={workspace.name}
+      leading={<Avatar size={36} name={workspace.name} imageUrl={workspace.logoUrl} />}
+      actions={
+        <>
+          {mayBroadcast(me) && (
+            <IconButton
+              kind="disc"
+              icon={Megaphone}
+              label={t('chats.broadcast.title')}
+              onPress={() => navigation.navigate('Broadcast')}
+            />
+          )}
+          <IconButton kind="disc" icon={SquarePen} {...newChat} />
+        </>
+      }
+    >
+      <SearchField label={t('chats.search')} value={search} onChange={setSearch} />
+      <WaitingDeviceBanner />
+      <List
+        items={shown}
+        keyOf={({ id }) => id}
+        renderItem={(chat) => (
+          <ChatRow chat={chat} selected={chat.id === selectedId} onOpen={openChat} />
+        )}
+        empty={
+          wanted ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={MessageCircle}
+              title={t('chats.empty')}
+              text={t('chats.emptyHint')}
+              action={newChat}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

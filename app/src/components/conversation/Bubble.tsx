@@ -1,0 +1,92 @@
+import type { MessageContent, MessageView, Quote } from '@bulkhead/client';
+import Ban from 'lucide-react-native/icons/ban';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useMembership } from '../../context/MembershipContext';
+import { useTheme } from '../../context/ThemeContext';
+import { authorOf } from '../../utils/chatText';
+import { nameOf } from '../../utils/names';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Excerpt } from './Excerpt';
+import { MessageText } from './MessageText';
+
+const LONG_PRESS_MS = 350;
+
+function QuotedMessage({
+  quote: { original },
+  mine,
+}: {
+  quote: Quote;
+  mine: boolean;
+}): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const { me } = useMembership();
+  return (
+    <Excerpt
+      heading={original ? authorOf(original.sender, me.id) : undefined}
+      text={
+        original
+          ? original.text || (original.attachmentName ?? '')
+          : t('conversation.message.quoteGone')
+      }
+      onBrand={mine}
+      style={tw`mt-0.5 rounded-lg ${mine ? 'bg-brand-inset' : 'bg-page'}`}
+    />
+  );
+}
+
+/** What is left where a message was deleted or could not be read. */
+function Placeholder({ content }: { content: MessageContent }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const deleted = content.type === 'deleted';
+  return (
+    <View style={tw`flex-row items-center gap-2`}>
+      <Icon glyph={deleted ? Ban : Hourglass} size={14} color="muted" />
+      <View style={tw`shrink`}>
+        <Text color="muted" style={tw`italic`}>
+          {t(deleted ? 'conversation.message.deleted' : 'conversation.message.undecryptable')}
+        </Text>
+        {deleted && content.byAdmin && (
+          <Text variant="stamp" color="muted">
+            {t('conversation.message.deletedBy', { name: nameOf(content.byAdmin) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  message: MessageView;
+  onLongPress: (() => void) | undefined;
+}
+
+export function Bubble({ message, onLongPress }: Props): ReactElement {
+  const { tw } = useTheme();
+  const { content, mine, quote } = message;
+  const shape = `max-w-[78%] gap-1 rounded-[18px] px-3 py-2 ${mine ? 'rounded-tr' : 'rounded-tl'}`;
+  if (content.type !== 'text') {
+    return (
+      <View style={tw`${shape} border border-chip`}>
+        <Placeholder content={content} />
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={onLongPress}
+      style={tw.style(shape, mine ? 'bg-brand' : 'bg-bubble', { cursor: 'auto' })}
+    >
+      {quote && <QuotedMessage quote={quote} mine={mine} />}
+      {content.text !== '' && <MessageText text={content.text} mine={mine} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,38 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+import { CHAT_SCREENS } from '../screens/chats/routes';
+import { CONTACT_SCREENS } from '../screens/contacts/routes';
+import { DEVICE_SCREENS } from '../screens/device/routes';
+import { SETTINGS_SCREENS } from '../screens/settings/routes';
+import type { SignedInRoutes } from './routes';
+import type { ScreenList } from './screenList';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+const SCREENS: ScreenList<SignedInRoutes> = {
+  Tabs: { component: Tabs },
+  ...CHAT_SCREENS,
+  ...CONTACT_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...DEVICE_SCREENS,
+};
+
+export function SignedInStack(): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      {Object.entries(SCREENS).map(([name, { component, options }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof SignedInRoutes}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, type ReactElement } from 'react';
+import { useMembership } from '../context/MembershipContext';
+import { useOpenChat } from '../hooks/useAppNavigation';
+import { useIsWide } from '../hooks/useIsWide';
+import { CallsScreen } from '../screens/calls/CallsScreen';
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { ContactsScreen } from '../screens/contacts/ContactsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { onNotificationOpened } from '../services/push/notificationEvents';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const { adminOnly } = useMembership();
+  const wide = useIsWide();
+  const openChat = useOpenChat();
+  useEffect(() => onNotificationOpened(openChat), [openChat]);
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {!adminOnly && (
+        <>
+          <Tab.Screen name="Chats" component={ChatsScreen} />
+          <Tab.Screen name="Calls" component={CallsScreen} />
+          <Tab.Screen name="Contacts" component={ContactsScreen} />
+        </>
+      )}
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

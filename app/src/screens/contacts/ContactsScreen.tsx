@@ -1,0 +1,50 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '../../components/PagedList';
+import { ContactRow } from '../../components/profile/ContactRow';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Caption } from '../../components/Section';
+import { EmptyState, NoMatches } from '../../components/States';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContactsByGroup } from '../../hooks/useContactsByGroup';
+import { useDebounced } from '../../hooks/useDebounced';
+
+export function ContactsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [typed, setTyped] = useState('');
+  const search = useDebounced(typed.trim());
+  return (
+    <Screen root title={t('common.tabs.Contacts')}>
+      <SearchField label={t('contacts.search')} value={typed} onChange={setTyped} />
+      <PagedList
+        query={useContactsByGroup(search)}
+        keyOf={({ key }) => key}
+        kindOf={(entry) => ('group' in entry ? 'group' : 'contact')}
+        renderItem={(entry) =>
+          'group' in entry ? (
+            <Caption text={entry.group.name} />
+          ) : (
+            <ContactRow
+              contact={entry.contact}
+              onPress={({ id }) => navigation.navigate('Contact', { userId: id })}
+            />
+          )
+        }
+        empty={
+          search ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon={Users}
+              title={t('contacts.empty')}
+              text={t('common.picker.nobodyHint')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { KeyCode } from '../../components/profile/KeyCode';
+import { WelcomeFrame } from '../../components/signIn/WelcomeFrame';
+import { Text } from '../../components/Text';
+import { useEngine } from '../../context/EngineContext';
+import { useTheme } from '../../context/ThemeContext';
+import { useAction } from '../../hooks/useAction';
+
+export function ApprovalScreen({ code, qr }: { code: string; qr: string }): ReactElement {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation();
+  const { account } = useEngine();
+  const cancel = useAction(() => account.signOut());
+  return (
+    <WelcomeFrame
+      title={t('signIn.approval.title')}
+      subtitle={t('signIn.approval.subtitle')}
+      below={
+        <>
+          <Text variant="hint" color="muted" style={tw`py-2 text-center`}>
+            {t('signIn.approval.noDevice')}
+          </Text>
+          <Button
+            compact
+            kind="plain"
+            label={t('common.cancel')}
+            busy={cancel.busy}
+            onPress={cancel.run}
+          />
+        </>
+      }
+    >
+      <KeyCode digits={code} qr={qr} columns={3} />
+      <View style={tw`flex-row items-center justify-center gap-2`}>
+        <ActivityIndicator aria-hidden color={colors.warning} />
+        <Text variant="caption" color="warning">
+          {t('signIn.approval.waiting')}
+        </Text>
+      </View>
+    </WelcomeFrame>
+  );
+}
