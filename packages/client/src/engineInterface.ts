@@ -8,6 +8,7 @@ import type { EndpointOutput } from '@bulkhead/protocol/endpoint';
 import type { Presence } from '@bulkhead/protocol/frames';
 import type { PasskeyOptions } from '@bulkhead/protocol/passkeys';
 import type { RetentionSeconds } from '@bulkhead/protocol/retention';
+import type { Attachments } from './attachments/index.ts';
 import type { Calls } from './calls/index.ts';
 import type { Api } from './connection/api.ts';
 import type { Observable } from './observable.ts';
@@ -145,6 +146,7 @@ export interface Engine {
   readonly people: PeopleApi;
   readonly devices: DevicesApi;
   readonly calls: Calls;
+  readonly attachments: Attachments;
   onEvent(listener: (event: EngineEvent) => void): () => void;
   /** The server's time, for countdowns. */
   now(): number;

@@ -34,3 +34,11 @@ export class StoreFailure extends Error {
     this.name = 'StoreFailure';
   }
 }
+
+/** An attachment's upload broke off. The message fails, and the member may retry it. */
+export class UploadFailed extends Error {
+  constructor() {
+    super('The upload failed');
+    this.name = 'UploadFailed';
+  }
+}

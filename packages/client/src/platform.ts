@@ -1,5 +1,6 @@
 /** What the engine needs from a phone, a browser or Node. Each supplies thin adapters. */
 import type { Primitives } from '@bulkhead/crypto';
+import type { Files } from './attachments/index.ts';
 import type { CallMedia } from './calls/media/index.ts';
 
 export interface KeyRange {
@@ -75,6 +76,7 @@ export interface Platform {
   network: Network;
   queue: QueueMirror;
   media: CallMedia;
+  files: Files;
   device: { name: string; platform: 'android' | 'ios' | 'web' | 'node' };
   /** For faults in background work. The error holds no text or keys. */
   reportFault(error: unknown): void;

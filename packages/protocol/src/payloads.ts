@@ -4,7 +4,7 @@ import { chatId } from './chatId.ts';
 import { pack } from './framing.ts';
 import { MAX_MESSAGE_CHARACTERS, MAX_TITLE_CHARACTERS } from './limits/messages.ts';
 import { order, type MessageHeader } from './mail.ts';
-import { binary, HASH_BYTES, id, WIRE_VERSION } from './values.ts';
+import { binary, HASH_BYTES, id, instant, WIRE_VERSION } from './values.ts';
 
 export const characterCount = (text: string): number => Array.from(text).length;
 
@@ -30,6 +30,10 @@ export const attachmentPointer = z.object({
 });
 export type AttachmentPointer = z.output<typeof attachmentPointer>;
 
+/** The later `setAt` wins, so a title that travels late cannot undo a rename. */
+export const datedTitle = z.object({ text: chatTitle, setAt: instant });
+export type DatedTitle = z.output<typeof datedTitle>;
+
 export const messagePayload = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('text'),
@@ -37,9 +41,9 @@ export const messagePayload = z.discriminatedUnion('type', [
     replyTo: messageReference.optional(),
     attachment: attachmentPointer.optional(),
     /** From a group's manager, so that a member who was suspended through a rename catches up. */
-    title: chatTitle.optional(),
+    title: datedTitle.optional(),
   }),
-  z.object({ type: z.literal('title'), title: chatTitle }),
+  z.object({ type: z.literal('title'), title: datedTitle }),
   /** The sender's device noticed a screenshot or recording that it could not block. */
   z.object({ type: z.literal('capture') }),
 ]);

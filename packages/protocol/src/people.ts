@@ -1,9 +1,8 @@
 /** People's devices and prekeys: what a device needs before it can encrypt to them. */
 import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
+import { MAX_CHAIN_ENTRIES, MAX_CHAIN_ENTRY_BYTES } from './limits/accounts.ts';
 import {
-  MAX_CHAIN_ENTRIES,
-  MAX_CHAIN_ENTRY_BYTES,
   MAX_CHAT_MEMBERS,
   MAX_DEVICES_PER_PERSON,
   MAX_ONE_TIME_PREKEYS,

@@ -87,6 +87,11 @@ export class Connection {
     if (!this.online) this.restart();
   }
 
+  /** Closes the present connection. The next one follows after the usual backoff. */
+  drop(): void {
+    this.#channel?.close();
+  }
+
   /** Abandons the present connection or attempt for a new one, now. */
   restart(): void {
     if (!this.#unwatchNetwork) return;

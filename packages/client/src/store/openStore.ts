@@ -2,7 +2,7 @@ import { KEY_BYTES } from '@bulkhead/crypto';
 import { StoreFailure } from '../errors.ts';
 import type { Platform } from '../platform.ts';
 import { Store } from './store.ts';
-import { KEPT_PREFIX, HISTORY_PREFIX, type Table } from './table.ts';
+import { ACCOUNT_PREFIX, HISTORY_PREFIX, KEPT_PREFIX, type Table } from './table.ts';
 
 /** The name in `Platform.secrets` of the key that seals the store. */
 export const STORE_KEY_SECRET = 'storeKey';
@@ -10,7 +10,7 @@ export const STORE_KEY_SECRET = 'storeKey';
 /** Raise it, and migrate below, whenever a released row changes shape. */
 export const STORE_VERSION = 1;
 
-/** Outside both erasable prefixes: the format outlives every account. */
+/** Never erased: the format outlives every account. */
 export const formatTable: Table<number> = { prefix: 'format/', plain: true };
 
 export async function openStore(platform: Platform): Promise<Store> {
@@ -25,8 +25,7 @@ export async function openStore(platform: Platform): Promise<Store> {
   }
   if (!savedKey) {
     // Rows sealed under a key that is gone, as after a forgotten app passcode, can never open.
-    await store.erase(HISTORY_PREFIX);
-    await store.erase(KEPT_PREFIX);
+    for (const prefix of [HISTORY_PREFIX, KEPT_PREFIX, ACCOUNT_PREFIX]) await store.erase(prefix);
     await secrets.set(STORE_KEY_SECRET, key);
   }
   if (version === undefined) {

@@ -46,6 +46,11 @@ export class Store implements Reader {
     return (await this.getMany(table, [key]))[0];
   }
 
+  /** The row if it happens to be in memory, for a first paint that `get` then confirms. */
+  peek<Row>(table: Table<Row>, key: string): Row | undefined {
+    return this.#caches.get(table)?.get(key) as Row | undefined;
+  }
+
   async getMany<Row>(table: Table<Row>, keys: readonly string[]): Promise<(Row | undefined)[]> {
     const cache = this.#caches.get(table);
     const rows = keys.map((key) => cache?.get(key) as Row | undefined);

@@ -16,6 +16,7 @@ export interface Table<Row> extends TableOptions {
 
 export const HISTORY_PREFIX = 'h/';
 export const KEPT_PREFIX = 'k/';
+export const ACCOUNT_PREFIX = 'account/';
 /** Sorts after every character that a key may hold. */
 export const KEY_END = '\x7f';
 

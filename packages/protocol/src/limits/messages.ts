@@ -28,8 +28,6 @@ export const MAX_REPAIR_ATTEMPTS = 3;
 export const HEARTBEAT_INTERVAL_MS = 25_000;
 export const HEARTBEAT_TIMEOUT_MS = 10_000;
 
-export const MAX_CHAIN_ENTRIES = 512;
-export const MAX_CHAIN_ENTRY_BYTES = KIB;
 export const MAX_PREKEY_BYTES = 4 * KIB;
 /** A device tops its stock up to this when the server holds fewer than `LOW_ONE_TIME_PREKEYS`. */
 export const MAX_ONE_TIME_PREKEYS = 48;

@@ -1,0 +1,98 @@
+import {
+  appendToChain,
+  deviceIdOf,
+  isCryptoError,
+  linkCode,
+  type ChainChange,
+  type ChainState,
+  type ChainStep,
+} from '@bulkhead/crypto';
+import {
+  approveDevice,
+  dismissDevice,
+  listDevices,
+  revokeDevice,
+  type LinkedDevice,
+} from '@bulkhead/protocol/accounts';
+import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
+import { backoffMs } from '../connection/backoff.ts';
+import type { Context } from '../context.ts';
+import type { DevicesApi, DeviceView } from '../engineInterface.ts';
+import { UntrustedKeys } from '../errors.ts';
+import type { Directory } from '../trust/directory.ts';
+import type { PersonRow } from '../trust/personRow.ts';
+import { packHandover } from './handover.ts';
+
+/** The chain or the mailbox may move between reading it and the server's check. */
+const ATTEMPTS = 5;
+
+export function createDevicesApi(
+  context: Context,
+  directory: Directory,
+  onSelfRevoked: () => Promise<void>,
+): DevicesApi {
+  const { primitives, api, lifetime, me } = context;
+  const links = new Map<string, Promise<DeviceView['link']>>();
+
+  async function myself(): Promise<PersonRow & { chain: ChainState }> {
+    const [person] = await directory.load([me.userId]);
+    if (!person?.chain) throw new UntrustedKeys(me.userId, 'refused');
+    return { ...person, chain: person.chain };
+  }
+
+  async function linkOf({ keys }: LinkedDevice): Promise<DeviceView['link']> {
+    const { digits, qrText } = await linkCode(primitives, (await myself()).chain.identityKey, keys);
+    return { code: digits, qr: qrText };
+  }
+
+  async function viewOf(device: LinkedDevice): Promise<DeviceView> {
+    const view = { ...device, thisDevice: device.id === me.deviceId, link: null };
+    if (device.status !== 'pending') return view;
+    // By the keys' own id, so that other keys under the same listed id never get this code.
+    const keysId = await deviceIdOf(primitives, device.keys);
+    const link = links.get(keysId) ?? linkOf(device);
+    links.set(keysId, link);
+    return { ...view, link: await link };
+  }
+
+  async function extendChain(
+    change: ChainChange,
+    submit: (step: ChainStep) => Promise<unknown>,
+  ): Promise<void> {
+    for (let attempt = 1; ; attempt++) {
+      await directory.refresh([me.userId]);
+      const { chain, revoked } = await myself();
+      try {
+        await submit(await appendToChain(primitives, chain, me.device, change, revoked));
+        return;
+      } catch (error) {
+        if (isCryptoError(error, 'too_many_devices')) throw new Refusal('too_many_devices');
+        if (!isRefusal(error, 'stale_chain', 'stale_mailbox') || attempt === ATTEMPTS) throw error;
+        await new Promise<void>((resolve) => lifetime.after(backoffMs(attempt), resolve));
+      }
+    }
+  }
+
+  return {
+    list: async () => Promise.all((await api.call(listDevices)).devices.map(viewOf)),
+
+    async approve({ keys }) {
+      await extendChain({ kind: 'add', device: keys }, async ({ entry, state }) => {
+        const added = state.devices[state.devices.length - 1];
+        if (!added) throw new Refusal('invalid_chain_entry');
+        const body = { entry, ...(await packHandover(context, added)) };
+        await api.call(approveDevice, { params: { deviceId: added.id }, body });
+      });
+      await directory.refresh([me.userId]);
+    },
+
+    async remove({ id: deviceId, status }) {
+      const params = { deviceId };
+      if (status !== 'active') return void (await api.call(dismissDevice, { params }));
+      await extendChain({ kind: 'revoke', deviceId }, ({ entry }) =>
+        api.call(revokeDevice, { params, body: { entry } }),
+      );
+      await (deviceId === me.deviceId ? onSelfRevoked() : directory.refresh([me.userId]));
+    },
+  };
+}

@@ -1,0 +1,45 @@
+/** From a first sign-in to a device that can chat: prekeys, approval if needed, and the handover. */
+import { equalBytes, liveDevices, verifyChain } from '@bulkhead/crypto';
+import { deleteHandover, getDeviceStatus, getHandover } from '@bulkhead/protocol/accounts';
+import type { Core, Self } from '../context.ts';
+import { UntrustedKeys } from '../errors.ts';
+import { hasUploadedPrekeys, replenishPrekeys } from '../sessions/prekeys.ts';
+import { ownChainEntries } from '../trust/directory.ts';
+import { people, STRANGER } from '../trust/personRow.ts';
+import { applyHandover } from './handover.ts';
+
+export type Enrolment = { enrolled: true } | { enrolled: false; identityKey: Uint8Array };
+
+export const isEnrolled = async ({ store }: Core): Promise<boolean> =>
+  (await store.get(ownChainEntries, 'entries')) !== undefined;
+
+/** One step, safe to repeat. `linkedTo` is the identity key in the link code that was shown. */
+export async function enrol(core: Core, me: Self, linkedTo: Uint8Array | null): Promise<Enrolment> {
+  const { primitives, store, api } = core;
+  if (await isEnrolled(core)) return { enrolled: true };
+  // First, because the approving device needs a prekey to encrypt the handover.
+  if (!(await hasUploadedPrekeys(core))) await replenishPrekeys(core, me.device, { onServer: 0 });
+  const { status, identityKey, chain: entries, hasHandover } = await api.call(getDeviceStatus);
+  if (status === 'pending' && identityKey) return { enrolled: false, identityKey };
+
+  const chain = await verifyChain(primitives, me, entries);
+  const own = liveDevices(chain).find(({ id }) => id === me.deviceId);
+  const isFirstDevice = own?.addedAt === 0;
+  const wasApproved = own && hasHandover && linkedTo && equalBytes(linkedTo, chain.identityKey);
+  if (!isFirstDevice && !wasApproved) throw new UntrustedKeys(me.userId, 'refused');
+
+  const left = isFirstDevice ? null : await api.call(getHandover);
+  await store.transact(async (transaction) => {
+    if (left) {
+      const approver = chain.devices.find(({ id }) => id === left.fromDeviceId);
+      if (!approver) throw new UntrustedKeys(me.userId, 'refused');
+      await applyHandover({ ...core, me }, transaction, approver, left.handover);
+    }
+    const known = (await transaction.get(people, me.userId)) ?? STRANGER;
+    const deviceIds = liveDevices(chain, known.revoked).map(({ id }) => id);
+    transaction.put(people, me.userId, { ...known, chain, deviceIds });
+    transaction.put(ownChainEntries, 'entries', entries);
+  });
+  if (left) await api.call(deleteHandover);
+  return { enrolled: true };
+}

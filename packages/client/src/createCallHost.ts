@@ -1,0 +1,106 @@
+import { randomId } from '@bulkhead/crypto';
+import { addressOf, directPeerOf } from '@bulkhead/protocol/chatId';
+import type { Frame } from '@bulkhead/protocol/framing';
+import { associatedData } from '@bulkhead/protocol/payloads';
+import type { CallHost, DeviceAddress } from './callHost.ts';
+import type { ChatRow } from './chats/chatRow.ts';
+import { unique } from './collections.ts';
+import type { Context } from './context.ts';
+import type { PeopleApi } from './engineInterface.ts';
+import { addLocalNotice } from './history/notices.ts';
+import type { Emitter } from './observable.ts';
+import { openFrom, sealFor } from './sessions/sessions.ts';
+import type { Mirror } from './store/mirror.ts';
+import type { Directory } from './trust/directory.ts';
+import { people, receivingDevices, STRANGER } from './trust/personRow.ts';
+
+export function createCallHost(
+  context: Context,
+  parts: {
+    directory: Directory;
+    chats: Mirror<ChatRow>;
+    people: PeopleApi;
+    frames: Emitter<Frame>;
+  },
+): CallHost {
+  const { platform, primitives, store, connection, lifetime, me } = context;
+  const { directory } = parts;
+
+  /** A device that is not pinned yet may have been linked since the last lookup. */
+  async function lookUpUnknown(addresses: readonly DeviceAddress[]): Promise<void> {
+    const rows = await store.getMany(
+      people,
+      addresses.map(({ userId }) => userId),
+    );
+    const unknown = addresses.filter(
+      ({ deviceId }, i) => !receivingDevices(rows[i] ?? STRANGER).some(({ id }) => id === deviceId),
+    );
+    await directory.refresh(unknown.map(({ userId }) => userId));
+  }
+
+  function chatMemberIds(chatId: string): string[] | null {
+    const peerId = directPeerOf(chatId, me.userId);
+    if (peerId !== null) return [me.userId, peerId];
+    const chat = parts.chats.rows.get(chatId);
+    return chat && !chat.left && addressOf(chatId).type === 'group' ? chat.memberIds : null;
+  }
+
+  return {
+    me: { userId: me.userId, deviceId: me.deviceId },
+    membership: context.membership,
+    connection: connection.state,
+    api: context.api,
+    store,
+    clock: platform.clock,
+    network: platform.network,
+    now: () => context.time.now(),
+    newId: () => randomId(primitives),
+    reportFault: (error) => lifetime.report(error),
+    request: (request, fields) => connection.request(request, fields),
+    probeConnection: () => lifetime.background(connection.probe()),
+    onFrame: parts.frames.subscribe,
+    person: parts.people.view,
+    chatMemberIds,
+
+    async devicesOf(userIds, options) {
+      if (options?.refresh) await directory.refresh(userIds);
+      const devices = await directory.devicesOf(userIds);
+      return devices.map(({ userId, id }) => ({ userId, deviceId: id }));
+    },
+
+    async seal(callId, to, plaintext, options) {
+      await lookUpUnknown(to);
+      const devices = await directory.devicesOf(unique(to.map(({ userId }) => userId)));
+      return sealFor(context, {
+        to: devices.filter(({ id }) => to.some(({ deviceId }) => deviceId === id)),
+        plaintext,
+        associatedData: associatedData(me, 'call', callId),
+        fresh: options?.freshSession,
+      });
+    },
+
+    async open(callId, from, ciphertext) {
+      await lookUpUnknown([from]);
+      return store.transact(async (transaction) => {
+        const person = (await transaction.get(people, from.userId)) ?? STRANGER;
+        const device = receivingDevices(person).find(({ id }) => id === from.deviceId);
+        if (!device) return null;
+        const bound = associatedData({ ...from, workspaceId: me.workspaceId }, 'call', callId);
+        return (await openFrom(context, transaction, device, ciphertext, bound))?.plaintext ?? null;
+      });
+    },
+
+    async addCallNotice(chatId, callId, { unread }) {
+      if (lifetime.ended || !chatMemberIds(chatId)) return;
+      await store.transact((transaction) =>
+        addLocalNotice(
+          context,
+          transaction,
+          chatId,
+          { type: 'call', callId },
+          { key: `c.${callId}`, unread },
+        ),
+      );
+    },
+  };
+}

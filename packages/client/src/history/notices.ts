@@ -1,0 +1,68 @@
+import { randomId } from '@bulkhead/crypto';
+import { chats, updateChat } from '../chats/chatRow.ts';
+import type { DatedTitle } from '@bulkhead/protocol/payloads';
+import type { Context } from '../context.ts';
+import type { Transaction } from '../store/transaction.ts';
+import type { NoticeOf } from '../views.ts';
+import { addMessage } from './history.ts';
+import { places } from './rows.ts';
+
+export interface Position {
+  chatId: string;
+  order: number;
+  at: number;
+}
+
+/** A notice at a place that the server gave. Adding it again changes nothing. */
+export async function addNotice(
+  context: Context,
+  transaction: Transaction,
+  { chatId, order, at }: Position,
+  notice: NoticeOf<string>,
+  { key = `n.${chatId}.${order}.${notice.type}`, unread = false } = {},
+): Promise<void> {
+  if (await transaction.get(places, key)) return;
+  const content = { type: 'notice', notice } as const;
+  const row = { key, chatId, order, senderId: null, sentAt: at, expiresAt: null, content };
+  await addMessage(context, transaction, row, { unread });
+}
+
+/** Right after the chat's latest message, for what this device alone has seen happen. */
+export async function localPosition(
+  { time }: Context,
+  transaction: Transaction,
+  chatId: string,
+): Promise<Position> {
+  const chat = await transaction.get(chats, chatId);
+  return { chatId, order: (chat?.lastOrder ?? 0) + 1, at: time.now() };
+}
+
+export async function addLocalNotice(
+  context: Context,
+  transaction: Transaction,
+  chatId: string,
+  notice: NoticeOf<string>,
+  { key = `n.${randomId(context.primitives)}`, unread = false } = {},
+): Promise<void> {
+  const position = await localPosition(context, transaction, chatId);
+  await addNotice(context, transaction, position, notice, { key, unread });
+}
+
+/** Takes a manager's title unless a later one is known, and shows a rename as a notice. */
+export async function adoptTitle(
+  context: Context,
+  transaction: Transaction,
+  position: Position,
+  by: string,
+  title: DatedTitle,
+): Promise<void> {
+  const present = (await transaction.get(chats, position.chatId))?.title;
+  const later =
+    !present ||
+    title.setAt > present.setAt ||
+    (title.setAt === present.setAt && title.text > present.text);
+  if (!later) return;
+  await updateChat(transaction, position.chatId, () => ({ title }));
+  if (!present || present.text === title.text) return;
+  await addNotice(context, transaction, position, { type: 'renamed', by, title: title.text });
+}

@@ -1,0 +1,92 @@
+/** What each kind of mail does to the store. Nothing here waits for the network. */
+import { addressOf, directPeerOf } from '@bulkhead/protocol/chatId';
+import { MAX_REPAIR_ATTEMPTS } from '@bulkhead/protocol/limits/messages';
+import type { Mail, MailItem } from '@bulkhead/protocol/mail';
+import { chats, ensureChat } from '../chats/chatRow.ts';
+import type { Context } from '../context.ts';
+import { leaveTombstone } from '../history/deletion.ts';
+import { findMessage } from '../history/history.ts';
+import { addNotice } from '../history/notices.ts';
+import { recordProgress, type Progress } from '../history/receipts.ts';
+import { messageKeyOf } from '../history/rows.ts';
+import { enqueue, findMessageJob } from '../outbox/jobs.ts';
+import { forgetDroppedKey } from '../sessions/sessions.ts';
+import type { Transaction } from '../store/transaction.ts';
+import { applyRoster } from './applyRoster.ts';
+import { openControl, openMessage, type Batch } from './openEnvelope.ts';
+
+async function applyProgress(
+  { me }: Context,
+  transaction: Transaction,
+  { userId }: { userId: string },
+  messageIds: readonly string[],
+  progress: Progress,
+): Promise<void> {
+  if (userId === me.userId) return;
+  for (const messageId of messageIds) {
+    const key = messageKeyOf({ senderId: me.userId, messageId });
+    const row = await findMessage(transaction, key);
+    const awaited = row ? row.delivery : await findMessageJob(transaction, key);
+    if (awaited) await recordProgress(transaction, key, row, userId, progress);
+  }
+}
+
+async function applySettings(
+  context: Context,
+  transaction: Transaction,
+  item: Mail<'chat.retention' | 'chat.standing'>,
+): Promise<void> {
+  const { chatId, order } = item;
+  const { userId } = context.me;
+  const isMyDirectChat = addressOf(chatId).type === 'direct' && directPeerOf(chatId, userId);
+  const chat = isMyDirectChat
+    ? await ensureChat(transaction, chatId, userId)
+    : await transaction.get(chats, chatId);
+  if (!chat || order < chat.settingsOrder) return;
+  if (item.event === 'chat.standing') {
+    return transaction.put(chats, chatId, { ...chat, frozen: item.frozen, settingsOrder: order });
+  }
+  const { retentionSeconds, changedBy } = item;
+  transaction.put(chats, chatId, { ...chat, retention: retentionSeconds, settingsOrder: order });
+  await addNotice(context, transaction, item, {
+    type: 'retention',
+    by: changedBy,
+    retentionSeconds,
+  });
+}
+
+export async function applyMail(
+  context: Context,
+  transaction: Transaction,
+  item: MailItem,
+  batch: Batch,
+): Promise<void> {
+  switch (item.event) {
+    case 'message.send':
+      return openMessage(context, transaction, item, batch);
+    case 'control.send':
+      return openControl(context, transaction, item, batch);
+    case 'message.ack':
+      return applyProgress(context, transaction, item, item.messageIds, item.state);
+    case 'message.undelivered':
+      return applyProgress(context, transaction, item, [item.messageId], item.reason);
+    case 'message.delete':
+      return leaveTombstone(context, transaction, item, item);
+    case 'message.dropped':
+      return forgetDroppedKey(context, transaction, item.senderDeviceId, item.keyReference);
+    case 'message.undecryptable': {
+      if (item.attempt >= MAX_REPAIR_ATTEMPTS) return;
+      const { chatId, messageId, userId, deviceId } = item;
+      const resend = { chatId, messageId, to: { userId, deviceId }, attempt: item.attempt + 1 };
+      return enqueue(transaction, { type: 'resend', ...resend });
+    }
+    case 'chat.roster':
+      return applyRoster(context, transaction, item, batch.mailTime);
+    case 'chat.retention':
+    case 'chat.standing':
+      return applySettings(context, transaction, item);
+    case 'person.keys':
+      // The lookup before the batch has already pinned the change.
+      return;
+  }
+}

@@ -1,0 +1,119 @@
+/** Accepts a group's next roster entry only if it follows the pinned one by the rules. */
+import {
+  equalBytes,
+  isCryptoError,
+  judgeFirstRoster,
+  judgeNextRoster,
+  readRoster,
+  verifyChain,
+  type ChainState,
+  type Roster,
+  type RosterChange,
+} from '@bulkhead/crypto';
+import type { Mail } from '@bulkhead/protocol/mail';
+import { chats, ensureChat, rosters, updateChat } from '../chats/chatRow.ts';
+import type { Context } from '../context.ts';
+import { addNotice } from '../history/notices.ts';
+import { enqueueTitle } from '../outbox/jobs.ts';
+import type { Transaction } from '../store/transaction.ts';
+import { chainsOf, people, STRANGER, wasRevokedBefore } from '../trust/personRow.ts';
+import type { NoticeOf } from '../views.ts';
+
+type Item = Mail<'chat.roster'>;
+
+/** The author's chain as far as it agrees with what is pinned. Null for a revoked signer. */
+async function signerChain(
+  { primitives, me }: Context,
+  transaction: Transaction,
+  { author }: Roster,
+  item: Item,
+  mailTime: number,
+): Promise<ChainState | null> {
+  if (author.kind === 'server') return null;
+  const person = (await transaction.get(people, author.userId)) ?? STRANGER;
+  if (wasRevokedBefore(person, author.deviceId, mailTime)) return null;
+  const known = chainsOf(person);
+  const holding = known.find(({ devices }) => devices.some(({ id }) => id === author.deviceId));
+  if (holding) return holding;
+
+  const owner = { workspaceId: me.workspaceId, userId: author.userId };
+  const { revoked } = person;
+  const offered = await verifyChain(primitives, owner, item.authorChain, { revoked });
+  const pinned = known.find(({ identityKey }) => equalBytes(identityKey, offered.identityKey));
+  return pinned ? verifyChain(primitives, owner, item.authorChain, { pinned, revoked }) : offered;
+}
+
+function noticesOf({ author, index }: Roster, change: RosterChange): NoticeOf<string>[] {
+  const by = author.kind === 'manager' ? author.userId : null;
+  if (index === 0 && by !== null) return [{ type: 'created', by }];
+  const reason = author.kind === 'server' ? author.reason : 'manager';
+  const notices: NoticeOf<string>[] = [];
+  if (by !== null && change.added.length) notices.push({ type: 'added', by, people: change.added });
+  if (change.removed.length) notices.push({ type: 'removed', by, people: change.removed, reason });
+  if (change.promoted.length) notices.push({ type: 'promoted', people: change.promoted });
+  return notices;
+}
+
+async function accept(
+  context: Context,
+  transaction: Transaction,
+  item: Item,
+  mailTime: number,
+): Promise<void> {
+  const { primitives, me } = context;
+  const { chatId } = item;
+  const next = await readRoster(primitives, item.entry);
+  const previous = await transaction.get(rosters, chatId);
+  // An entry from before the pinned one changes nothing. A restored server sends such entries.
+  if (previous && (next.index < previous.index || equalBytes(next.hash, previous.hash))) return;
+  const chat = await ensureChat(transaction, chatId, me.userId);
+  const joining = !previous || (chat.left && next.index > previous.index);
+
+  const chain = await signerChain(context, transaction, next, item, mailTime);
+  const myKey = (await transaction.get(people, me.userId))?.chain?.identityKey ?? new Uint8Array();
+  const myself = { userId: me.userId, identityKey: myKey };
+  const change = joining
+    ? await judgeFirstRoster(primitives, { ...me, chatId }, next, myself, chain)
+    : await judgeNextRoster(primitives, previous, next, chain);
+
+  const { author } = next;
+  const memberIds = next.members.map(({ userId }) => userId);
+  const reset = author.kind === 'server' && author.reason === 'identity_reset';
+  transaction.put(rosters, chatId, next);
+  transaction.put(chats, chatId, {
+    ...chat,
+    ...(joining && { retention: item.retentionSeconds, frozen: null }),
+    memberIds,
+    awaitingReturn: [...chat.awaitingReturn, ...(reset ? change.removed : [])].filter(
+      (userId) => !memberIds.includes(userId),
+    ),
+    left: !memberIds.includes(me.userId),
+    rosterRefused: false,
+  });
+
+  const notices = noticesOf(next, change);
+  const pinnedKey = chain && (await transaction.get(people, chain.userId))?.chain?.identityKey;
+  if (joining && chain && pinnedKey && !equalBytes(pinnedKey, chain.identityKey)) {
+    notices.push({ type: 'key_changed', people: [chain.userId] });
+  }
+  for (const notice of notices) await addNotice(context, transaction, item, notice);
+
+  const signedHere = author.kind === 'manager' && author.deviceId === me.deviceId;
+  if (signedHere && change.added.length > 0) await enqueueTitle(context, transaction, chatId);
+}
+
+export async function applyRoster(
+  context: Context,
+  transaction: Transaction,
+  item: Item,
+  mailTime: number,
+): Promise<void> {
+  try {
+    await transaction.nested((inner) => accept(context, inner, item, mailTime));
+  } catch (error) {
+    if (!isCryptoError(error)) throw error;
+    if (!(await transaction.get(rosters, item.chatId))) return;
+    await updateChat(transaction, item.chatId, () => ({ rosterRefused: true }));
+    await addNotice(context, transaction, item, { type: 'refused', what: 'roster' });
+  }
+}

@@ -1,0 +1,161 @@
+/**
+ * Takes mail in batches. A batch's messages, session changes and cursor are committed together and
+ * only then acknowledged, so a crash at any point neither loses nor repeats anything.
+ */
+import type { ChainDevice } from '@bulkhead/crypto';
+import { acknowledge } from '@bulkhead/protocol/frames';
+import type { Frame } from '@bulkhead/protocol/framing';
+import { mailItem, type MailItem } from '@bulkhead/protocol/mail';
+import type { Welcome } from '../connection/connection.ts';
+import type { Context } from '../context.ts';
+import { StoreFailure } from '../errors.ts';
+import { Signal } from '../observable.ts';
+import { enqueue } from '../outbox/jobs.ts';
+import { table } from '../store/table.ts';
+import type { Transaction } from '../store/transaction.ts';
+import type { Directory } from '../trust/directory.ts';
+import { applyMail } from './applyMail.ts';
+import type { Batch } from './openEnvelope.ts';
+import { peopleToLookUp } from './peopleToLookUp.ts';
+
+/** Large enough to share one fsync widely, small enough that a tap never waits long for its turn. */
+const BATCH_ITEMS = 250;
+
+export interface MailboxState {
+  epoch: number | null;
+  cursor: number;
+  mailTime: number;
+  /** Envelopes that failed to decrypt, until the server has taken note of them. */
+  failed: number[];
+}
+
+export const mailboxState = table<MailboxState>('mailbox', { kept: true, cached: true });
+export const EMPTY_MAILBOX: MailboxState = { epoch: null, cursor: 0, mailTime: 0, failed: [] };
+
+/** The mail of one connection. */
+interface Stream {
+  welcome: Welcome;
+  frames: Frame[];
+}
+
+export class Inbox {
+  /** Online, with everything read that was waiting. Sends go out only then, on fresh rosters. */
+  readonly caughtUp = new Signal(false);
+  readonly #context: Context;
+  readonly #directory: Directory;
+  #state: MailboxState;
+  #stream: Stream | null = null;
+  #running = false;
+
+  constructor(context: Context, directory: Directory, state: MailboxState) {
+    this.#context = context;
+    this.#directory = directory;
+    this.#state = state;
+  }
+
+  /** A greeting acknowledges all before its cursor as delivered, so it stops short of a failure. */
+  greeting(): { epoch: number | null; cursor: number } {
+    const { epoch, cursor, failed } = this.#state;
+    return { epoch, cursor: Math.min(cursor, ...failed.map((seq) => seq - 1)) };
+  }
+
+  begin(welcome: Welcome): void {
+    this.#stream = { welcome, frames: [] };
+  }
+
+  end(): void {
+    this.#stream = null;
+    this.caughtUp.set(false);
+  }
+
+  /** Mail, or `mail.drained`. */
+  receive(frame: Frame): void {
+    this.#stream?.frames.push(frame);
+    if (!this.#running) this.#context.lifetime.background(this.#work());
+  }
+
+  async #work(): Promise<void> {
+    this.#running = true;
+    // Lets the rest of the socket message join the first batch.
+    await Promise.resolve();
+    while (this.#stream && this.#stream.frames.length > 0) {
+      const stream = this.#stream;
+      try {
+        await this.#take(stream, stream.frames.splice(0, BATCH_ITEMS));
+      } catch (error) {
+        this.#context.lifetime.report(error);
+        // Nothing of the batch was acknowledged, so the next connection brings it again.
+        if (stream === this.#stream) this.#context.connection.drop();
+      }
+    }
+    this.#running = false;
+  }
+
+  async #take(stream: Stream, frames: Frame[]): Promise<void> {
+    const { store, time, lifetime } = this.#context;
+    const { epoch, serverTime } = stream.welcome;
+    const before =
+      this.#state.epoch === epoch ? this.#state : { ...this.#state, epoch, cursor: 0, failed: [] };
+    const drained = frames.some(({ event }) => event === 'mail.drained');
+    let { cursor } = before;
+    const items: MailItem[] = [];
+    for (const frame of frames) {
+      if (!Number.isSafeInteger(frame.seq) || Number(frame.seq) <= cursor) continue;
+      cursor = Number(frame.seq);
+      // An item of an unknown or malformed kind is acknowledged and passed over.
+      const item = mailItem.safeParse(frame).data;
+      if (item) items.push(item);
+    }
+
+    await this.#directory.refresh(await peopleToLookUp(store, items));
+    const latest = items[items.length - 1]?.at ?? 0;
+    if (latest > time.now()) time.set(latest);
+    this.#state = await store.transact(async (transaction) => {
+      if (lifetime.ended) return before;
+      const batch: Batch = { mailTime: before.mailTime, failed: [], replyDue: [], broken: [] };
+      for (const item of items) await this.#apply(transaction, item, batch);
+      await queueReplies(transaction, batch.replyDue, false);
+      await queueReplies(transaction, batch.broken, true);
+      const mailTime = drained ? Math.max(batch.mailTime, serverTime) : batch.mailTime;
+      const state = { epoch, cursor, mailTime, failed: [...before.failed, ...batch.failed] };
+      transaction.put(mailboxState, 'state', state);
+      return state;
+    });
+
+    if (stream !== this.#stream) return;
+    if (frames.length > Number(drained) || this.#state.failed.length > 0) await this.#acknowledge();
+    if (drained && stream === this.#stream) this.caughtUp.set(true);
+  }
+
+  async #apply(transaction: Transaction, item: MailItem, batch: Batch): Promise<void> {
+    batch.mailTime = Math.max(batch.mailTime, item.at);
+    try {
+      await transaction.nested((inner) => applyMail(this.#context, inner, item, batch));
+    } catch (error) {
+      // One item that cannot be handled must not block all the mail behind it.
+      if (error instanceof StoreFailure) throw error;
+      this.#context.lifetime.report(error);
+    }
+  }
+
+  async #acknowledge(): Promise<void> {
+    const { connection, store, lifetime } = this.#context;
+    const { cursor, failed } = this.#state;
+    const reply = connection.request(acknowledge, { cursor, failed });
+    if (failed.length === 0) return lifetime.background(reply);
+    await reply;
+    const state = { ...this.#state, failed: [] };
+    await store.transact((transaction) => transaction.put(mailboxState, 'state', state));
+    this.#state = state;
+  }
+}
+
+async function queueReplies(
+  transaction: Transaction,
+  devices: readonly ChainDevice[],
+  fresh: boolean,
+): Promise<void> {
+  if (devices.length === 0) return;
+  const to = devices.map(({ userId, id }) => ({ userId, deviceId: id }));
+  await enqueue(transaction, { type: 'control', to, payload: { type: 'empty' }, fresh });
+}

@@ -1,0 +1,148 @@
+/** Runs queued jobs while the device is online and caught up: in order, and until each is answered. */
+import { isRefusal } from '@bulkhead/protocol/errors';
+import { rosters } from '../chats/chatRow.ts';
+import { backoffMs } from '../connection/backoff.ts';
+import { isPassing } from '../connection/refusals.ts';
+import type { Context } from '../context.ts';
+import { StoreFailure, UntrustedKeys, UploadFailed } from '../errors.ts';
+import type { Observable } from '../observable.ts';
+import type { Mirror } from '../store/mirror.ts';
+import { people } from '../trust/personRow.ts';
+import type { SendFailure } from '../views.ts';
+import { findMessageJob, jobs, laneOf, Withdrawn, type Queued } from './jobs.ts';
+
+interface Lane {
+  /** Oldest first. */
+  jobIds: Set<string>;
+  running: boolean;
+  failures: number;
+  cancelWait?: () => void;
+  /** Waiting for a roster or for my word on a key, which a change to either may end. */
+  awaitsTrust?: boolean;
+}
+
+const awaitsTrust = (error: unknown): boolean =>
+  isRefusal(error, 'stale_roster') || (error instanceof UntrustedKeys && error.reason === 'held');
+
+const isWorthRepeating = (error: unknown): boolean =>
+  isPassing(error) ||
+  awaitsTrust(error) ||
+  error instanceof StoreFailure ||
+  isRefusal(error, 'stale_devices', 'stale_retention');
+
+function failureOf(error: unknown): SendFailure | null {
+  if (isRefusal(error)) return error.code;
+  if (error instanceof UploadFailed) return 'upload_failed';
+  return error instanceof UntrustedKeys ? 'untrusted_keys' : null;
+}
+
+export class Outbox {
+  readonly #context: Context;
+  readonly #queue: Mirror<Queued>;
+  readonly #ready: Observable<boolean>;
+  readonly #perform: (job: Queued) => Promise<void>;
+  readonly #lanes = new Map<string, Lane>();
+  /** Counts changes to rosters and pins, so that one during an attempt is not missed. */
+  #trustChanges = 0;
+
+  /** `perform` takes the job out of the queue when it succeeds. */
+  constructor(
+    context: Context,
+    queue: Mirror<Queued>,
+    ready: Observable<boolean>,
+    perform: (job: Queued) => Promise<void>,
+  ) {
+    this.#context = context;
+    this.#queue = queue;
+    this.#ready = ready;
+    this.#perform = perform;
+  }
+
+  start(): void {
+    const { lifetime, store } = this.#context;
+    const onTrustChange = (): void => {
+      this.#trustChanges++;
+      this.#wake((lane) => lane.awaitsTrust === true);
+    };
+    lifetime.own(this.#queue.changes.subscribe((changes) => this.#admit(changes.values())));
+    lifetime.own(this.#ready.subscribe(() => this.#wake(() => true)));
+    lifetime.own(store.onChange(rosters, onTrustChange));
+    lifetime.own(store.onChange(people, onTrustChange));
+    this.#admit(this.#queue.rows.values());
+  }
+
+  #admit(changed: Iterable<Queued | undefined>): void {
+    const waiting = [...changed].filter(isWaiting).sort((a, b) => a.position - b.position);
+    for (const job of waiting) {
+      const name = laneOf(job);
+      const lane = this.#lanes.get(name) ?? { jobIds: new Set(), running: false, failures: 0 };
+      this.#lanes.set(name, lane);
+      lane.jobIds.add(job.id);
+      if (!lane.cancelWait) this.#run(name, lane);
+    }
+    const sending = [...this.#queue.rows.values()].filter(
+      (job) => job.type === 'message' && isWaiting(job),
+    );
+    this.#context.platform.queue.save(sending.map(({ id }) => id));
+  }
+
+  #wake(concerned: (lane: Lane) => boolean): void {
+    for (const [name, lane] of this.#lanes) if (concerned(lane)) this.#run(name, lane);
+  }
+
+  #run(name: string, lane: Lane): void {
+    if (lane.running) return;
+    lane.cancelWait?.();
+    lane.cancelWait = undefined;
+    lane.awaitsTrust = false;
+    lane.running = true;
+    this.#context.lifetime.background(this.#drain(name, lane));
+  }
+
+  async #drain(name: string, lane: Lane): Promise<void> {
+    const { lifetime } = this.#context;
+    let trustChanges = this.#trustChanges;
+    try {
+      for (const id of lane.jobIds) {
+        if (lifetime.ended || !this.#ready.get()) return;
+        const job = this.#queue.rows.get(id);
+        trustChanges = this.#trustChanges;
+        if (isWaiting(job)) await this.#attempt(lane, job);
+        else lane.jobIds.delete(id);
+        lane.failures = 0;
+      }
+      this.#lanes.delete(name);
+    } catch (error) {
+      if (error instanceof StoreFailure) lifetime.report(error);
+      lane.awaitsTrust = awaitsTrust(error);
+      const asked = isRefusal(error) ? Number(error.details?.retryAfterMs ?? 0) : 0;
+      const overtaken = lane.awaitsTrust && trustChanges !== this.#trustChanges && !lane.failures;
+      const wait = Math.max(asked || 0, backoffMs(lane.failures++));
+      lane.cancelWait = lifetime.after(overtaken ? 0 : wait, () => this.#run(name, lane));
+    } finally {
+      lane.running = false;
+    }
+  }
+
+  /** Rejects when the job should be tried again later, which holds up its lane. */
+  async #attempt(lane: Lane, job: Queued): Promise<void> {
+    const { store, lifetime } = this.#context;
+    try {
+      await this.#perform(job);
+      lane.jobIds.delete(job.id);
+    } catch (error) {
+      if (lifetime.ended || isWorthRepeating(error)) throw error;
+      const failure = failureOf(error);
+      if (!failure && !(error instanceof Withdrawn)) lifetime.report(error);
+      await store.transact(async (transaction) => {
+        const message = await findMessageJob(transaction, job.id);
+        if (message?.content.type !== 'text') transaction.delete(jobs, job.id);
+        else transaction.put(jobs, job.id, { ...message, failure: failure ?? 'internal' });
+        transaction.afterCommit(() => lane.jobIds.delete(job.id));
+      });
+    }
+  }
+}
+
+const isWaiting = (job: Queued | undefined): job is Queued =>
+  job !== undefined && (job.type !== 'message' || job.failure === null);

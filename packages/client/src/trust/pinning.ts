@@ -1,0 +1,89 @@
+/** Decides how much of the server's word about a person to believe. */
+import {
+  isCryptoError,
+  liveDevices,
+  verifyChain,
+  type ChainState,
+  type Primitives,
+} from '@bulkhead/crypto';
+import type { PersonKeys } from '@bulkhead/protocol/people';
+import type { Self } from '../context.ts';
+import type { PersonRow, Revocation } from './personRow.ts';
+
+const FORMER_IDENTITIES_KEPT = 3;
+/** How far ahead of our own estimate the server may date a revocation. */
+const CLOCK_SLACK_MS = 60_000;
+
+function withRevocations(known: Revocation[], offered: readonly Revocation[]): Revocation[] {
+  const ids = new Set(known.map(({ deviceId }) => deviceId));
+  return [...known, ...offered.filter(({ deviceId }) => !ids.has(deviceId))];
+}
+
+/** Null when the offer is a rollback, a fork or a forgery. */
+async function acceptableChain(
+  primitives: Primitives,
+  me: Self,
+  pinned: ChainState | null,
+  offer: PersonKeys,
+  revoked: Revocation[],
+): Promise<{ chain: ChainState; replaced: ChainState | null } | null> {
+  const owner = { workspaceId: me.workspaceId, userId: offer.userId };
+  try {
+    const chain = await verifyChain(primitives, owner, offer.chain, { pinned, revoked });
+    return { chain, replaced: null };
+  } catch (error) {
+    if (!isCryptoError(error)) throw error;
+    // A new identity of my own would have revoked this device, so that offer is never honest.
+    if (error.code !== 'identity_changed' || offer.userId === me.userId || !pinned) return null;
+    const fresh = await acceptableChain(primitives, me, null, offer, revoked);
+    return fresh && { chain: fresh.chain, replaced: pinned };
+  }
+}
+
+export async function pinned(
+  primitives: Primitives,
+  me: Self,
+  known: PersonRow,
+  offer: PersonKeys,
+  now: number,
+): Promise<{ person: PersonRow; identityChanged: boolean }> {
+  const reported = withRevocations(
+    known.revoked,
+    offer.revoked.map((each) => ({ ...each, at: Math.min(each.at, now + CLOCK_SLACK_MS) })),
+  );
+  const accepted = await acceptableChain(primitives, me, known.chain, offer, reported);
+  const person = { ...known, name: offer.displayName, deviceIds: offer.deviceIds };
+  if (!accepted) {
+    // Someone with no identity yet has nothing to refuse.
+    const devicesRefused = known.chain !== null || offer.chain.length > 0;
+    return { person: { ...person, revoked: reported, devicesRefused }, identityChanged: false };
+  }
+
+  const { chain, replaced } = accepted;
+  const ended = [
+    ...chain.devices.filter(({ revokedAt }) => revokedAt !== null),
+    ...(replaced?.devices ?? []),
+  ];
+  const revoked = withRevocations(
+    reported,
+    ended.map(({ id, revokedAt }) => ({
+      deviceId: id,
+      at: now,
+      chainLength: revokedAt === null ? (replaced?.hashes.length ?? 0) : revokedAt + 1,
+    })),
+  );
+  const liveIds = liveDevices(chain, revoked).map(({ id }) => id);
+  return {
+    identityChanged: replaced !== null,
+    person: {
+      ...person,
+      chain,
+      revoked,
+      formerChains: replaced
+        ? [replaced, ...known.formerChains].slice(0, FORMER_IDENTITIES_KEPT)
+        : known.formerChains,
+      keyChanged: known.keyChanged || replaced !== null,
+      devicesRefused: offer.deviceIds.some((id) => !liveIds.includes(id)),
+    },
+  };
+}
