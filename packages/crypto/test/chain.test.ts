@@ -1,4 +1,5 @@
-import { MAX_CHAIN_ENTRIES, MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
+import { MAX_CHAIN_ENTRIES } from '@bulkhead/protocol/limits/accounts';
+import { MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
 import { id } from '@bulkhead/protocol/values';
 import { expect, test } from 'vitest';
 import { encodeChainEntry } from '../src/devices/chainEntry.ts';

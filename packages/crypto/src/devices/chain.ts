@@ -2,7 +2,8 @@
  * A person's devices, as a hash chain rooted in the account's identity key. The server and every
  * client run these same checks. Pinning the resulting state is the caller's job.
  */
-import { MAX_CHAIN_ENTRIES, MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
+import { MAX_CHAIN_ENTRIES } from '@bulkhead/protocol/limits/accounts';
+import { MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
 import { equalBytes } from '../bytes.ts';
 import { ensure } from '../errors.ts';
 import { KEY_BYTES, type Primitives } from '../primitives.ts';
