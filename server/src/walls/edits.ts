@@ -63,6 +63,7 @@ function applyEdit(draft: Draft, edit: Edit): void {
       return draft.putPerson({ ...edit, status: 'invited', groupIds: NO_IDS, grantIds: NO_IDS });
     case 'person.update': {
       const person = known(draft.person(edit.id));
+      if (isErased(person)) throw new Refusal('wrong_member_status', 'This person was erased');
       const { displayName = person.displayName, role = person.role, status = person.status } = edit;
       const standing = status === 'removed' ? REMOVED : { role, status };
       return draft.putPerson({ ...person, displayName, ...standing });
