@@ -153,3 +153,12 @@ export async function createFileDecryptor(
     },
   };
 }
+
+/** The whole output of a cipher for a stream of input. It ends only if the file was whole. */
+export async function* throughCipher(
+  cipher: FileCipher,
+  input: AsyncIterable<Uint8Array>,
+): AsyncIterable<Uint8Array> {
+  for await (const piece of input) yield await cipher.update(piece);
+  yield await cipher.finish();
+}
