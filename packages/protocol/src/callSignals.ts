@@ -11,7 +11,7 @@ import { id } from './values.ts';
 
 export const callSignal = z.discriminatedUnion('type', [
   /** Asks a participant for a `welcome`. The challenge is new for each stay on each device. */
-  z.object({ type: z.literal('knock'), challenge: id }),
+  z.object({ type: z.literal('knock'), challenge: id, stay: z.int() }),
   /** The invitation itself. Only a fresh one has the challenge, so a stale one rings nothing. */
   z.object({
     type: z.literal('welcome'),

@@ -14,7 +14,6 @@ import {
 } from '@bulkhead/protocol/calls';
 import { directPeerOf } from '@bulkhead/protocol/chatId';
 import { CALL_INVITE_RATE } from '@bulkhead/protocol/limits/calls';
-import { spendAllowance } from '../database/allowances.ts';
 import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
 import type { Services } from '../services.ts';
@@ -76,18 +75,19 @@ async function groupMemberIds(
   chatId: string | null,
 ): Promise<readonly string[]> {
   if (!chatId?.startsWith('g.')) return [];
-  return (await services.messaging.routing.chat(write, chatId))?.memberIds ?? [];
+  return [...((await services.messaging.routing.chat(write, chatId))?.memberIds ?? [])];
 }
 
-const spendInvitation = (write: Write, { userId }: Caller): Promise<void> =>
-  spendAllowance(write, `call.invite ${userId}`, CALL_INVITE_RATE);
+/** Counted in memory, since a stored count would say who has been calling. */
+const spendInvitation = ({ caller, services }: Request): void =>
+  services.limiter.consumeLocally(CALL_INVITE_RATE, caller.userId);
 
 export const callHandlers: FrameHandler[] = [
   frameHandler(inviteToCall, 'reach', (request) => {
     const { caller, fields } = request;
     const { callId, chatId, userIds } = fields;
+    spendInvitation(request);
     return admit(request, callId, userIds, async (switchboard, write) => {
-      await spendInvitation(write, caller);
       const peerId = chatId && directPeerOf(chatId, caller.userId);
       const chatMemberIds = peerId
         ? [caller.userId, peerId]
@@ -100,8 +100,8 @@ export const callHandlers: FrameHandler[] = [
   frameHandler(addToCall, 'call', async (request) => {
     const { caller, fields } = request;
     const { callId, userIds } = fields;
+    spendInvitation(request);
     await admit(request, callId, userIds, async (switchboard, write) => {
-      await spendInvitation(write, caller);
       const chatMemberIds = await groupMemberIds(request, write, switchboard.chatIdOf(callId));
       switchboard.add(caller, callId, { userIds, chatMemberIds });
       return callId;

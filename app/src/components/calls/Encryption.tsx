@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { usePerson } from '../../hooks/useViews';
 import { nameOf } from '../../utils/names';
 import { Avatar } from '../Avatar';
 import { Banner } from '../Banner';
@@ -12,7 +13,7 @@ import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { usePerson } from './useCalls';
+
 import { participantIds } from './wording';
 
 export function EncryptionBadge({ onPress }: { onPress: () => void }): ReactElement {

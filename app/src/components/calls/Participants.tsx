@@ -6,11 +6,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { usePerson } from '../../hooks/useViews';
 import { nameOf } from '../../utils/names';
 import { Avatar } from '../Avatar';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
-import { usePerson } from './useCalls';
 
 type Standing = ParticipantView['status'] | 'speaking' | 'muted' | 'held';
 

@@ -1,4 +1,3 @@
-import type { PersonView } from '@bulkhead/client/views';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useEngine } from '../../context/EngineContext';
 import { useAction } from '../../hooks/useAction';
@@ -7,11 +6,6 @@ import { t } from '../../translations';
 import { nameOf } from '../../utils/names';
 
 const NAMES_SHOWN = 3;
-
-export function usePerson(userId: string): PersonView {
-  const { people } = useEngine();
-  return useObservable(useMemo(() => people.view(userId), [people, userId]));
-}
 
 /** A group's title, or else the first few of those people's names. */
 export function useCallTitle(chatId: string | null, userIds: readonly string[]): string {

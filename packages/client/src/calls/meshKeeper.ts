@@ -63,7 +63,10 @@ export class MeshKeeper {
     const mesh = this.#media.createMesh({
       selfDeviceId: this.#host.me.deviceId,
       relay,
-      onSignal: (deviceId, body) => this.#dispatch({ type: 'link_signal', deviceId, body }),
+      onSignal: (deviceId, body) => {
+        const identity = this.#open?.links.get(deviceId)?.identity;
+        if (identity) this.#dispatch({ type: 'link_signal', identity, body });
+      },
       onLinks: (links) => this.#dispatch({ type: 'links', links }),
       onNetworkLost: () => this.#host.probeConnection(),
       onMicrophoneFailed: () => this.#dispatch({ type: 'microphone_failed' }),

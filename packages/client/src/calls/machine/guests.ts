@@ -52,15 +52,21 @@ export function knockIfNeeded(turn: Turn, session: Session): void {
   if (!door) return;
   session.knocks += 1;
   session.knockAt = turn.now + CALL_RETRY_MS;
-  send(turn, session, door, { type: 'knock', challenge: session.challenge });
+  send(turn, session, door, { type: 'knock', challenge: session.challenge, stay: mySeat.stay });
 }
 
-function hearKnock(turn: Turn, session: Session, from: DeviceAddress, challenge: string): void {
+function hearKnock(
+  turn: Turn,
+  session: Session,
+  from: DeviceAddress,
+  knock: SignalOf<'knock'>,
+): void {
+  const { challenge } = knock;
   const { invitation } = session;
   const call = currentCall(turn);
   const seat = seatOf(call, from.userId);
   if (session.stage !== 'seated' || !invitation?.guestIds.includes(from.userId)) return;
-  if (!seat || !isPresent(seat)) return;
+  if (!seat || !isPresent(seat) || seat.stay !== knock.stay) return;
 
   const earlier = session.knockers.find(
     ({ deviceId, stay }) => deviceId === from.deviceId && stay === seat.stay,
@@ -139,14 +145,14 @@ export function hearSignal(
 ): void {
   const { session } = turn;
   if (session?.callId !== callId) return;
-  if (signal.type === 'knock') hearKnock(turn, session, from, signal.challenge);
+  if (signal.type === 'knock') hearKnock(turn, session, from, signal);
   else if (signal.type === 'welcome') hearWelcome(turn, session, from, signal);
   else if (signal.type === 'link') hearLink(turn, session, from, signal);
 }
 
-export function sendLinkSignal(turn: Turn, deviceId: string, body: string): void {
+export function sendLinkSignal(turn: Turn, identity: string, body: string): void {
   const { session } = turn;
-  const link = wantedLinks(turn, turn.me.userId).find((wanted) => wanted.deviceId === deviceId);
+  const link = wantedLinks(turn, turn.me.userId).find((wanted) => wanted.identity === identity);
   if (!link || !session?.invitation || session.stay === null) return;
   const { secret } = session.invitation;
   send(turn, session, link, {

@@ -31,7 +31,13 @@ export function wantedLinks(state: MachineState, myId: string): WantedLink[] {
   const linkTo = (peer: DeviceAddress & { stay: number }, audio: boolean): WantedLink => {
     const { userId, deviceId, stay } = peer;
     const knocker = session.knockers.find((one) => one.deviceId === deviceId && one.stay === stay);
-    const identity = [session.stay, stay, knocker?.restarts ?? 0].join();
+    const identity = [
+      session.challenge,
+      session.stay,
+      deviceId,
+      stay,
+      knocker?.restarts ?? 0,
+    ].join();
     return { userId, deviceId, stay, identity, audio };
   };
 

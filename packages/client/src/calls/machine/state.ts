@@ -109,7 +109,8 @@ export type MachineEvent =
   | { type: 'synced'; askedIds: readonly string[]; admissions: readonly CallAdmission[] }
   | { type: 'signal'; callId: string; from: DeviceAddress; signal: CallSignal }
   | { type: 'links'; links: readonly LinkStatus[] }
-  | { type: 'link_signal'; deviceId: string; body: string }
+  /** `identity` is that of the link which spoke. It may have been replaced while this waited. */
+  | { type: 'link_signal'; identity: string; body: string }
   | { type: 'microphone_failed' }
   | { type: 'tick' };
 

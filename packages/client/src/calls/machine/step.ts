@@ -41,7 +41,7 @@ function apply(turn: Turn, event: MachineEvent): void {
     case 'signal':
       return hearSignal(turn, event.callId, event.from, event.signal);
     case 'link_signal':
-      return sendLinkSignal(turn, event.deviceId, event.body);
+      return sendLinkSignal(turn, event.identity, event.body);
     case 'microphone_failed':
       return endSession(turn, 'microphone_failed');
     case 'mute':

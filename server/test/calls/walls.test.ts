@@ -1,0 +1,123 @@
+import { directChatIdOf } from '@bulkhead/protocol/chatId';
+import { CALL_HISTORY_LIFETIME_MS } from '@bulkhead/protocol/limits/calls';
+import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { newId } from '../../src/secrets.ts';
+import { startTestServer, type TestServer } from '../support/server.ts';
+import { conference, refusalOf, seatStates, seedCallers } from './callers.ts';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+/** Cat and Dan each reach Ann and Bob, and not each other. Eve reaches nobody. */
+const firm = (policy = {}) =>
+  seedCallers(server, {
+    groups: { buyers: ['ann', 'bob', 'cat'], sellers: ['ann', 'bob', 'dan'], audit: ['eve'] },
+    policy,
+  });
+
+const rowsOf = async ({ id }, ...tables) => {
+  const { read } = server.services.database;
+  const queries = tables.map((table) =>
+    read.selectFrom(table).selectAll().where('workspaceId', '=', id),
+  );
+  return (await Promise.all(queries.map((query) => query.execute()))).flat();
+};
+
+describe('walls', () => {
+  test('a forbidden person or call gets the same answer as an invented one', async () => {
+    const { ann, bob, eve } = await firm();
+    const callId = await conference(ann, [bob]);
+    const nobody = { userId: newId(), deviceId: newId() };
+    const ask = (id, person) => [
+      refusalOf(eve.invite([person])),
+      refusalOf(eve.accept(id)),
+      refusalOf(eve.add(id, [person])),
+      refusalOf(eve.signal(id, person)),
+      refusalOf(eve.end(id)),
+    ];
+    const answers = await Promise.all(ask(callId, ann));
+    expect(answers).toEqual(await Promise.all(ask(newId(), nobody)));
+    expect(answers.slice(0, 4)).toMatchObject(Array(4).fill({ code: 'forbidden' }));
+    expect(await seatStates(ann, callId)).toEqual(['joined', 'joined']);
+  });
+
+  test('every pair needs reach, at invite, add and join', async () => {
+    const { ann, bob, cat, dan } = await firm();
+    expect(await refusalOf(ann.invite([cat, dan]))).toMatchObject({ code: 'members_in_conflict' });
+    const callId = await conference(ann, [bob, cat]);
+    expect(await refusalOf(ann.add(callId, [dan]))).toMatchObject({ code: 'members_in_conflict' });
+    await cat.end(callId);
+    await ann.add(callId, [dan]);
+    expect(await refusalOf(cat.accept(callId))).toMatchObject({ code: 'forbidden' });
+  });
+
+  test('people on two sides of a wall who were in one call in turn never learn of each other', async () => {
+    const { ann, bob, cat, dan } = await firm();
+    const callId = await conference(ann, [bob]);
+    await ann.add(callId, [cat]);
+    await cat.decline(callId);
+    await ann.add(callId, [dan]);
+    await dan.accept(callId);
+    await Promise.all([ann.end(callId), bob.end(callId)]);
+    expect(await ann.history()).toMatchObject([{ peerIds: [bob.userId, cat.userId, dan.userId] }]);
+    expect(await cat.history()).toHaveLength(1);
+    expect(await dan.history()).toHaveLength(1);
+    expect(JSON.stringify(cat.socket.frames)).not.toContain(dan.userId);
+    expect(JSON.stringify(dan.socket.frames)).not.toContain(cat.userId);
+  });
+
+  test('someone added to a call is not told its chat', async () => {
+    const { ann, bob, cat } = await firm();
+    const chatId = directChatIdOf(ann.userId, bob.userId);
+    const callId = await ann.invite([bob], chatId);
+    await ann.add(callId, [cat]);
+    expect((await bob.accept(callId)).call.record).toMatchObject({ chatId, mode: 'conference' });
+    expect((await cat.accept(callId)).call.record).toMatchObject({ chatId: null });
+  });
+
+  test('the person who is moved is out by the time the change is acknowledged, even the starter', async () => {
+    const { ann, bob, cat, workspace } = await firm();
+    const callId = await conference(cat, [ann, bob]);
+    await workspace.change({
+      type: 'group.unassign',
+      groupId: workspace.groupIds.buyers,
+      userIds: [cat.userId],
+    });
+    expect(await refusalOf(cat.signal(callId, ann))).toMatchObject({ code: 'forbidden' });
+    expect(await seatStates(ann, callId)).toEqual(['joined', 'joined']);
+    expect(cat.stateOf(callId)).toMatchObject({ open: false, seats: [{ state: 'removed' }] });
+  });
+});
+
+describe('history', () => {
+  test('metadata mode none leaves no row once a call is over', async () => {
+    const { ann, bob, workspace } = await firm({ metadataMode: 'none' });
+    const callId = await conference(ann, [bob]);
+    await ann.end(callId);
+    expect(await rowsOf(workspace, 'liveCalls', 'liveCallSeats', 'callHistory')).toEqual([]);
+    expect(JSON.stringify(await rowsOf(workspace, 'allowances'))).not.toContain(ann.userId);
+    expect(server.logs.join()).not.toContain(callId);
+  });
+
+  test('tightening to none erases it, and so does removing a person', async () => {
+    const { ann, bob, workspace } = await firm({ metadataMode: 'minimal' });
+    await ann.end(await conference(ann, [bob]));
+    await workspace.change({ type: 'person.update', id: bob.userId, status: 'removed' });
+    expect(await rowsOf(workspace, 'callHistory')).toMatchObject([{ userId: ann.userId }]);
+    await workspace.change({
+      type: 'policy.set',
+      policy: { ...DEFAULT_POLICY, metadataMode: 'none' },
+    });
+    expect(await rowsOf(workspace, 'callHistory')).toEqual([]);
+  });
+
+  test('it expires', async () => {
+    const { ann, bob, workspace } = await firm();
+    await ann.end(await conference(ann, [bob]));
+    expect(await rowsOf(workspace, 'callHistory')).toHaveLength(2);
+    await server.advance(CALL_HISTORY_LIFETIME_MS + 1000);
+    expect(await rowsOf(workspace, 'callHistory')).toEqual([]);
+  });
+});
