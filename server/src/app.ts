@@ -1,8 +1,8 @@
 /** Assembles the HTTP side: protections, the API, the socket and the browser app. */
-import { readFileSync } from 'node:fs';
 import { MAX_BODY_BYTES, STALLED_REQUEST_MS } from '@bulkhead/protocol/limits/accounts';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { readCertificate } from './config/certificate.ts';
 import { registerBrowserApp } from './http/browserApp.ts';
 import { sendRefusal } from './http/errors.ts';
 import { acceptOnlyJson } from './http/jsonBody.ts';
@@ -10,16 +10,18 @@ import { registerOpenApi } from './http/openApi.ts';
 import { registerRoutes } from './http/registerRoutes.ts';
 import { ROUTES } from './http/routeTable.ts';
 import { registerSecurity } from './http/security.ts';
+import { drainOnClose } from './http/shutdown.ts';
 import type { Services } from './services.ts';
 import { registerSocket } from './socket/socket.ts';
 
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const { tls, trustedProxies, appDirectory } = services.config;
   const app: FastifyInstance = Fastify({
-    https: tls && { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) },
+    https: tls && readCertificate(tls),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
+    return503OnClosing: false,
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: STALLED_REQUEST_MS,
     frameworkErrors: sendRefusal,
@@ -33,6 +35,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   });
 
   await registerSecurity(app, services.config);
+  drainOnClose(app);
   await registerOpenApi(app);
   await registerRoutes(app, services, ROUTES);
   registerSocket(app, services);

@@ -1,6 +1,5 @@
 /** Starts and stops one serving process. */
 import type { AddressInfo } from 'node:net';
-import { SHUTDOWN_GRACE_MS } from '@bulkhead/protocol/limits/accounts';
 import type { FastifyInstance } from 'fastify';
 import { accountSweep } from './accounts/sweep.ts';
 import { createApp } from './app.ts';
@@ -28,12 +27,6 @@ const blaming =
     throw new ConfigError([`${settings} cannot be used: ${error.message}`]);
   };
 
-async function closeGracefully(app: FastifyInstance): Promise<void> {
-  const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await app.close();
-  clearTimeout(deadline);
-}
-
 export async function startServer(
   config: Config,
   surroundings?: Surroundings,
@@ -57,7 +50,7 @@ export async function startServer(
     closers.push(() => services.calls.stop());
 
     const app = await createApp(services);
-    closers.push(() => closeGracefully(app));
+    closers.push(() => app.close());
     await app.listen({ host: config.host, port: config.port }).catch(blaming('HOST and PORT'));
     const { port } = app.server.address() as AddressInfo;
     // With PORT=0 the system chooses, so the default address is known only now.

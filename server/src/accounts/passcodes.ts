@@ -8,8 +8,8 @@ import {
   PASSCODE_LIFETIME_MS,
   PASSCODE_MAIL_RATE,
 } from '@bulkhead/protocol/limits/accounts';
-import { spendAllowance } from '../database/allowances.ts';
 import type { Write } from '../database/write.ts';
+import { spendRate } from '../http/limiter.ts';
 import { passcodeLetter } from '../mail/letters.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Vault } from '../secrets.ts';
@@ -24,12 +24,6 @@ const hashPasscode = (vault: Vault, userId: string, passcode: string): string =>
 function requireMailer({ mailer }: CoreServices): Mailer {
   if (mailer) return mailer;
   throw new Refusal('passcode_unavailable', 'This server sends no mail. Use a passkey.');
-}
-
-function countRequest(write: Write, vault: Vault, subject: string): Promise<void> {
-  const { name, count, perMs } = PASSCODE_MAIL_RATE;
-  const key = `${name} ${vault.mac('rate', subject).toString('base64url')}`;
-  return spendAllowance(write, key, { limit: count, windowMs: perMs });
 }
 
 async function issuePasscode(write: Write, vault: Vault, userId: string): Promise<string> {
@@ -58,7 +52,7 @@ export async function mailPasscodeForInvite(
   const brand = await readBrand(database.read, workspaceId);
   const letter = await database.write(workspaceId, async (write) => {
     const { userId, email } = await readInvite(write, invite);
-    await countRequest(write, vault, userId);
+    await spendRate(write, vault, PASSCODE_MAIL_RATE, userId);
     return passcodeLetter(brand, email, await issuePasscode(write, vault, userId));
   });
   await mailer.send(letter).catch((err: unknown) => {
@@ -77,7 +71,7 @@ export async function mailPasscodeToAddress(
   const mailer = requireMailer(services);
   const brand = await readBrand(database.read, workspaceId);
   const passcode = await database.write(workspaceId, async (write) => {
-    await countRequest(write, vault, email);
+    await spendRate(write, vault, PASSCODE_MAIL_RATE, email);
     const person = personByEmail(await walls.inWrite(write), email);
     // A suspended member learns why they are blocked only after proving who they are.
     if (person?.status !== 'active' && person?.status !== 'suspended') return null;

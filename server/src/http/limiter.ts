@@ -2,6 +2,8 @@ import { MAX_COUNTED_CLIENTS, type Rate } from '@bulkhead/protocol/limits/accoun
 import { LRUCache } from 'lru-cache';
 import { rateLimited, spendAllowance } from '../database/allowances.ts';
 import { WHOLE_SERVER } from '../database/database.ts';
+import type { Write } from '../database/write.ts';
+import type { Vault } from '../secrets.ts';
 import type { CoreServices } from '../services.ts';
 
 /** Both methods refuse with `rate_limited`. */
@@ -10,6 +12,12 @@ export interface Limiter {
   consumeLocally(rate: Rate, key: string): void;
   /** Counts across nodes and restarts. It writes, so never call it inside a write. */
   consume(rate: Rate, key: string): Promise<void>;
+}
+
+/** Counts within a write. The key may be an email or network address, so only its MAC is stored. */
+export function spendRate(write: Write, vault: Vault, rate: Rate, key: string): Promise<void> {
+  const storedKey = `${rate.name} ${vault.mac('rate', key).toString('base64url')}`;
+  return spendAllowance(write, storedKey, { limit: rate.count, windowMs: rate.perMs });
 }
 
 export function createLimiter({
@@ -36,11 +44,7 @@ export function createLimiter({
     consumeLocally,
     async consume(rate, key) {
       consumeLocally(rate, key);
-      // The key may be an email or network address, which the database has no need to know.
-      const storedKey = `${rate.name} ${vault.mac('rate', key).toString('base64url')}`;
-      await database.write(WHOLE_SERVER, (write) =>
-        spendAllowance(write, storedKey, { limit: rate.count, windowMs: rate.perMs }),
-      );
+      await database.write(WHOLE_SERVER, (write) => spendRate(write, vault, rate, key));
     },
   };
 }

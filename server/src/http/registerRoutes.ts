@@ -7,6 +7,7 @@ import type { Services } from '../services.ts';
 import { type Caller, requireAccess } from './access.ts';
 import { nulRefusal } from './jsonBody.ts';
 import type { Route } from './route.ts';
+import { PROBE_PATHS } from './serviceRoutes.ts';
 
 const MINUTE_MS = 60_000;
 
@@ -34,9 +35,11 @@ async function identify(services: Services, request: FastifyRequest): Promise<Ca
 
 async function admit(
   services: Services,
-  { access, options }: Route,
+  { endpoint, access, options }: Route,
   request: FastifyRequest,
 ): Promise<Caller | null> {
+  // A flood must not make a load balancer think that the node is down.
+  if (PROBE_PATHS.includes(endpoint.path)) return null;
   const caller = access === 'public' ? null : await identify(services, request);
   const key = caller?.deviceId ?? networkOf(request);
   countRequest(services, caller ? 'device' : 'public', key);

@@ -1,10 +1,9 @@
 /** Transport and browser protections that apply to every reply. */
-import { Refusal } from '@bulkhead/protocol/errors';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config/config.ts';
-import { PROBE_PATHS } from './serviceRoutes.ts';
+import { requireTlsAtProxy } from './proxy.ts';
 
 const LOOPBACK_HOSTS = ['localhost:*', '*.localhost:*', '127.0.0.1:*'];
 const PREFLIGHT_SECONDS = 7200;
@@ -52,13 +51,5 @@ export async function registerSecurity(app: FastifyInstance, config: Config): Pr
     maxAge: PREFLIGHT_SECONDS,
   });
 
-  if (config.trustedProxies.length > 0) {
-    app.addHook('onRequest', async ({ protocol, routeOptions }) => {
-      if (protocol === 'https' || PROBE_PATHS.includes(routeOptions.url ?? '')) return;
-      throw new Refusal(
-        'tls_required',
-        'Only TLS is served. A proxy must be in TRUSTED_PROXIES and send X-Forwarded-Proto: https',
-      );
-    });
-  }
+  if (config.trustedProxies.length > 0) requireTlsAtProxy(app, config.trustedProxies);
 }
