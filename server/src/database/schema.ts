@@ -2,11 +2,13 @@
 import type { Kysely } from 'kysely';
 import { type AccountTables, createAccountTables } from '../accounts/tables.ts';
 import { type AdminTables, createAdminTables } from '../admin/tables.ts';
+import { type AttachmentTables, createAttachmentTables } from '../attachments/tables.ts';
 import { type AuditTables, createAuditTables } from '../audit/tables.ts';
 import { type BroadcastTables, createBroadcastTables } from '../broadcasts/tables.ts';
 import { type CallTables, createCallTables } from '../calls/tables.ts';
 import { type ChatTables, createChatTables } from '../chats/tables.ts';
 import { type DeviceTables, createDeviceTables } from '../devices/tables.ts';
+import { type DocumentTables, createDocumentTables } from '../documents/tables.ts';
 import { type KeyTables, createKeyTables } from '../keys/tables.ts';
 import { type MailboxTables, createMailboxTables } from '../mailbox/tables.ts';
 import { type MessageTables, createMessageTables } from '../messages/tables.ts';
@@ -22,10 +24,12 @@ export type Tables = CoreTables &
   DeviceTables &
   WallTables &
   AdminTables &
+  AttachmentTables &
   AuditTables &
   BroadcastTables &
   CallTables &
   ChatTables &
+  DocumentTables &
   KeyTables &
   MailboxTables &
   MessageTables &
@@ -42,10 +46,12 @@ export const FIRST_SCHEMA: readonly ((tools: SchemaTools) => Promise<void>)[] = 
   createDeviceTables,
   createWallTables,
   createAdminTables,
+  createAttachmentTables,
   createAuditTables,
   createBroadcastTables,
   createCallTables,
   createChatTables,
+  createDocumentTables,
   createKeyTables,
   createMailboxTables,
   createMessageTables,
