@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { accountSweep } from './accounts/sweep.ts';
 import { createApp } from './app.ts';
+import { attachmentSweep } from './attachments/dropping.ts';
 import { historyExpiryJob } from './calls/history.ts';
 import { type Config, ConfigError, localUrl } from './config/config.ts';
 import { Scheduler } from './jobs/scheduler.ts';
@@ -59,6 +60,7 @@ export async function startServer(
     const scheduler = new Scheduler(services);
     scheduler.add(
       accountSweep(services),
+      attachmentSweep(services),
       historyExpiryJob(services.database),
       ...messagingJobs(services),
     );

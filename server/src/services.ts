@@ -1,7 +1,9 @@
 /** Everything that routes, jobs and commands work with, built once per process. */
 import { destination, type Logger } from 'pino';
 import { followStanding } from './accounts/standing.ts';
+import { followAttachments } from './attachments/lifecycle.ts';
 import { Background } from './background.ts';
+import { type BlobStore, openBlobStore } from './blobs/blobStore.ts';
 import { CallWatch } from './calls/watch.ts';
 import { type Clock, systemClock } from './clock.ts';
 import type { Config } from './config/config.ts';
@@ -25,6 +27,7 @@ export interface CoreServices {
   mailer: Mailer | null;
   background: Background;
   database: Database;
+  blobs: BlobStore;
   limiter: Limiter;
   walls: Walls;
   messaging: Messaging;
@@ -53,11 +56,13 @@ export async function openServices(
   const services: CoreServices = {
     ...base,
     background: new Background(log),
+    blobs: openBlobStore(config),
     limiter: createLimiter(base),
     messaging: createMessaging(base),
     calls: new CallWatch(base),
   };
   walls.onChange((write, change) => followStanding(services, write, change));
+  followAttachments(services);
   return services;
 }
 

@@ -10,7 +10,9 @@ import { fromBase64Url, toBase64Url } from '@bulkhead/protocol/values';
 import {
   generateAuthenticationOptions,
   generateRegistrationOptions,
+  type GenerateRegistrationOptionsOpts,
   verifyAuthenticationResponse,
+  type VerifyAuthenticationResponseOpts,
   verifyRegistrationResponse,
   type WebAuthnCredential,
 } from '@simplewebauthn/server';
@@ -29,13 +31,19 @@ export interface Ceremony {
 export const passkeyNotValid = (): Refusal =>
   new Refusal('passkey_not_valid', 'The passkey was not accepted');
 
-const commonOptions = ({ relyingParty, challenge }: Ceremony) => ({
+const commonOptions = ({
+  relyingParty,
+  challenge,
+}: Ceremony): Pick<GenerateRegistrationOptionsOpts, 'rpID' | 'challenge' | 'timeout'> => ({
   rpID: relyingParty.id,
   challenge: Uint8Array.from(challenge),
   timeout: CHALLENGE_LIFETIME_MS,
 });
 
-const expectations = ({ relyingParty, challenge }: Ceremony) => ({
+const expectations = ({
+  relyingParty,
+  challenge,
+}: Ceremony): Omit<VerifyAuthenticationResponseOpts, 'response' | 'credential'> => ({
   expectedChallenge: toBase64Url(challenge),
   expectedOrigin: relyingParty.origins,
   expectedRPID: relyingParty.id,

@@ -35,6 +35,7 @@ export interface Config {
   serverSecret: string | null;
   smtp: { url: string; from: string } | null;
   s3: S3Settings | null;
+  attachmentQuotaBytes: number;
   relay: RelaySettings;
   android: { packageName: string; fingerprints: string[] } | null;
   iosAppId: string | null;
@@ -104,6 +105,7 @@ export function readConfig(environment: Environment): Config {
       accessKeyId: settings.S3_ACCESS_KEY_ID,
       secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
     }),
+    attachmentQuotaBytes: settings.ATTACHMENT_QUOTA_MB * 2 ** 20,
     relay: turn
       ? { kind: 'external', ...turn }
       : {

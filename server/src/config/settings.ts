@@ -5,6 +5,7 @@ import {
   DEVICE_REQUESTS_PER_MINUTE,
   PUBLIC_REQUESTS_PER_MINUTE,
 } from '@bulkhead/protocol/limits/accounts';
+import { ATTACHMENT_QUOTA_MB } from '@bulkhead/protocol/limits/files';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
@@ -87,6 +88,7 @@ export const settingsSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtp://user:password@mail.example.com:587').optional(),
   MAIL_FROM: text.regex(z.regexes.html5Email, 'must be a bare email address').optional(),
 
+  ATTACHMENT_QUOTA_MB: wholeNumber(1, 1e9).default(ATTACHMENT_QUOTA_MB),
   S3_ENDPOINT: address(/^https?$/, 'https://s3.example.com').optional(),
   S3_BUCKET: text.optional(),
   S3_ACCESS_KEY_ID: text.optional(),

@@ -1,8 +1,10 @@
 import { accountRoutes } from '../accounts/routes.ts';
 import { signInRoutes } from '../accounts/signInRoutes.ts';
 import { adminRoutes } from '../admin/routes.ts';
+import { attachmentRoutes } from '../attachments/routes.ts';
 import { deviceRoutes } from '../devices/routes.ts';
 import { directoryRoutes } from '../directory/routes.ts';
+import { documentRoutes } from '../documents/routes.ts';
 import { messagingRoutes } from '../messaging.ts';
 import { workspaceRoutes } from '../workspaces/routes.ts';
 import type { Route } from './route.ts';
@@ -17,5 +19,7 @@ export const ROUTES: readonly Route[] = [
   ...deviceRoutes,
   ...directoryRoutes,
   ...messagingRoutes,
+  ...attachmentRoutes,
+  ...documentRoutes,
   ...adminRoutes,
 ];

@@ -22,12 +22,18 @@ export interface Mailer {
   close(): void;
 }
 
+/** Passcodes must not cross a network in the clear, unless the operator says so in the URL. */
+export function requiresTls(smtpUrl: string): boolean {
+  const { hostname, searchParams } = new URL(smtpUrl);
+  const stated = searchParams.get('requireTLS');
+  return stated === null ? !isLoopback(hostname) : stated !== 'false';
+}
+
 function smtpMailer({ url, from }: { url: string; from: string }): Mailer {
   const transport = createTransport({
     url,
     pool: true,
-    // Passcodes must not cross a network in the clear. The URL's own parameters override this.
-    requireTLS: !isLoopback(new URL(url).hostname),
+    requireTLS: requiresTls(url),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

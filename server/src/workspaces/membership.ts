@@ -1,4 +1,5 @@
 import type { Membership, Profile } from '@bulkhead/protocol/workspace';
+import { hasDocumentSystem } from '../documents/settings.ts';
 import type { CoreServices } from '../services.ts';
 import { known } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
@@ -17,7 +18,8 @@ export async function sharedMembership(
   { workspaceId, policy }: Organisation,
 ): Promise<Omit<Membership, 'me'>> {
   const workspace = describeWorkspace(config, await workspaceById(database.read, workspaceId));
-  return { workspace, policy, documentSystemConnected: false };
+  const documentSystemConnected = await hasDocumentSystem(database.read, workspaceId);
+  return { workspace, policy, documentSystemConnected };
 }
 
 export async function membershipOf(

@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { deliverInvites } from '../../src/accounts/inviteMail.ts';
 import { issueInvites } from '../../src/accounts/invites.ts';
 import type { Environment } from '../../src/config/config.ts';
+import { requiresTls } from '../../src/mail/mailer.ts';
 import { setBranding } from '../../src/workspaces/branding.ts';
 import { type Api, apiAt, outcomeOf } from '../support/api.ts';
 import { Authenticator } from '../support/authenticator.ts';
@@ -72,6 +73,25 @@ test('an invite that the mail server refuses is shown to the admin, and the log 
   expect(await outcomeOf(apiAt(server.url).call(requestPasscode, { body }))).toBe('unavailable');
   expect(server.logs.join('')).toContain('could not be mailed');
   expect(server.logs.join('')).not.toContain('jane');
+});
+
+test.each([
+  ['smtp://mail.example.com', true],
+  ['smtp://mail.example.com?requireTLS=false', false],
+  ['smtp://localhost', false],
+])('mail to %s requires TLS: %s', (url, isRequired) => {
+  expect(requiresTls(url)).toBe(isRequired);
+});
+
+test('nothing is sent to a mail server that lacks the TLS that is required', async () => {
+  const smtp = await startSmtpServer();
+  onTestFinished(smtp.close);
+  const { alice } = await firmWith({
+    ...smtp.env,
+    SMTP_URL: `${smtp.env.SMTP_URL}?requireTLS=true`,
+  });
+  expect((await invite(alice, 'jane@example.com')).invite).not.toBeNull();
+  expect(smtp.received).toEqual([]);
 });
 
 test('a large batch of invites is all mailed before the server stops', async () => {
