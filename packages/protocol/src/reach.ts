@@ -33,6 +33,7 @@ export const REACH_VERDICTS = ['not_active', 'separated', 'no_shared_group', 're
 export type ReachVerdict = (typeof REACH_VERDICTS)[number];
 
 function intersects(a: ReadonlySet<string>, b: ReadonlySet<string>): boolean {
+  if (a.size === 0) return false;
   if (a.size > b.size) return intersects(b, a);
   for (const item of a) if (b.has(item)) return true;
   return false;
@@ -92,10 +93,13 @@ export function firstConflict(facts: ReachFacts, ids: readonly string[]): Pair |
 }
 
 /**
- * `maySitTogether` with every one of `ids`, prepared once so that a picker can try thousands of
- * candidates against a full chat.
+ * `maySitTogether` with every one of `ids`, prepared once so that a contact list or a picker can
+ * try thousands of candidates.
  */
-export function maySitWithAll(facts: ReachFacts, ids: readonly string[]): (id: string) => boolean {
+export function maySitWithAll(
+  facts: ReachFacts,
+  ids: readonly string[],
+): (candidate: ReachPerson) => boolean {
   const seated = ids.flatMap((id) => facts.people.get(id) ?? []);
   if (seated.length < ids.length || !seated.every(({ status }) => keepsSeat(status))) {
     return () => false;
@@ -109,9 +113,8 @@ export function maySitWithAll(facts: ReachFacts, ids: readonly string[]): (id: s
       (groupId) => isOrdinary(facts, groupId) && seated.every((one) => one.groupIds.has(groupId)),
     ),
   );
-  return (id) => {
-    const person = facts.people.get(id);
-    if (!person || !keepsSeat(person.status) || intersects(barred, person.groupIds)) return false;
+  return (person) => {
+    if (!keepsSeat(person.status) || intersects(barred, person.groupIds)) return false;
     return (
       intersects(common, person.groupIds) ||
       seated.every((one) => one === person || shareOrdinaryGroup(facts, person, one))

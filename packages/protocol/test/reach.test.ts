@@ -107,8 +107,9 @@ test("the picker's shortcut agrees with checking each pair", () => {
       fc.subarray(ids, { minLength: 1, maxLength: 3 }),
       (people, separations, chosen) => {
         const random = facts({ ...people }, separations);
-        const others = ids.filter((id) => !chosen.includes(id));
-        expect(others.filter(maySitWithAll(random, chosen))).toEqual(
+        const others = ids.filter((id) => !chosen.includes(id) && random.people.get(id));
+        const fits = maySitWithAll(random, chosen);
+        expect(others.filter((id) => fits(random.people.get(id)!))).toEqual(
           others.filter((id) => chosen.every((one) => maySitTogether(random, one, id))),
         );
       },

@@ -11,7 +11,7 @@ import { mayBroadcastTo, reaches } from '@bulkhead/protocol/reach';
 import { loadCalls } from '../calls/store.ts';
 import { countAffected } from '../chats/walls.ts';
 import type { Queries } from '../database/schema.ts';
-import { groupLabel, groupmateIds } from '../directory/contacts.ts';
+import { groupLabel, groupmates } from '../directory/contacts.ts';
 import { byName, firstByName } from '../directory/listing.ts';
 import type { CoreServices } from '../services.ts';
 import type { OrganisationChange } from '../walls/change.ts';
@@ -30,7 +30,7 @@ async function shift(
   let checks = 0;
   async function partedFrom(person: Person): Promise<string[]> {
     if (person.status !== 'active') return [];
-    const candidates = [...groupmateIds(from, person)];
+    const candidates = groupmates(from, person).map(({ id }) => id);
     if ((checks % CHECKS_PER_TURN) + candidates.length >= CHECKS_PER_TURN) await nextTurn();
     checks += candidates.length;
     return candidates.filter(

@@ -12,10 +12,9 @@ import {
   isOrdinary,
   mayBroadcastTo,
   maySitWithAll,
-  reaches,
 } from '@bulkhead/protocol/reach';
 import { forbidden, requireSharedSeat } from '../walls/gate.ts';
-import type { Group, Organisation, Person } from '../walls/organisation.ts';
+import { membersOf, type Group, type Organisation, type Person } from '../walls/organisation.ts';
 import { byName, pageByName } from './listing.ts';
 
 export const groupLabel = ({ id, name }: GroupLabel): GroupLabel => ({ id, name });
@@ -27,13 +26,20 @@ const ordinaryGroupsOf = (organisation: Organisation, person: Person): Group[] =
   groupsOf(organisation, person).filter(({ id }) => isOrdinary(organisation, id));
 
 /** Everyone who shares an ordinary group with the person, before separations are considered. */
-export function groupmateIds(organisation: Organisation, person: Person): ReadonlySet<string> {
+export function groupmates(organisation: Organisation, person: Person): readonly Person[] {
   const [largest, ...rest] = ordinaryGroupsOf(organisation, person).sort(
     (a, b) => b.memberIds.size - a.memberIds.size,
   );
-  const ids = new Set(largest?.memberIds);
-  for (const group of rest) for (const id of group.memberIds) ids.add(id);
-  return ids;
+  if (!largest) return [];
+  const otherIds = rest.flatMap(({ memberIds }) => [...memberIds.difference(largest.memberIds)]);
+  return membersOf(organisation, largest).concat(organisation.people.getAll(new Set(otherIds)));
+}
+
+/** The active people, other than those named, who may sit with all of those named. */
+function isCompanyFor(organisation: Organisation, ids: string[]): (other: Person) => boolean {
+  const named = new Set(organisation.people.getAll(ids));
+  const fits = maySitWithAll(organisation, ids);
+  return (other) => other.status === 'active' && !named.has(other) && fits(other);
 }
 
 export function contactView(organisation: Organisation, me: Person, other: Person): Contact {
@@ -50,18 +56,13 @@ export function contactPage(
   for (const id of chosenIds) requireSharedSeat(organisation, me.id, id);
   const group = ordinaryGroupsOf(organisation, me).find(({ id }) => id === groupId);
   if (groupId !== undefined && !group) throw forbidden();
-  const leftOut = new Set([me.id, ...chosenIds]);
-  const fitsChosen = chosenIds.length > 0 ? maySitWithAll(organisation, chosenIds) : () => true;
   return pageByName(
-    organisation.people.getAll(group?.memberIds ?? groupmateIds(organisation, me)),
+    group ? membersOf(organisation, group) : groupmates(organisation, me),
     query,
-    ({ id }) => !leftOut.has(id) && reaches(organisation, me.id, id) && fitsChosen(id),
+    isCompanyFor(organisation, [me.id, ...chosenIds]),
     (other) => contactView(organisation, me, other),
   );
 }
-
-const countOthers = (group: Group, me: Person, counts: (id: string) => boolean): number =>
-  [...group.memberIds].filter((id) => id !== me.id && counts(id)).length;
 
 export const contactGroups = (
   organisation: Organisation,
@@ -69,7 +70,7 @@ export const contactGroups = (
 ): (GroupLabel & { contactCount: number })[] =>
   ordinaryGroupsOf(organisation, me).map((group) => ({
     ...groupLabel(group),
-    contactCount: countOthers(group, me, (id) => reaches(organisation, me.id, id)),
+    contactCount: membersOf(organisation, group).filter(isCompanyFor(organisation, [me.id])).length,
   }));
 
 export const broadcastTargets = (organisation: Organisation, me: Person): BroadcastTarget[] =>
@@ -78,7 +79,7 @@ export const broadcastTargets = (organisation: Organisation, me: Person): Broadc
     .map((group) => ({
       ...groupLabel(group),
       kind: group.kind,
-      recipientCount: countOthers(group, me, (id) =>
-        broadcastReaches(organisation, me.id, id, [group.id]),
-      ),
+      recipientCount: [...group.memberIds].filter(
+        (id) => id !== me.id && broadcastReaches(organisation, me.id, id, [group.id]),
+      ).length,
     }));

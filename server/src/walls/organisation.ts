@@ -66,3 +66,13 @@ export function personByEmail(organisation: Organisation, email: string): Person
   const id = organisation.idsByEmail.get(email);
   return id === undefined ? undefined : organisation.people.get(id);
 }
+
+const memberLists = new WeakMap<Organisation, Map<string, readonly Person[]>>();
+
+/** Looked up once for each version, since after a change all of them ask for their contacts. */
+export function membersOf(organisation: Organisation, group: Group): readonly Person[] {
+  const lists = memberLists.get(organisation) ?? new Map<string, readonly Person[]>();
+  const members = lists.get(group.id) ?? organisation.people.getAll(group.memberIds);
+  memberLists.set(organisation, lists.set(group.id, members));
+  return members;
+}
