@@ -100,9 +100,9 @@ export class Attachments {
     }
   }
 
-  /** For an imported file that will not be sent after all. */
-  abandon({ localId }: Attachment): Promise<void> {
-    return this.#context.platform.files.remove(localId);
+  /** Fires whenever a message with a file has gone, so that a viewer can look for its own. */
+  onRemoval(listener: () => void): () => void {
+    return this.#context.store.onChange(discardedFiles, listener);
   }
 
   /** Called by the outbox. */
