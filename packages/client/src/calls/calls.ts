@@ -1,6 +1,7 @@
 /** Calls as the screens and the phone see them: things to observe, and things to do. */
 import { addToCall } from '@bulkhead/protocol/calls';
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
+import { Refusal } from '@bulkhead/protocol/errors';
 import { RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import type { CallHost } from '../callHost.ts';
 import { UntrustedKeys } from '../errors.ts';
@@ -101,6 +102,8 @@ export class Calls {
   async add(userIds: readonly string[]): Promise<void> {
     const call = this.#current.get();
     if (!call) return;
+    // Until a participant has welcomed this device, it could not vouch for anyone.
+    if (call.status === 'connecting') throw new Refusal('unavailable');
     const heldId = this.#findHeld(userIds);
     if (heldId) throw new UntrustedKeys(heldId, 'held');
     this.#driver.dispatch({ type: 'invite', userIds });

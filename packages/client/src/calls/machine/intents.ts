@@ -46,7 +46,7 @@ export function accept(turn: Turn, callId: string): void {
 /** They become guests before the server rings them, since their devices knock at once. */
 export function invite(turn: Turn, userIds: readonly string[]): void {
   const { session } = turn;
-  if (session?.stage !== 'seated') return;
+  if (!session || !hasAccepted(session)) return;
   addGuests(session, userIds);
   if (session.deadline?.waitingFor === 'answer') awaitAnswer(turn, session);
 }
