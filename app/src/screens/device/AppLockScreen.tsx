@@ -66,7 +66,7 @@ export function AppLockScreen(): ReactElement {
           {LOCK_TIMEOUTS_SECONDS.map((seconds) => (
             <RadioRow
               key={seconds}
-              label={t(`device.lock.timeouts.${seconds}`)}
+              label={t(`device.lock.timeouts.${seconds}s`)}
               checked={lock.timeoutSeconds === seconds}
               onSelect={() => chooseTimeout.run(seconds)}
             />

@@ -1,6 +1,7 @@
 import type { Platform } from '@bulkhead/client';
 import { openWebSocket } from '@bulkhead/client/adapters/webSocket';
 import { callMedia } from '../calls';
+import { files } from '../files/files';
 import { appLock } from '../lock/appLock';
 import { backgroundConnection } from '../push/backgroundConnection';
 import { clock } from './clock';
@@ -28,6 +29,7 @@ export const createPlatform = async (): Promise<Platform> => ({
   network,
   queue: queueMirror,
   media: callMedia,
+  files,
   device: describeDevice(),
   reportFault,
 });

@@ -54,6 +54,7 @@ async function waitForUnlock(platform: Platform): Promise<void> {
     tray,
     ringing: ringingWhileLocked,
     onWake: () => backgroundConnection?.stayAwake(),
+    onRevoked: () => appLock.erase(),
   });
   await new Promise<void>((resolve) => follow([locked], () => locked.get() || resolve()));
   await stopWatching();

@@ -10,16 +10,13 @@ import { t } from '../../translations';
 import { reportFault } from '../platform/faults';
 import { settings } from '../platform/settings';
 import { wordAlert } from './alertWording';
+import { literalText } from './literalText';
 import type { NotificationPermission } from './permissionTypes';
 
 const ID_PREFIX = 'message:';
 const ASKED = 'notifications.asked';
 
 const idOf = (chatId: string | null): string => ID_PREFIX + (chatId ?? '');
-
-/** Android reads a notification's title and body as HTML. */
-const literal = (text: string): string =>
-  Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 
 export const tray: Tray = {
   expiresAlerts: Platform.OS === 'android',
@@ -34,8 +31,8 @@ export const tray: Tray = {
     });
     await notifee.displayNotification({
       id: idOf(chatId),
-      title: literal(title),
-      ...(body && { body: literal(body) }),
+      title: literalText(title),
+      ...(body && { body: literalText(body) }),
       data: chatId ? { chatId } : {},
       android: {
         channelId,

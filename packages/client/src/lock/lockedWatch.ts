@@ -1,7 +1,9 @@
 /** What the app still does before its first unlock, with the token but without the store's key. */
 import { RING_GRACE_MS, RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import { LOCKED_SWEEP_INTERVAL_MS } from '@bulkhead/protocol/limits/lock';
-import { readSession, sweepLocked } from '../index.ts';
+import { readSession } from '../account/records.ts';
+import { sweepFilesLocked } from '../attachments/index.ts';
+import { sweepLocked } from '../history/expiry.ts';
 import type { Signal } from '../observable.ts';
 import type { Platform } from '../platform.ts';
 import { createLocalPushChannel, type WakeReason } from '../push/pushChannel.ts';
@@ -15,12 +17,14 @@ export interface LockedWatchOptions {
   /** Set while a call rings. Clearing it silences the ring. */
   ringing: Signal<boolean>;
   onWake(): void;
+  /** The device or its account is gone, and a lost phone must not wait for its passcode to wipe. */
+  onRevoked(): Promise<void>;
 }
 
 /** Resolves with a function that stops it, after which the engine may open the store. */
 export async function watchWhileLocked(
   platform: Platform,
-  { tray, ringing, onWake }: LockedWatchOptions,
+  { tray, ringing, onWake, onRevoked }: LockedWatchOptions,
 ): Promise<() => Promise<void>> {
   const { clock, media, reportFault } = platform;
   const session = await readSession(platform.secrets);
@@ -29,7 +33,10 @@ export async function watchWhileLocked(
   let cancelSweep = (): void => undefined;
   const sweep = (): void => {
     cancelSweep = clock.after(LOCKED_SWEEP_INTERVAL_MS, sweep);
-    sweeping = sweeping.then(() => sweepLocked(platform)).then(() => undefined, reportFault);
+    sweeping = sweeping
+      .then(() => sweepLocked(platform))
+      .then(() => sweepFilesLocked(platform))
+      .catch(reportFault);
   };
   sweep();
 
@@ -48,6 +55,7 @@ export async function watchWhileLocked(
 
   const wake = (reason: WakeReason): void => {
     onWake();
+    if (reason === 'device_revoked' || reason === 'account_removed') onRevoked().catch(reportFault);
     if (reason !== 'message') return ringing.set(reason === 'call');
     tray.show({ chatId: null, preview: null, expiresInMs: null, quiet: false }).catch(reportFault);
   };

@@ -1,10 +1,11 @@
 /** Wake-ups without a vendor. One says only that something waits: no text, sender or chat. */
 import { liveEvent, type LiveEvent } from '@bulkhead/protocol/frames';
 import { Connection, type ConnectionOptions } from '../connection/connection.ts';
+import type { SessionEndCode } from '../connection/refusals.ts';
 import { Emitter } from '../observable.ts';
 
-/** `signed_out` is the last: the server has voided the token. */
-export type WakeReason = Extract<LiveEvent, { event: 'wake' }>['reason'] | 'signed_out';
+/** A `SessionEndCode` is the last: the server has voided the token. */
+export type WakeReason = Extract<LiveEvent, { event: 'wake' }>['reason'] | SessionEndCode;
 
 export interface PushChannel {
   register(deviceToken: string): void;
@@ -32,7 +33,7 @@ export function createLocalPushChannel(
           const event = liveEvent.safeParse(frame).data;
           if (event?.event === 'wake') wakes.emit(event.reason);
         },
-        onEnded: () => wakes.emit('signed_out'),
+        onEnded: (code) => wakes.emit(code),
       });
       connection.start();
     },
