@@ -142,3 +142,16 @@ describe('a fresh invite for an active member', () => {
     expect(await outcomeOf(withOldPasskey)).toBe('passkey_not_valid');
   });
 });
+
+test('someone who was removed gets back in only with a new invite, as a new identity', async () => {
+  const { code, people, change } = await seedFirm(server);
+  const old = await seedDevice(server, people.bob);
+  const unused = await inviteAgain(people.bob);
+  await change({ type: 'person.update', id: old.userId, status: 'removed' });
+  await change({ type: 'person.update', id: old.userId, status: 'invited' });
+  expect(await outcomeOf(inspect(code, unused))).toBe('invite_not_valid');
+
+  const fresh = await signInWithInvite(server, code, await inviteAgain(people.bob));
+  expect((await fresh.call(listDevices)).devices).toMatchObject([{ id: fresh.deviceId }]);
+  expect(await outcomeOf(old.call(getMembership))).toBe('device_revoked');
+});

@@ -58,7 +58,9 @@ async function begin(door: Doorway, attempt: Attempt, workspace: string, invite?
   const prepared = <Body extends SignInBody>(body: Body): Prepared<Body> => ({
     body,
     async send(changes) {
-      const reply = await api.call(accounts.signIn, { body: { ...body, ...changes } });
+      const reply = await api.call(accounts.signIn, {
+        body: { ...body, ...changes } as SignInBody,
+      });
       const {
         workspace: { id: workspaceId },
         me,
