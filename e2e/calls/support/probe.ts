@@ -144,7 +144,9 @@ function install({ tone, tones }: { tone: number; tones: number[] }): void {
     },
     hearing,
     async firstHeard(wanted) {
-      while (!hearing().includes(wanted)) await pause();
+      for (const deadline = Date.now() + 60_000; !hearing().includes(wanted); await pause()) {
+        if (Date.now() > deadline) throw new Error(`The ${wanted} Hz tone never came`);
+      }
       return Date.now();
     },
     async listen(wanted, ms) {

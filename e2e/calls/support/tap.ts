@@ -5,9 +5,8 @@ import { once } from 'node:events';
 export const IP_AND_UDP_HEADER_BYTES = 28;
 
 export interface Captured {
-  /** One of a device's sockets. */
-  flow: string;
-  at: number;
+  /** The tag that the person's credentials carry. */
+  sender: string | undefined;
   /** As sent, with its TURN framing. */
   bytes: number;
   /** What the device asked the relay to pass on, if anything. */
@@ -21,6 +20,7 @@ export interface Tap {
   close(): void;
 }
 
+const USERNAME = /[\da-f]{20}-[\da-f]{20}/;
 const STUN_HEADER_BYTES = 20;
 const SEND_INDICATION = 0x0016;
 const DATA_ATTRIBUTE = 0x0013;
@@ -60,13 +60,15 @@ export async function startTap(
   const front = socket ?? (await loopbackSocket());
   const backs = new Map<string, Socket>();
   const captured: Captured[] = [];
+  const senders: Record<string, string | undefined> = {};
   let open = true;
   const later = (send: () => void) =>
     delayMs ? setTimeout(() => open && send(), delayMs) : send();
 
   front.on('message', (packet, { address, port }) => {
     const flow = `${address}:${port}`;
-    captured.push({ flow, at: Date.now(), bytes: packet.length, payload: payloadOf(packet) });
+    senders[flow] ??= USERNAME.exec(packet.toString('latin1'))?.[0];
+    captured.push({ sender: senders[flow], bytes: packet.length, payload: payloadOf(packet) });
     if (!backs.has(flow)) {
       const back = createSocket('udp4').bind(0, '127.0.0.1');
       back.on('message', (reply) => later(() => front.send(reply, port, address)));
