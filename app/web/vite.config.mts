@@ -1,11 +1,12 @@
 import { defineConfig } from 'vite';
+import { pdfData } from './pdfData.mts';
 import { worklets } from './worklets.mts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [worklets()],
+  plugins: [worklets(), pdfData()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -21,6 +22,8 @@ export default defineConfig({
       // React Native libraries publish JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       transform: { jsx: { runtime: 'automatic' } },
+      // 'use client' and 'worklet' mean nothing in a bundle for the browser.
+      checks: { moduleLevelDirective: false },
     },
   },
 });

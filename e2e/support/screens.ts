@@ -81,9 +81,9 @@ export async function send(page: Page, text: string): Promise<void> {
   await button(page, 'Send').click();
 }
 
-/** Long-presses a message, then picks from its sheet. */
+/** Long-presses the oldest message with that text, then picks from its sheet. */
 export async function actOnMessage(page: Page, text: string, action: string): Promise<void> {
-  await message(page, text).getByText(text).hover();
+  await message(page, text).getByText(text).last().hover();
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();

@@ -4,6 +4,7 @@ import { ErrorBoundary } from '../components/ErrorBoundary';
 import { CHAT_SCREENS } from '../screens/chats/routes';
 import { CONTACT_SCREENS } from '../screens/contacts/routes';
 import { DEVICE_SCREENS } from '../screens/device/routes';
+import { FILE_SCREENS } from '../screens/files/routes';
 import { SETTINGS_SCREENS } from '../screens/settings/routes';
 import type { SignedInRoutes } from './routes';
 import type { ScreenList } from './screenList';
@@ -17,6 +18,7 @@ const SCREENS: ScreenList<SignedInRoutes> = {
   ...CONTACT_SCREENS,
   ...SETTINGS_SCREENS,
   ...DEVICE_SCREENS,
+  ...FILE_SCREENS,
 };
 
 export function SignedInStack(): ReactElement {

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ChatRoutes } from '../screens/chats/routes';
 import type { ContactRoutes } from '../screens/contacts/routes';
 import type { DeviceRoutes } from '../screens/device/routes';
+import type { FileRoutes } from '../screens/files/routes';
 import type { SettingsRoutes } from '../screens/settings/routes';
 
 export type TabRoutes = {
@@ -16,7 +17,8 @@ export type TabRoutes = {
 export type SignedInRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & ChatRoutes &
   ContactRoutes &
   SettingsRoutes &
-  DeviceRoutes;
+  DeviceRoutes &
+  FileRoutes;
 
 export type SignedOutRoutes = {
   Welcome: undefined;

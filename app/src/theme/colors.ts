@@ -47,7 +47,7 @@ const DARK: typeof LIGHT = {
   outline: '#636366',
   bubble: '#1C1C1E',
   ink: '#FFFFFF',
-  muted: '#9A9AA0',
+  muted: '#A1A1A6',
   placeholder: '#8E8E93',
   tab: '#888888',
   success: '#22C55E',

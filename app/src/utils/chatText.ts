@@ -1,5 +1,6 @@
 /** The words for chats, notices and previews. */
 import type { ChatSummary, MessageView, Notice, PersonLabel } from '@bulkhead/client';
+import { safeFileName } from '@bulkhead/protocol/attachments';
 import { t } from '../translations';
 import { nameOf } from './names';
 import { retentionLabel } from './time';
@@ -54,7 +55,7 @@ export function noticeText(notice: Notice, myId: string): string {
 export function excerptOf({ content }: MessageView, myId: string): string {
   if (content.type === 'notice') return noticeText(content.notice, myId);
   if (content.type !== 'text') return t(`conversation.message.${content.type}`);
-  return content.text || (content.attachment?.name ?? '');
+  return content.text || (content.attachment ? safeFileName(content.attachment.name) : '');
 }
 
 export const authorOf = (sender: PersonLabel | null, myId: string): string =>

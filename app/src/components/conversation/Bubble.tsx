@@ -1,4 +1,5 @@
 import type { MessageContent, MessageView, Quote } from '@bulkhead/client';
+import { safeFileName } from '@bulkhead/protocol/attachments';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
 import { authorOf } from '../../utils/chatText';
 import { nameOf } from '../../utils/names';
+import { AttachmentTile } from '../files/AttachmentTile';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Excerpt } from './Excerpt';
@@ -30,7 +32,7 @@ function QuotedMessage({
       heading={original ? authorOf(original.sender, me.id) : undefined}
       text={
         original
-          ? original.text || (original.attachmentName ?? '')
+          ? original.text || safeFileName(original.attachmentName ?? '')
           : t('conversation.message.quoteGone')
       }
       onBrand={mine}
@@ -86,6 +88,13 @@ export function Bubble({ message, onLongPress }: Props): ReactElement {
       style={tw.style(shape, mine ? 'bg-brand' : 'bg-bubble', { cursor: 'auto' })}
     >
       {quote && <QuotedMessage quote={quote} mine={mine} />}
+      {content.attachment && (
+        <AttachmentTile
+          message={message}
+          attachment={content.attachment}
+          onLongPress={onLongPress}
+        />
+      )}
       {content.text !== '' && <MessageText text={content.text} mine={mine} />}
     </Pressable>
   );

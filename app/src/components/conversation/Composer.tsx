@@ -13,6 +13,7 @@ import { useToast } from '../../context/ToastContext';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsWide } from '../../hooks/useIsWide';
 import { authorOf, excerptOf } from '../../utils/chatText';
+import { AttachButton } from '../files/AttachButton';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Excerpt } from './Excerpt';
@@ -85,6 +86,9 @@ export function Composer({ chatId, replyTo, onReplyDone }: Props): ReactElement 
         </View>
       )}
       <View style={tw`flex-row items-end gap-2`}>
+        <View style={tw`-mx-1 pb-1`}>
+          <AttachButton disabled={tooLong} onAttach={send} />
+        </View>
         <View
           style={tw`min-h-13 flex-1 justify-center rounded-3xl border bg-composer px-4 ${focused ? 'border-outline' : 'border-divider'}`}
         >

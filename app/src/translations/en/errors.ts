@@ -63,6 +63,15 @@ export const errors = {
   answered_elsewhere: 'Answered on another device.',
 
   file_too_large: 'File exceeds 100 MB',
+  quota_exceeded:
+    'Your files on the server have reached their limit. Delete some, or ask your admin.',
+  attachment_gone: 'The upload has lapsed. Try again.',
+  file_damaged: 'The file is damaged, or is not the one that was sent.',
+  export_blocked: 'Your organisation does not allow files to leave the app.',
+  no_document_system: 'No document system is connected.',
+  internal_address: 'A hosted server reaches only public addresses.',
+  secret_required: 'Enter the secret again for this address.',
+  export_failed: 'Export failed',
 } as const satisfies Partial<
   Record<SendFailure | 'unknown' | 'insecure_address' | 'store_failure', string>
 >;

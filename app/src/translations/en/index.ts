@@ -6,6 +6,7 @@ import { contacts } from './contacts';
 import { conversation } from './conversation';
 import { device } from './device';
 import { errors } from './errors';
+import { files } from './files';
 import { settings } from './settings';
 import { signIn } from './signIn';
 
@@ -18,6 +19,7 @@ export const en = {
   conversation,
   device,
   errors,
+  files,
   settings,
   signIn,
 } as const;

@@ -1,0 +1,41 @@
+import { colorsFor, type ColorName } from '../src/theme/colors';
+import { contrastOf } from '../src/theme/contrast';
+
+const LEVELS = ['00', '22', '44', '66', '77', '88', 'aa', 'cc', 'ee', 'ff'];
+const BRANDS = LEVELS.flatMap((red) =>
+  LEVELS.flatMap((green) => LEVELS.map((blue) => `#${red}${green}${blue}`)),
+);
+
+const PAGES: ColorName[] = ['page', 'ground', 'card', 'input', 'composer'];
+const GROUNDS_OF: Partial<Record<ColorName, ColorName[]>> = {
+  ink: [...PAGES, 'bubble', 'chip', 'brand-tint', 'warning-tint', 'danger-tint', 'success-tint'],
+  muted: [...PAGES, 'bubble', 'brand-tint'],
+  placeholder: ['input', 'composer'],
+  tab: ['page'],
+  success: [...PAGES, 'success-tint'],
+  warning: [...PAGES, 'warning-tint'],
+  danger: [...PAGES, 'danger-tint'],
+  white: ['accept', 'destroy', 'night', 'brand-deep'],
+  'on-brand': ['brand', 'brand-inset'],
+  'brand-ink': [...PAGES, 'bubble', 'brand-tint'],
+};
+
+test('contrast agrees with the figures that WCAG gives', () => {
+  expect(contrastOf('#000000', '#ffffff')).toBeCloseTo(21);
+  expect(contrastOf('#ffffff', '#767676')).toBeCloseTo(4.54);
+});
+
+test.each(['light', 'dark'] as const)(
+  '%s text keeps 4.5:1 whatever colour the admin picks',
+  (scheme) => {
+    const unreadable = BRANDS.flatMap((brand) => {
+      const colors = colorsFor(scheme, brand);
+      return Object.entries(GROUNDS_OF).flatMap(([text, grounds]) =>
+        grounds
+          .filter((ground) => contrastOf(colors[text as ColorName], colors[ground]) < 4.5)
+          .map((ground) => `${text} on ${ground} with ${brand}`),
+      );
+    });
+    expect(unreadable).toEqual([]);
+  },
+);
