@@ -3,7 +3,7 @@ import { displayName, emailAddress } from '@bulkhead/protocol/accountValues';
 import type { ImportError } from '@bulkhead/protocol/adminImport';
 import { groupName } from '@bulkhead/protocol/adminValues';
 import { MAX_NAME_CHARACTERS } from '@bulkhead/protocol/limits/accounts';
-import { MAX_GROUP_NAME_CHARACTERS } from '@bulkhead/protocol/limits/admin';
+import { MAX_GROUP_NAME_CHARACTERS, MAX_IMPORT_MEMBERSHIPS } from '@bulkhead/protocol/limits/admin';
 import type { Role } from '@bulkhead/protocol/workspace';
 import { foldForSearch, groupNameKey } from '../walls/organisation.ts';
 import type { Columns } from './columns.ts';
@@ -76,7 +76,7 @@ function readGroups(cell: string, wholeNames: ReadonlySet<string>): string[] {
 }
 
 function readCell(cell: string): string {
-  if (/[\r\n].*@/s.test(cell)) {
+  if (/^[^\r\n]*[\r\n].*@/s.test(cell)) {
     throw new RowFault('A cell runs on into the next row. Look for a stray quotation mark (")');
   }
   if (cell.includes('\ufffd')) throw new RowFault(`${quoted(cell)} has a damaged character`);
@@ -115,7 +115,7 @@ function merge(first: RosterEntry, again: RosterEntry): void {
   }
   first.name ??= again.name;
   first.role ??= again.role;
-  first.groups.push(...again.groups);
+  for (const group of again.groups) first.groups.push(group);
 }
 
 export function readRoster(file: Uint8Array, existingGroupNames: readonly string[]): Roster {
@@ -130,9 +130,14 @@ export function readRoster(file: Uint8Array, existingGroupNames: readonly string
 
   const entries = new Map<string, RosterEntry>();
   const errors: ImportError[] = [];
+  let memberships = 0;
   for (const line of sheet.rows) {
     try {
       const entry = readEntry(sheet, line, wholeNames);
+      if ((memberships += entry.groups.length) > MAX_IMPORT_MEMBERSHIPS) {
+        const message = `A file can list ${MAX_IMPORT_MEMBERSHIPS} memberships. Split this one`;
+        return { entries: [], errors: [{ row: line.row, message }], ignoredColumns: [] };
+      }
       const first = entries.get(entry.email);
       if (first) merge(first, entry);
       else entries.set(entry.email, entry);

@@ -1,7 +1,9 @@
 /** Turns a CSV file into its heading row and the rows below, numbered as a spreadsheet does. */
+import { isDeepStrictEqual } from 'node:util';
 import type { ImportError } from '@bulkhead/protocol/adminImport';
 import {
   MAX_IMPORT_BYTES,
+  MAX_IMPORT_COLUMNS,
   MAX_IMPORT_ROWS,
   MAX_ROWS_ABOVE_HEADINGS,
 } from '@bulkhead/protocol/limits/admin';
@@ -84,6 +86,9 @@ export function readSheet(file: Uint8Array): Sheet | ImportError {
     };
   }
   const { headings, columns } = layout;
+  if (headings.length > MAX_IMPORT_COLUMNS) {
+    return { row: layout.row, message: `A file can have ${MAX_IMPORT_COLUMNS} columns` };
+  }
   const { groups, ...single } = columns;
   const [repeated] = Object.values(single).find((indexes) => indexes.length > 1) ?? [];
   if (repeated !== undefined) {
@@ -100,7 +105,7 @@ export function readSheet(file: Uint8Array): Sheet | ImportError {
     .map((cells, index) => ({ row: index + 1, cells }))
     .slice(layout.row)
     // Reports repeat their headings on each page.
-    .filter(({ cells }) => cells.some(Boolean) && cells.join() !== headings.join());
+    .filter(({ cells }) => cells.some(Boolean) && !isDeepStrictEqual(cells, headings));
   if (rows.length === 0) return { row: layout.row, message: 'Nobody is listed below the headings' };
   return { headings, columns, rows };
 }

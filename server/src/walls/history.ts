@@ -1,7 +1,10 @@
 /** The past of two people, as the facts that the reach functions take. */
 import type { GroupKind, ReachFacts, ReachGroup, ReachPerson } from '@bulkhead/protocol/reach';
-import type { Queries } from '../database/schema.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Queries, Tables } from '../database/schema.ts';
 import type { Period } from './tables.ts';
+
+type PersonTable = 'standings' | 'groupMembers' | 'broadcastGrants';
 
 export interface PairHistory {
   /** When anything about either of them changed, in order. */
@@ -16,7 +19,7 @@ export async function readPairHistory(
   workspaceId: string,
   userIds: readonly [string, string],
 ): Promise<PairHistory> {
-  const theirs = (table: 'standings' | 'groupMembers' | 'broadcastGrants') =>
+  const theirs = (table: PersonTable): SelectQueryBuilder<Tables, PersonTable, object> =>
     db.selectFrom(table).where('workspaceId', '=', workspaceId).where('userId', 'in', userIds);
   const theirGroupIds = theirs('groupMembers').select('groupId');
   const standings = await theirs('standings')

@@ -58,6 +58,32 @@ test('a preview says what a wall will cut and changes nothing, and the wall then
   expect(late.mailOf('message.send')).toEqual([]);
 });
 
+test('a preview too large to count in full says so, and still names who loses whom', async () => {
+  const { officer, workspace } = await newFirm();
+  const groupId = newId();
+  const userIds = Array.from({ length: 1500 }, () => newId());
+  await workspace.change(
+    ...userIds.flatMap((id, index) => [
+      {
+        type: 'person.add',
+        id,
+        email: `${index}@example.com`,
+        displayName: 'Staff',
+        role: 'member',
+      },
+      { type: 'person.update', id, status: 'active' },
+    ]),
+    { type: 'group.create', id: groupId, name: 'Large', kind: 'ordinary' },
+    { type: 'group.assign', groupId, userIds },
+  );
+  const { lost } = await officer.call(previewChanges, {
+    body: { changes: [{ type: 'group.delete', groupId }] },
+  });
+  expect(lost).toMatchObject({ exact: false, peopleTotal: 1500, people: { length: 50 } });
+  expect(lost.people[0]).toMatchObject({ othersTotal: 1499, others: { length: 10 } });
+  expect(lost.pairs).toBeLessThanOrEqual((1500 * 1499) / 2);
+});
+
 test('a preview that another change has overtaken cannot be confirmed', async () => {
   const { officer, otto, groups, wall, apply } = await newFirm();
   const { version } = await officer.call(previewChanges, { body: { changes: [wall] } });

@@ -100,6 +100,9 @@ test.each([
   ['headings alone', 'email,name\n', /Nobody is listed/],
   ['two email columns', 'email,E-mail\na@example.com,b@example.com', /Two columns/],
   ['a workbook', 'PK\x03\x04\x14\0\0\0', /not a CSV file/],
+  ['too many columns', `email${',x'.repeat(300)}\na@example.com`, /300 columns/],
+  ['too many memberships', `email,groups\na@example.com,${'g;'.repeat(100_001)}`, /memberships/],
+  ['an endless cell', `email,name\na@example.com,"${'x\n'.repeat(500_000)}"`, /up to 100/],
   ['too many rows', `email${'\na@example.com'.repeat(MAX_IMPORT_ROWS + 1)}`, /Split this one/],
 ])('refuses %s', (_, file, message) => {
   expect(read(file)).toMatchObject({

@@ -3,6 +3,7 @@ import { subscribe } from 'node:diagnostics_channel';
 import { inviteToCall } from '@bulkhead/protocol/calls';
 import { requestDeletion } from '@bulkhead/protocol/deletionRequests';
 import { groupChatId, groupChatIdOf } from '@bulkhead/protocol/chatId';
+import { sendMessage } from '@bulkhead/protocol/frames';
 import { z } from 'zod';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { issueToken } from '../../src/devices/tokens.ts';
@@ -10,12 +11,21 @@ import { ROUTES } from '../../src/http/routeTable.ts';
 import { newId } from '../../src/secrets.ts';
 import { FRAME_HANDLERS } from '../../src/socket/frameTable.ts';
 import { FRAME_ACCESS_RULES } from '../../src/socket/handler.ts';
-import { between, connect, refusalOf, rosterOf, send, setMembers } from '../messaging/office.ts';
+import {
+  between,
+  connect,
+  envelopesFor,
+  headerFor,
+  refusalOf,
+  rosterOf,
+  setMembers,
+} from '../messaging/office.ts';
 import { RawSocket } from '../socket/rawSocket.ts';
 import { apiAt, outcomeOf } from '../support/api.ts';
 import type { SeededDevice } from '../support/seed.ts';
 import { firmsOnOneServer, type Firm } from './firm.ts';
 import { sampleInput } from './sampleInput.ts';
+import { uploadFile } from './upload.ts';
 
 const SIGNED_IN_RULES = ['anyDevice', 'enrolling', 'account', 'member', 'admin'];
 /** Opening anything else to the world takes an edit here. */
@@ -42,19 +52,27 @@ let rival: Firm;
 let victim: Awaited<ReturnType<typeof connect<SeededDevice>>>;
 let secrets: Record<string, string>;
 
-/** Ana and Cleo have a group chat, a message, a call and a deletion request, all behind the wall. */
+/** Ana and Cleo have a group chat, a message, a file, a call and a deletion request, all behind the wall. */
 beforeAll(async () => {
   [firm, rival] = [await newFirm(), await newFirm()];
   const { ana, cleo, ben, server, groups } = firm;
   await firm.apply({ type: 'member.suspend', userId: ben.userId });
   victim = await connect(server, ana);
   const chat = await setMembers(victim, [ana, cleo]);
-  const { messageId } = await send(victim, chat, [cleo]);
+  const id = await uploadFile(server.url, ana.token);
+  const header = headerFor(chat);
+  await victim.socket.request(sendMessage, {
+    header,
+    envelopes: envelopesFor([cleo]),
+    attachmentIds: [id],
+  });
+  const { messageId } = header;
   const callId = newId();
   await victim.socket.request(inviteToCall, { callId, chatId: null, userIds: [cleo.userId] });
   const { id: requestId } = await ana.call(requestDeletion);
   const { userId, deviceId } = ana;
   secrets = {
+    id,
     userId,
     deviceId,
     groupId: groups.Tax,
@@ -85,6 +103,8 @@ function aimedAt(ids: typeof secrets): Record<string, unknown> {
     groupIds: [groupId],
     envelope,
     envelopes: [envelope],
+    // A route that calls out is given the test's own server.
+    baseUrl: firm.server.url,
   };
 }
 

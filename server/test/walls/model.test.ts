@@ -29,6 +29,8 @@ const WEIGHTED: [number, (world: World) => Promise<void>][] = [
   [12, member.sendToChat],
   [5, member.broadcast],
   [2, member.call],
+  [2, member.sendFile],
+  [4, member.fetchFile],
   [5, member.listContacts],
   [12, member.fetchPerson],
   [16, member.comeOrGo],
@@ -39,7 +41,7 @@ const bothWays = (...kinds: string[]) =>
   kinds.flatMap((kind) => [`${kind} accepted`, `${kind} forbidden`]);
 const MUST_HAPPEN = [
   ...bothWays('change', 'direct', 'new chat', 'group', 'broadcast', 'call'),
-  ...bothWays('profile', 'devices', 'prekeys', 'presence'),
+  ...bothWays('profile', 'devices', 'prekeys', 'presence', 'download'),
   'change in_separated_groups',
   'group chat_frozen',
   'new chat members_in_conflict',

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { downloadAttachment } from '@bulkhead/protocol/attachments';
 import { acceptCall, endCall, inviteToCall, isPresent, syncCalls } from '@bulkhead/protocol/calls';
 import { broadcastChatIdOf, directChatIdOf } from '@bulkhead/protocol/chatId';
 import { getContact, listBroadcastTargets, searchContacts } from '@bulkhead/protocol/directory';
@@ -13,6 +14,7 @@ import { claimPrekeys, getPersonKeys } from '@bulkhead/protocol/people';
 import { newId } from '../../../src/secrets.ts';
 import { outcomeOf } from '../../support/api.ts';
 import { envelopesFor, headerFor, rosterOf } from '../../messaging/office.ts';
+import { uploadFile } from '../upload.ts';
 import { changeSomething } from './adminSteps.ts';
 import * as oracle from './oracle.ts';
 import type { Phone, World } from './world.ts';
@@ -95,6 +97,37 @@ export async function sendDirect(world: World, racing = false): Promise<void> {
     // A sender who is being cut off may never learn what became of the message.
     if (oracle.isActive(next, me.userId)) await sendUnder(before, next);
   });
+}
+
+export async function sendFile(world: World): Promise<void> {
+  const me = aPhone(world);
+  const readerId = world.random.pick(colleagues(world, me));
+  if (!readerId) return;
+  const id = await uploadFile(world.server.url, me.token);
+  const header = headerFor(directChatIdOf(me.userId, readerId));
+  const recipients = world.phonesOf([me.userId, readerId]).filter((phone) => phone !== me);
+  const socket = await world.connect(me);
+  await socket.request(sendMessage, {
+    header,
+    envelopes: envelopesFor(recipients),
+    attachmentIds: [id],
+  });
+  world.post(recipients, header.messageId, { senderId: me.userId });
+  world.files.push({ id, senderId: me.userId, readerId, dropped: false });
+}
+
+export async function fetchFile(world: World): Promise<void> {
+  const file = world.random.pick(world.files);
+  const others = world.activePhones().filter(({ userId }) => userId !== file?.senderId);
+  const me =
+    (world.random.chance(0.8) && others.find(({ userId }) => userId === file?.readerId)) ||
+    world.random.pick(others);
+  if (!file || !me) return;
+  const response = await me.fetch(downloadAttachment, { params: { id: file.id } });
+  await response.arrayBuffer();
+  const allowed = me.userId === file.readerId && !file.dropped;
+  assert.equal(response.status, allowed ? 200 : 403, 'A download was misjudged');
+  world.note(`download ${allowedIf(allowed)}`);
 }
 
 export async function createChat(world: World): Promise<void> {

@@ -35,6 +35,8 @@ export class World {
   readonly past: { at: number; firm: Firm }[] = [];
   readonly phones: Phone[] = [];
   chats: Roster[] = [];
+  /** A file that a wall has once come between stays out of reach. */
+  readonly files: { id: string; senderId: string; readerId: string; dropped: boolean }[] = [];
   workspaceId = '';
   readonly server: TestServer;
   readonly random: Random;
@@ -145,6 +147,7 @@ export class World {
   async adopt(firm: Firm): Promise<void> {
     const before = this.firm;
     this.firm = firm;
+    for (const file of this.files) file.dropped ||= !canSit(firm, file.senderId, file.readerId);
     for (const phone of this.phones) {
       const { userId, socket, due } = phone;
       if (!isActive(firm, userId)) await socket?.closed;
