@@ -1,0 +1,31 @@
+/** What a headless browser lacks: a notification tray, and tabs that go out of sight. */
+import type { Page } from '@playwright/test';
+
+declare const tray: Set<{ title: string; body?: string }>;
+
+export const watchNotifications = (page: Page): Promise<unknown> =>
+  page.addInitScript(() => {
+    const open = new Set();
+    class Notification {
+      static permission = 'granted';
+      constructor(title: string, options: NotificationOptions) {
+        open.add(Object.assign(this, { title }, options));
+      }
+      close() {
+        open.delete(this);
+      }
+    }
+    Object.assign(window, { Notification, tray: open });
+  });
+
+export const notificationsOf = (page: Page): Promise<string[]> =>
+  page.evaluate(() => [...tray].map(({ title, body }) => (body ? `${title}: ${body}` : title)));
+
+const setVisibility = (page: Page, visibility: DocumentVisibilityState): Promise<void> =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibility);
+
+export const leaveTab = (page: Page): Promise<void> => setVisibility(page, 'hidden');
+export const returnToTab = (page: Page): Promise<void> => setVisibility(page, 'visible');
