@@ -52,7 +52,12 @@ export function addAuditCommands(program: Command): void {
         await asAdmin(services, { workspaceId, userId: null }, (admin) =>
           admin.audit({ action: 'audit.export' }),
         );
-        await pipeline(auditCsvLines(db, workspaceId, {}), process.stdout, { end: false });
+        await pipeline(auditCsvLines(db, workspaceId, {}), process.stdout, { end: false }).catch(
+          (error: NodeJS.ErrnoException) => {
+            // The reader, such as `head`, has all that it wants.
+            if (error.code !== 'EPIPE') throw error;
+          },
+        );
       }),
     );
 }
