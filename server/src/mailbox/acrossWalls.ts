@@ -7,7 +7,7 @@ import { isOneOf } from '../database/bulk.ts';
 import type { Source, Write } from '../database/write.ts';
 import { messageKey } from '../messages/ledger.ts';
 import type { OrganisationChange } from '../walls/change.ts';
-import { dropMail } from './dropping.ts';
+import { dropSomeMail, type MailFilter, ROWS_PER_ROUND } from './dropping.ts';
 import type { Routing } from './routing.ts';
 import type { MailRow } from './tables.ts';
 
@@ -76,17 +76,19 @@ export async function dropWalledMail(
   change: OrganisationChange,
 ): Promise<void> {
   const walled = await findWalledMail(write, change);
-  if (walled.length === 0) return;
-  const deviceIds = new Set(walled.map(({ deviceId }) => deviceId));
-  const places = walled.map(({ deviceId, seq }) => `${deviceId}${seq}`);
-  await dropMail(
-    write,
-    routing,
-    (row) =>
+  // In the key's order, so that each round reads only its own stretch of the mailboxes.
+  walled.sort((a, b) => a.deviceId.localeCompare(b.deviceId) || a.seq - b.seq);
+  for (let start = 0; start < walled.length; start += ROWS_PER_ROUND) {
+    const rows = walled.slice(start, start + ROWS_PER_ROUND);
+    const deviceIds = new Set(rows.map(({ deviceId }) => deviceId));
+    const places = rows.map(({ deviceId, seq }) => `${deviceId}${seq}`);
+    const seqs = rows.map(({ seq }) => seq);
+    const filter: MailFilter = (row) =>
       row.and([
         isOneOf(write, 'deviceId', deviceIds),
+        row.between('seq', Math.min(...seqs), Math.max(...seqs)),
         isOneOf(write, sql`"deviceId" || seq`, places),
-      ]),
-    'no_reach',
-  );
+      ]);
+    await dropSomeMail(write, routing, filter, 'no_reach');
+  }
 }

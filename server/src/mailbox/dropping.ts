@@ -12,7 +12,7 @@ import type { Routing } from './routing.ts';
 import type { MailKind } from './tables.ts';
 
 /** Bounds the ciphertext that is in memory at once. */
-const ROWS_PER_ROUND = 500;
+export const ROWS_PER_ROUND = 500;
 
 const SEALED_KINDS: MailKind[] = ['message', 'title', 'control'];
 

@@ -1,4 +1,4 @@
-/** Puts mail into mailboxes. What a job posts is stored with one statement, as its last step. */
+/** Puts mail into mailboxes. What a job posts is stored all together, as its last step. */
 import type { Envelope } from '@bulkhead/protocol/frames';
 import { pack } from '@bulkhead/protocol/framing';
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
@@ -23,7 +23,7 @@ type Sealed = Mail<'message.send' | 'control.send'>;
 type Unqueued<Item> = Item extends unknown ? Omit<Item, 'seq' | 'at' | 'ciphertext'> : never;
 export type Notice = Unqueued<Exclude<MailItem, Sealed>>;
 
-const insertMail = bulkInsert('mail', {
+const COLUMNS = {
   workspaceId: 'text',
   deviceId: 'text',
   seq: 'bigint',
@@ -33,7 +33,22 @@ const insertMail = bulkInsert('mail', {
   messageId: 'text',
   dropAt: 'bigint',
   frame: 'bytea',
+} as const;
+const insertMixed = bulkInsert('mail', COLUMNS, { shared: ['workspaceId'] });
+const insertCopies = bulkInsert('mail', COLUMNS, {
+  shared: ['workspaceId', 'seq', 'kind', 'senderId', 'chatId', 'messageId', 'dropAt'],
 });
+/** From here on, an item's copies are cheaper in a statement of their own. */
+const WIDE_FAN_OUT = 32;
+
+async function insertMail(write: Write, rows: readonly MailRow[]): Promise<void> {
+  const mixed: MailRow[] = [];
+  for (const copies of Map.groupBy(rows, ({ seq }) => seq).values()) {
+    if (copies.length < WIDE_FAN_OUT) mixed.push(...copies);
+    else await insertCopies(write, copies);
+  }
+  await insertMixed(write, mixed);
+}
 
 const postings = new WeakMap<Write, Posting>();
 
@@ -75,7 +90,12 @@ export function post(write: Write, deviceIds: readonly string[], notice: Notice)
   if (deviceIds.length === 0) return;
   const { workspaceId } = write;
   const seq = nextPlace(write);
-  const frame = pack({ ...notice, seq, at: queuedAt(seq) });
+  const frame = pack({
+    ...notice,
+    ...(notice.event === 'message.ack' && !('userIds' in notice) && { userIds: [notice.userId] }),
+    seq,
+    at: queuedAt(seq),
+  });
   const kind = kindOf(notice);
   const isReport = notice.event === 'message.ack' || notice.event === 'message.undecryptable';
   const senderId = isReport ? notice.userId : null;

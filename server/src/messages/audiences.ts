@@ -6,7 +6,10 @@ import type { Route, Routing } from '../mailbox/routing.ts';
 export const saveAudience = bulkInsert(
   'audiences',
   { workspaceId: 'text', audienceId: 'text', userId: 'text', deviceIds: 'text' },
-  'on conflict ("audienceId", "userId") do update set "deviceIds" = excluded."deviceIds"',
+  {
+    onConflict:
+      'on conflict ("audienceId", "userId") do update set "deviceIds" = excluded."deviceIds"',
+  },
 );
 
 export async function storeAudienceOf(write: Write, routing: Routing, route: Route): Promise<void> {

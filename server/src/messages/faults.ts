@@ -13,7 +13,10 @@ const saveFaults = bulkInsert(
     state: 'text',
     forgetAt: 'bigint',
   },
-  'on conflict ("messageKey", "deviceId") do update set attempt = excluded.attempt, state = excluded.state',
+  {
+    onConflict:
+      'on conflict ("messageKey", "deviceId") do update set attempt = excluded.attempt, state = excluded.state',
+  },
 );
 
 export function recordFaults(

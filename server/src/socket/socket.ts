@@ -10,7 +10,9 @@ import {
 import {
   HELLO_TIMEOUT_MS,
   MAX_CONCURRENT_HELLOS,
+  MAX_UNGREETED_BYTES,
   MAX_UNGREETED_SOCKETS,
+  MAX_UNREAD_BYTES,
 } from '@bulkhead/protocol/limits/traffic';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
@@ -27,6 +29,15 @@ const DEAD_AFTER_MS = PROBE_AFTER_MS + HEARTBEAT_INTERVAL_MS;
 const CLOSE_TIMEOUT_MS = 2000;
 
 const ignore = (): void => undefined;
+
+/** Counted on the wire, since the library buffers a whole message before anyone sees it. */
+function limitUntilAdmitted(stream: Duplex, connection: Connection): void {
+  let bytes = 0;
+  stream.on('data', function count({ length }: Buffer) {
+    if (connection.session) stream.off('data', count);
+    else if ((bytes += length) > MAX_UNGREETED_BYTES) stream.destroy();
+  });
+}
 
 /** Upgrades bypass Fastify, whose request and reply would live as long as each connection. */
 export function registerSocket(app: FastifyInstance, services: Services): void {
@@ -64,7 +75,9 @@ export function registerSocket(app: FastifyInstance, services: Services): void {
   app.server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
     if (connections.size - sessions.count >= MAX_UNGREETED_SOCKETS) return void stream.destroy();
     server.handleUpgrade(request, stream, head, (socket) => {
-      connections.set(socket, new Connection(socket, context));
+      const connection = new Connection(socket, context);
+      connections.set(socket, connection);
+      limitUntilAdmitted(stream, connection);
       // After an error, such as an oversized message, the library closes the socket with its code.
       socket.on('message', onMessage).on('pong', onPong).on('close', onClose).on('error', ignore);
     });
@@ -73,7 +86,9 @@ export function registerSocket(app: FastifyInstance, services: Services): void {
   const watch = setInterval(() => {
     const now = performance.now();
     for (const [socket, { heardAt, hasSpoken }] of connections) {
-      if (now - heardAt > (hasSpoken ? DEAD_AFTER_MS : HELLO_TIMEOUT_MS)) socket.terminate();
+      const isDead = now - heardAt > (hasSpoken ? DEAD_AFTER_MS : HELLO_TIMEOUT_MS);
+      // The library's own pongs fill the buffer without passing through the link.
+      if (isDead || socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
       else if (now - heardAt > PROBE_AFTER_MS) socket.ping();
     }
   }, WATCH_INTERVAL_MS).unref();

@@ -8,7 +8,6 @@ import {
 import { BROADCAST_PAGE_PEOPLE } from '@bulkhead/protocol/limits/messages';
 import { claimPrekeys, getPersonKeys } from '@bulkhead/protocol/people';
 import { expect, test } from 'vitest';
-import { newId } from '../../src/secrets.ts';
 import { outcomeOf } from '../support/api.ts';
 import { type SeededDevice, seedDevices, seedWorkspace } from '../support/seed.ts';
 import {

@@ -10,8 +10,10 @@ import {
 import {
   FRAME_BURST_UNITS,
   HELLO_ALLOWANCE,
+  HELLO_TIMEOUT_MS,
   MAIL_WINDOW_BYTES,
   MAILBOX_AUDIT_BYTES,
+  MAX_UNGREETED_BYTES,
   MAX_WAITING_BYTES_PER_SENDER,
 } from '@bulkhead/protocol/limits/traffic';
 import { WIRE_VERSION } from '@bulkhead/protocol/values';
@@ -113,6 +115,14 @@ describe('bad input', () => {
     const { alice } = await office();
     alice.socket.socket.send(new Uint8Array(MAX_SOCKET_MESSAGE_BYTES + 1));
     expect(await alice.socket.closed).toBe(1009);
+  });
+
+  test('a stranger cannot make the server hold a large message', async () => {
+    const raw = await RawSocket.open(server().url);
+    raw.socket.send(new Uint8Array(MAX_UNGREETED_BYTES), { fin: false });
+    const started = performance.now();
+    expect(await raw.closed).toBe(1006);
+    expect(performance.now() - started).toBeLessThan(HELLO_TIMEOUT_MS);
   });
 
   test('generated requests, from noise to nearly right, get a coded answer and never an internal error', async () => {
