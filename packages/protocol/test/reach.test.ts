@@ -88,13 +88,13 @@ test('a group chat needs every pair, not only pairs with its creator', () => {
   expect(firstConflict(firm, ['nobody'])).toBeDefined();
 });
 
-test("the picker's shortcut agrees with checking each pair", () => {
+test("the picker's shortcut agrees with checking each pair", async () => {
   const person = fc.record({
     groups: fc.subarray(['a', 'b', 'c', 'news']),
     status: fc.constantFrom('active', 'active', 'active', 'suspended', 'invited'),
   });
   const ids = ['0', '1', '2', '3', '4'];
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(person, { minLength: 4, maxLength: 4 }),
       fc.subarray(
