@@ -1,7 +1,5 @@
 /** Removes acknowledged mail, and tells each sender what was delivered and what would not decrypt. */
-import { addressOf } from '@bulkhead/protocol/chatId';
 import { unpackTrusted } from '@bulkhead/protocol/framing';
-import { MAX_IDS_PER_FRAME } from '@bulkhead/protocol/limits/messages';
 import type { Mail } from '@bulkhead/protocol/mail';
 import { CompiledQuery } from 'kysely';
 import { isOneOf } from '../database/bulk.ts';
@@ -10,6 +8,7 @@ import type { Caller } from '../http/access.ts';
 import { recordFaults } from '../messages/faults.ts';
 import { messageKey } from '../messages/ledger.ts';
 import { post } from './post.ts';
+import { type Delivered, postReceipts } from './receipts.ts';
 import type { Routing } from './routing.ts';
 import type { MailRow } from './tables.ts';
 
@@ -38,13 +37,6 @@ const REMOVE_RANGES = {
   )) ${RETURNED}`,
 };
 
-interface Receipt {
-  chatId: string;
-  senderId: string;
-  userId: string;
-  messageIds: string[];
-}
-
 export async function acknowledgeMail(
   write: Write,
   routing: Routing,
@@ -64,33 +56,13 @@ export async function acknowledgeMail(
   );
 
   const owners = new Map(acknowledgements.map(({ caller }) => [caller.deviceId, caller.userId]));
-  const receipts = new Map<string, Receipt>();
+  const deliveries: Delivered[] = [];
   for (const { deviceId, kind, senderId, chatId, messageId } of rows) {
     const userId = owners.get(deviceId);
     if (kind !== 'message' || !userId || !senderId || !chatId || !messageId) continue;
-    if (userId === senderId) continue;
-    const key = `${userId}${senderId}${chatId}`;
-    const receipt = receipts.get(key);
-    if (receipt) receipt.messageIds.push(messageId);
-    else receipts.set(key, { chatId, senderId, userId, messageIds: [messageId] });
+    if (userId !== senderId) deliveries.push({ senderId, chatId, messageId, userId });
   }
-  await postReceipts(write, routing, [...receipts.values()]);
-}
-
-async function postReceipts(write: Write, routing: Routing, receipts: Receipt[]): Promise<void> {
-  const senders = await routing.devicesOf(write, new Set(receipts.map(({ senderId }) => senderId)));
-  for (const { chatId, senderId, userId, messageIds } of receipts) {
-    if (addressOf(chatId).type === 'broadcast') continue;
-    for (let start = 0; start < messageIds.length; start += MAX_IDS_PER_FRAME) {
-      post(write, senders.get(senderId)?.all ?? [], {
-        event: 'message.ack',
-        chatId,
-        userId,
-        state: 'delivered',
-        messageIds: messageIds.slice(start, start + MAX_IDS_PER_FRAME),
-      });
-    }
-  }
+  await postReceipts(write, routing, deliveries);
 }
 
 async function reportFailures(

@@ -85,20 +85,20 @@ function kindOf(notice: Notice): MailKind {
   return notice.event.startsWith('message.') ? 'notice' : 'state';
 }
 
+function reporterOf(notice: Notice): string | null {
+  if (notice.event === 'message.undecryptable') return notice.userId;
+  if (notice.event !== 'message.ack' || notice.userIds.length > 1) return null;
+  return notice.userIds[0] ?? null;
+}
+
 /** The same item to each of `deviceIds`, which must be distinct. */
 export function post(write: Write, deviceIds: readonly string[], notice: Notice): void {
   if (deviceIds.length === 0) return;
   const { workspaceId } = write;
   const seq = nextPlace(write);
-  const frame = pack({
-    ...notice,
-    ...(notice.event === 'message.ack' && !('userIds' in notice) && { userIds: [notice.userId] }),
-    seq,
-    at: queuedAt(seq),
-  });
+  const frame = pack({ ...notice, seq, at: queuedAt(seq) });
   const kind = kindOf(notice);
-  const isReport = notice.event === 'message.ack' || notice.event === 'message.undecryptable';
-  const senderId = isReport ? notice.userId : null;
+  const senderId = reporterOf(notice);
   const waits = kind === 'state' || notice.event === 'message.delete';
   const dropAt = waits ? null : write.now + ENVELOPE_LIFETIME_MS;
   const { rows } = postingOf(write);

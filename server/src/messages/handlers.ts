@@ -98,7 +98,13 @@ const readHandler = frameHandler(markRead, 'chat', (call) =>
     const deviceIds = await routing.mailboxesOf(write, [senderId]);
     const bytes = messageIds.reduce((sum, id) => sum + id.length, 0);
     await quota.requireBytes(write, userId, markRead.event + senderId, deviceIds, bytes);
-    post(write, deviceIds, { event: 'message.ack', chatId, userId, state: 'read', messageIds });
+    post(write, deviceIds, {
+      event: 'message.ack',
+      chatId,
+      userIds: [userId],
+      state: 'read',
+      messageIds,
+    });
     return null;
   }),
 );

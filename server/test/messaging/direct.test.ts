@@ -51,7 +51,7 @@ describe('sending', () => {
     }
     for (const device of [alice, laptop]) {
       expect(await device.socket.waitForMail('message.ack')).toMatchObject([
-        { userId: bob.userId, state: 'delivered', messageIds: [sent.messageId] },
+        { userIds: [bob.userId], state: 'delivered', messageIds: [sent.messageId] },
       ]);
       await device.socket.acknowledgeAll();
     }

@@ -34,7 +34,11 @@ test('every device of a full group gets the roster and then its envelope', async
     expect(socket.mail.map(({ event }) => event)).toEqual(['chat.roster', 'message.send']);
   }
   await Promise.all(others.map(({ socket }) => socket.acknowledgeAll()));
-  await manager.socket.waitForMail('message.ack', others.length);
+  await manager.socket.settle();
+  const receipts = manager.socket.mailOf('message.ack');
+  expect(receipts.flatMap(({ userIds }) => userIds).toSorted()).toEqual(
+    others.map(({ userId }) => userId).toSorted(),
+  );
   await Promise.all([manager, ...others].map(({ socket }) => socket.close()));
 });
 

@@ -16,12 +16,14 @@ import {
 } from '@bulkhead/protocol/people';
 import { expect, test } from 'vitest';
 import { countAffected } from '../../src/chats/walls.ts';
+import { authenticate } from '../../src/devices/tokens.ts';
 import { newId } from '../../src/secrets.ts';
 import { type Edit, planChange } from '../../src/walls/edits.ts';
 import { RawSocket } from '../socket/rawSocket.ts';
 import { outcomeOf } from '../support/api.ts';
 import {
   between,
+  type Client,
   connect,
   messageIdsOf,
   openOffice,
@@ -90,6 +92,45 @@ test('whoever is moved leaves the groups that they would conflict in, as the pre
   });
   await Promise.all([connect(server(), bob), connect(server(), carol)]);
   expect([messageIdsOf(bob).length, messageIdsOf(carol).length]).toEqual([1, 0]);
+});
+
+test('a wall takes the people behind it out of the receipts that still wait', async () => {
+  const { alice, bob, carol, workspace } = await office();
+  const { messageId } = await send(alice, await setMembers(alice, [alice, bob, carol]), [
+    bob,
+    carol,
+  ]);
+  await alice.socket.close();
+  const { services } = server();
+  const acknowledgements = await Promise.all(
+    [bob, carol].map(async ({ token, socket }) => {
+      const [item] = await socket.waitForMail('message.send');
+      return {
+        caller: await authenticate(services, token),
+        after: 0,
+        cursor: item!.seq,
+        failed: [],
+      };
+    }),
+  );
+  await Promise.all(acknowledgements.map((each) => services.messaging.traffic.acknowledge(each)));
+  await connect(server(), alice);
+  expect(alice.socket.mailOf('message.ack')).toMatchObject([{ userIds: { length: 2 } }]);
+
+  const moveOut = ({ userId }: Client) =>
+    workspace.change({
+      type: 'group.unassign',
+      groupId: workspace.groupIds.staff,
+      userIds: [userId],
+    });
+  await moveOut(carol);
+  await connect(server(), alice);
+  expect(alice.socket.mailOf('message.ack')).toMatchObject([
+    { userIds: [bob.userId], messageIds: [messageId] },
+  ]);
+  await moveOut(bob);
+  await connect(server(), alice);
+  expect(alice.socket.mailOf('message.ack')).toEqual([]);
 });
 
 test('a separation that moves nobody freezes the group until its manager removes someone', async () => {
