@@ -37,8 +37,17 @@ export default defineConfig(
   },
   { files: ['{app,packages/*}/src/**'], rules: { 'no-console': 'error' } },
   {
-    files: ['**/test/**', 'e2e/**', 'bench/**'],
-    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+    files: ['**/test/**', 'e2e/**', 'bench/**', 'soak/**'],
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ExpressionStatement > CallExpression[callee.object.name='fc']",
+          message: 'fast-check is asynchronous. A property that is not awaited cannot fail.',
+        },
+      ],
+    },
   },
   { files: ['app/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {

@@ -7,9 +7,8 @@ import type {
 } from '@bulkhead/protocol/frames';
 import type { Frame } from '@bulkhead/protocol/framing';
 import type { Membership } from '@bulkhead/protocol/workspace';
-import type { Api } from './connection/api.ts';
 import type { Observable } from './observable.ts';
-import type { Clock, Network } from './platform.ts';
+import type { Clock } from './platform.ts';
 import type { Store } from './store/store.ts';
 import type { ConnectionState, PersonView } from './views.ts';
 
@@ -22,13 +21,9 @@ export interface CallHost {
   me: DeviceAddress;
   membership: Observable<Membership>;
   connection: Observable<ConnectionState>;
-  api: Api;
   /** Declare a table with `table<Row>('calls')`. Sign-out erases it. */
   store: Store;
   clock: Clock;
-  network: Network;
-  /** The server's time. */
-  now(): number;
   newId(): string;
   reportFault(error: unknown): void;
 
@@ -39,11 +34,6 @@ export interface CallHost {
   /** Every frame whose event starts with `call.`, in order, still to be checked. */
   onFrame(listener: (frame: Frame) => void): () => void;
 
-  /**
-   * The devices of these people that their signed chains vouch for, without this device.
-   * `refresh` asks the server first. Rejects with `UntrustedKeys` while sends to one are held.
-   */
-  devicesOf(userIds: readonly string[], options?: { refresh: boolean }): Promise<DeviceAddress[]>;
   /**
    * Encrypts through the pairwise sessions, bound to `callId`, and saves them before it resolves.
    * `freshSession` starts new sessions, for a device that reported that it could not open one.

@@ -49,11 +49,8 @@ export function createCallHost(
     me: { userId: me.userId, deviceId: me.deviceId },
     membership: context.membership,
     connection: connection.state,
-    api: context.api,
     store,
     clock: platform.clock,
-    network: platform.network,
-    now: () => context.time.now(),
     newId: () => randomId(primitives),
     reportFault: (error) => lifetime.report(error),
     request: (request, fields) => connection.request(request, fields),
@@ -61,12 +58,6 @@ export function createCallHost(
     onFrame: parts.frames.subscribe,
     person: parts.people.view,
     chatMemberIds,
-
-    async devicesOf(userIds, options) {
-      if (options?.refresh) await directory.refresh(userIds);
-      const devices = await directory.devicesOf(userIds);
-      return devices.map(({ userId, id }) => ({ userId, deviceId: id }));
-    },
 
     async seal(callId, to, plaintext, options) {
       await lookUpUnknown(to);

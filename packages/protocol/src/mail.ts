@@ -5,6 +5,7 @@
 import { z } from 'zod';
 import { chatId, groupChatId } from './chatId.ts';
 import {
+  MAX_CHAT_MEMBERS,
   MAX_CIPHERTEXT_BYTES,
   MAX_IDS_PER_FRAME,
   MAX_REPAIR_ATTEMPTS,
@@ -71,12 +72,13 @@ export const mailItem = z.discriminatedUnion('event', [
   /** Belongs to no chat and gets no receipt. */
   mail('control.send', { senderId: id, senderDeviceId: id, ciphertext }),
   /**
-   * To every device of the sender. `delivered` follows when a device of `userId` acknowledges the
+   * To every device of the sender. `delivered` follows when a person's device acknowledges the
    * message without failure, and `read` follows `message.read`. Broadcasts get neither.
    */
   mail('message.ack', {
     chatId,
-    userId: id,
+    /** Each of these people has each of these messages. */
+    userIds: z.array(id).max(MAX_CHAT_MEMBERS),
     state: z.enum(['delivered', 'read']),
     messageIds: z.array(id).max(MAX_IDS_PER_FRAME),
   }),

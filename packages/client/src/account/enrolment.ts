@@ -7,14 +7,19 @@ import { hasUploadedPrekeys, replenishPrekeys } from '../sessions/prekeys.ts';
 import { ownChainEntries } from '../trust/directory.ts';
 import { people, STRANGER } from '../trust/personRow.ts';
 import { applyHandover } from './handover.ts';
+import type { AccountRecord } from './records.ts';
 
 export type Enrolment = { enrolled: true } | { enrolled: false; identityKey: Uint8Array };
 
 export const isEnrolled = async ({ store }: Core): Promise<boolean> =>
   (await store.get(ownChainEntries, 'entries')) !== undefined;
 
-/** One step, safe to repeat. `linkedTo` is the identity key in the link code that was shown. */
-export async function enrol(core: Core, me: Self, linkedTo: Uint8Array | null): Promise<Enrolment> {
+/** One step, safe to repeat. */
+export async function enrol(
+  core: Core,
+  me: Self,
+  { linkedTo, signedIn }: AccountRecord,
+): Promise<Enrolment> {
   const { primitives, store, api } = core;
   if (await isEnrolled(core)) return { enrolled: true };
   // First, because the approving device needs a prekey to encrypt the handover.
@@ -37,7 +42,8 @@ export async function enrol(core: Core, me: Self, linkedTo: Uint8Array | null): 
     }
     const known = (await transaction.get(people, me.userId)) ?? STRANGER;
     const deviceIds = liveDevices(chain, known.revoked).map(({ id }) => id);
-    transaction.put(people, me.userId, { ...known, chain, deviceIds });
+    const name = signedIn?.membership.me.displayName ?? null;
+    transaction.put(people, me.userId, { ...known, name, chain, deviceIds });
     transaction.put(ownChainEntries, 'entries', entries);
   });
   if (left) await api.call(deleteHandover);

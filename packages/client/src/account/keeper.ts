@@ -211,7 +211,7 @@ export class AccountKeeper {
   async #enrol(me: Self, session: SavedSession): Promise<boolean> {
     const { platform } = this.#core;
     try {
-      const step = await enrol(this.#core, me, this.record.linkedTo);
+      const step = await enrol(this.#core, me, this.record);
       if (step.enrolled) return true;
       if (!this.record.linkedTo) await this.#save({ linkedTo: step.identityKey });
     } catch (error) {

@@ -40,13 +40,14 @@ export async function recordProgress(
   transaction: Transaction,
   key: string,
   row: MessageRow | undefined,
-  userId: string,
+  userIds: readonly string[],
   progress: Progress,
 ): Promise<void> {
   if (row?.delivery?.state === 'read') return;
-  const before = (await transaction.get(receipts, key)) ?? {};
-  if (hasArrived(before[userId]) && progress !== 'read') return;
-  const byPerson = { ...before, [userId]: progress };
+  const byPerson = { ...(await transaction.get(receipts, key)) };
+  for (const userId of userIds) {
+    if (progress === 'read' || !hasArrived(byPerson[userId])) byPerson[userId] = progress;
+  }
   transaction.put(receipts, key, byPerson);
   if (!row?.delivery) return;
 

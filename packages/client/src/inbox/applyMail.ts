@@ -18,16 +18,16 @@ import { openControl, openMessage, type Batch } from './openEnvelope.ts';
 async function applyProgress(
   { me }: Context,
   transaction: Transaction,
-  { userId }: { userId: string },
+  userIds: readonly string[],
   messageIds: readonly string[],
   progress: Progress,
 ): Promise<void> {
-  if (userId === me.userId) return;
+  const others = userIds.filter((userId) => userId !== me.userId);
   for (const messageId of messageIds) {
     const key = messageKeyOf({ senderId: me.userId, messageId });
     const row = await findMessage(transaction, key);
     const awaited = row ? row.delivery : await findMessageJob(transaction, key);
-    if (awaited) await recordProgress(transaction, key, row, userId, progress);
+    if (awaited) await recordProgress(transaction, key, row, others, progress);
   }
 }
 
@@ -67,9 +67,9 @@ export async function applyMail(
     case 'control.send':
       return openControl(context, transaction, item, batch);
     case 'message.ack':
-      return applyProgress(context, transaction, item, item.messageIds, item.state);
+      return applyProgress(context, transaction, item.userIds, item.messageIds, item.state);
     case 'message.undelivered':
-      return applyProgress(context, transaction, item, [item.messageId], item.reason);
+      return applyProgress(context, transaction, [item.userId], [item.messageId], item.reason);
     case 'message.delete':
       return leaveTombstone(context, transaction, item, item);
     case 'message.dropped':

@@ -64,7 +64,7 @@ export class TestDevice {
 
   async start(): Promise<this> {
     this.platform = {
-      primitives: nodePrimitives,
+      primitives: { ...nodePrimitives },
       store: this.wrapStore(openNodeStore(join(this.folder, 'store.db'))),
       files: openNodeFiles(join(this.folder, 'files')),
       secrets: {

@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { type Frame, pack, unpackFrames } from '@bulkhead/protocol/framing';
 import { openWebSocket } from '../../src/adapters/webSocket.ts';
 import { Emitter } from '../../src/observable.ts';
@@ -10,6 +11,8 @@ export type Tap = (frame: Frame) => Frame[];
 export class Wire implements Network {
   inbound: Tap | null = null;
   outbound: Tap | null = null;
+  /** Asked for each socket message, in either direction. Order is kept, as on TCP. */
+  delayMs: (() => number) | null = null;
   #online = true;
   #live: SocketEvents | null = null;
   readonly #changes = new Emitter<boolean>();
@@ -21,12 +24,14 @@ export class Wire implements Network {
       setImmediate(events.onClose);
       return { send() {}, close() {} };
     }
+    const receive = this.#delayed(events.onMessage);
     const socket = openWebSocket(url, {
       ...events,
-      onMessage: (bytes) => through(this.inbound, bytes, events.onMessage),
+      onMessage: (bytes) => through(this.inbound, bytes, receive),
     });
+    const send = this.#delayed(socket.send);
     this.#live = events;
-    return { close: socket.close, send: (bytes) => through(this.outbound, bytes, socket.send) };
+    return { close: socket.close, send: (bytes) => through(this.outbound, bytes, send) };
   };
 
   setOnline(online: boolean): void {
@@ -42,6 +47,19 @@ export class Wire implements Network {
   /** Delivers frames as if the server had sent them. */
   inject(...frames: Frame[]): void {
     this.#live!.onMessage(pack(frames));
+  }
+
+  #delayed(next: (bytes: Uint8Array) => void): (bytes: Uint8Array) => void {
+    let last: Promise<void> | null = null;
+    return (bytes) => {
+      const ms = this.delayMs?.() ?? 0;
+      if (ms === 0 && !last) return next(bytes);
+      const turn = Promise.all([last, ms && setTimeout(ms)]).then(() => {
+        if (last === turn) last = null;
+        next(bytes);
+      });
+      last = turn;
+    };
   }
 }
 
