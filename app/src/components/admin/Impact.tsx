@@ -1,0 +1,96 @@
+import type { ChangePreview, ReachShift } from '@bulkhead/protocol/adminChanges';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { Avatar } from '../Avatar';
+import { Banner } from '../Banner';
+import { Row } from '../Row';
+import { Caption } from '../Section';
+import { Text } from '../Text';
+import { Figures } from './Figures';
+import { peopleText } from './wording';
+
+interface ListProps {
+  title: string;
+  lines: { key: string; name: string; text: string }[];
+  total: number;
+}
+
+/** The first few of `total` people, each with a line about them. */
+export function NamedPeople({ title, lines, total }: ListProps): ReactElement | null {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  if (total === 0) return null;
+  return (
+    <View>
+      <Caption text={title} />
+      {lines.map(({ key, name, text }) => (
+        <Row key={key} label={name} hint={text} leading={<Avatar name={name} size={36} />} />
+      ))}
+      {total > lines.length && (
+        <Text variant="detail" color="muted" style={tw`px-5 py-2`}>
+          {t('admin.preview.notNamed', { count: total - lines.length })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Shift({ kind, shift }: { kind: 'lost' | 'gained'; shift: ReachShift }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NamedPeople
+      title={t(`admin.preview.${kind}.title`)}
+      total={shift.peopleTotal}
+      lines={shift.people.map(({ id, displayName, others, othersTotal }) => ({
+        key: id,
+        name: displayName,
+        text: t(`admin.preview.${kind}.line`, { people: peopleText(others, othersTotal) }),
+      }))}
+    />
+  );
+}
+
+/** What a change would cut and open: first the totals, then who loses and gains whom. */
+export function Impact({ preview }: { preview: ChangePreview }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation(undefined, { keyPrefix: 'admin.preview' });
+  const { lost, gained, broadcastRightsLost: rights } = preview;
+  const figures = (['directChats', 'groupChats', 'calls', 'envelopes'] as const).map((name) => ({
+    count: preview[name],
+    label: t(name),
+  }));
+  return (
+    <View>
+      <View style={tw`gap-2 px-5`}>
+        {lost.pairs > 0 ? (
+          <Banner tone="danger" icon={Unlink} text={t('lost.pairs', { count: lost.pairs })} />
+        ) : (
+          lost.exact && <Banner tone="success" icon={CircleCheck} text={t('nobodyLoses')} />
+        )}
+        {gained.pairs > 0 && (
+          <Banner tone="warning" icon={Link} text={t('gained.pairs', { count: gained.pairs })} />
+        )}
+        {!(lost.exact && gained.exact) && <Banner text={t('minimums')} />}
+        {(lost.pairs > 0 || figures.some(({ count }) => count > 0)) && (
+          <Figures tone="danger" figures={figures} />
+        )}
+      </View>
+      <Shift kind="lost" shift={lost} />
+      <Shift kind="gained" shift={gained} />
+      <NamedPeople
+        title={t('rights.title')}
+        total={rights.total}
+        lines={rights.rights.map(({ person, group }) => ({
+          key: person.id + group.id,
+          name: person.displayName,
+          text: t('rights.line', { group: group.name }),
+        }))}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ImportedMember, ImportError, ImportReport } from '@bulkhead/protocol/adminImport';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { Avatar } from '../Avatar';
+import { Tag } from '../Badge';
+import { Banner } from '../Banner';
+import { IconDisc } from '../Icon';
+import { List } from '../PagedList';
+import { Row } from '../Row';
+import { Caption } from '../Section';
+import { EmptyState } from '../States';
+import { Figures } from './Figures';
+import { Impact } from './Impact';
+import { someOf } from './wording';
+
+const NAMES_LISTED = 20;
+
+const firstOf = (names: string[]): string => someOf(names.slice(0, NAMES_LISTED), names.length);
+
+function Line({ line }: { line: ImportedMember | ImportError }): ReactElement {
+  const { t } = useTranslation();
+  if ('row' in line) {
+    return (
+      <Row
+        label={t('admin.import.row', { row: line.row })}
+        hint={line.message}
+        leading={<IconDisc glyph={CircleAlert} tone="danger" />}
+      />
+    );
+  }
+  return (
+    <Row
+      label={line.name}
+      hint={`${line.email}\n${firstOf(line.groups)}`.trim()}
+      leading={<Avatar name={line.name} size={36} />}
+      trailing={line.role === 'admin' && <Tag label={t('settings.profile.roles.admin')} />}
+    />
+  );
+}
+
+/** What a file would do or has done, over its people. If it has errors, they are listed instead. */
+export function ImportReview(props: { report: ImportReport; children: ReactNode }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation(undefined, { keyPrefix: 'admin.import' });
+  const { errors, members, newGroups, ignoredColumns, preview } = props.report;
+  const faulty = errors.length > 0;
+  const lines: (ImportedMember | ImportError)[] = faulty ? errors : members;
+  const figures = (['invited', 'updated', 'unchanged'] as const).map((name) => ({
+    count: props.report[name],
+    label: t(name),
+  }));
+  return (
+    <List
+      items={lines.map((line, index) => ({ line, key: String(index) }))}
+      keyOf={({ key }) => key}
+      renderItem={({ line }) => <Line line={line} />}
+      empty={<EmptyState title={t('nobody')} />}
+      header={
+        <View>
+          <View style={tw`gap-2 px-5 pb-2 pt-4`}>
+            {props.children}
+            {faulty ? (
+              <Banner
+                tone="danger"
+                icon={CircleAlert}
+                text={t('errors', { count: errors.length })}
+              />
+            ) : (
+              <Figures tone="brand" figures={figures} />
+            )}
+            {!faulty && newGroups.length > 0 && (
+              <Banner text={t('newGroups', { names: firstOf(newGroups) })} />
+            )}
+            {ignoredColumns.length > 0 && (
+              <Banner text={t('ignored', { names: firstOf(ignoredColumns) })} />
+            )}
+          </View>
+          {preview && <Impact preview={preview} />}
+          <Caption text={t(faulty ? 'errorList' : 'people')} />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,173 @@
+/** An arc diagram. Each group keeps a row, so that names never collide however many there are. */
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { touches, type GroupLink, type OverlapGraph } from './overlapGraph';
+
+const ROW_HEIGHT = 60;
+const NODE_X = 16;
+const NODE_RADIUS = { least: 6, most: 14 };
+const LINE_WIDTH = { least: 2, most: 7 };
+const MARK_SIZE = 24;
+/** How far the arc between neighbours bulges. Longer arcs share out the remaining width. */
+const LEAST_BULGE = 40;
+const MOST_BULGE_PER_ROW = 48;
+/** Beyond this many links, only the selected group's carry their marks. */
+const MOST_MARKED_LINKS = 24;
+const FADED = 0.12;
+const WALL_DASHES = '6 5';
+
+/** By the square root, so that one huge group does not shrink the others to nothing. */
+const scaled = (range: { least: number; most: number }, value: number, top: number): number =>
+  range.least + (range.most - range.least) * Math.sqrt(Math.max(0, value - 1) / Math.max(9, top));
+
+function Legend(): ReactElement {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation();
+  const keys = [
+    { label: t('admin.overlaps.legendShared'), stroke: colors['brand-ink'] },
+    { label: t('admin.overlaps.legendWall'), stroke: colors.ink, dashes: WALL_DASHES },
+  ];
+  return (
+    <View aria-hidden style={tw`flex-row flex-wrap justify-center gap-x-5 gap-y-1 px-4 pt-2`}>
+      {keys.map(({ label, stroke, dashes }) => (
+        <View key={label} style={tw`flex-row items-center gap-2`}>
+          <Svg width={28} height={4}>
+            <Path d="M0 2H28" stroke={stroke} strokeWidth={3} strokeDasharray={dashes} />
+          </Svg>
+          <Text variant="hint" color="muted">
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  graph: OverlapGraph;
+  selectedId: string | null;
+  onSelect: (groupId: string | null) => void;
+}
+
+export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactElement {
+  const { tw, colors } = useTheme();
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const { groups, overlaps, walls } = graph;
+  const links = [...overlaps, ...walls];
+  const span = ({ first, second }: GroupLink): number => second.row - first.row;
+  const room = width - NODE_X - LEAST_BULGE - MARK_SIZE;
+  const step = Math.min(MOST_BULGE_PER_ROW, room / Math.max(1, Math.max(...links.map(span)) - 1));
+  const bulge = (link: GroupLink): number => LEAST_BULGE + (span(link) - 1) * step;
+  const yOf = (row: number): number => (row + 0.5) * rowHeight;
+  const arc = (link: GroupLink): { d: string; opacity: number } => ({
+    d: `M${NODE_X} ${yOf(link.first.row)}A${bulge(link)} ${(span(link) * rowHeight) / 2} 0 0 1 ${NODE_X} ${yOf(link.second.row)}`,
+    opacity: touches(link, selectedId) ? 1 : FADED,
+  });
+  const marked =
+    selectedId === null && links.length > MOST_MARKED_LINKS
+      ? []
+      : links.filter((link) => touches(link, selectedId));
+  const largestGroup = Math.max(...groups.map(({ memberCount }) => memberCount));
+  const largestOverlap = Math.max(...overlaps.map(({ total }) => total));
+
+  return (
+    <View style={tw`py-3`}>
+      <View style={tw`flex-row`}>
+        <View style={tw`w-2/5 pl-2`}>
+          {groups.map(({ id, name, kind, memberCount }) => (
+            <Touchable
+              key={id}
+              role="radio"
+              aria-label={name}
+              aria-checked={id === selectedId}
+              onPress={() => onSelect(id === selectedId ? null : id)}
+              style={[
+                tw`items-end justify-center rounded-xl px-2 ${id === selectedId ? 'bg-brand-tint' : ''}`,
+                { height: rowHeight },
+              ]}
+            >
+              <Text variant="caption" numberOfLines={2} style={tw`max-w-full text-right`}>
+                {name}
+              </Text>
+              <Text variant="hint" color="muted" numberOfLines={1}>
+                {kind === 'announcement'
+                  ? t('admin.groups.kinds.announcement')
+                  : t('common.people', { count: memberCount })}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <View
+          accessible
+          role="img"
+          aria-label={t('admin.overlaps.picture')}
+          style={tw`flex-1`}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          <Svg width={width} height={groups.length * rowHeight}>
+            <G fill="none">
+              {overlaps.map((link) => (
+                <Path
+                  key={link.key}
+                  {...arc(link)}
+                  stroke={colors['brand-ink']}
+                  strokeWidth={scaled(LINE_WIDTH, link.total, largestOverlap)}
+                />
+              ))}
+              {walls.map((link) => (
+                <Path
+                  key={link.key}
+                  {...arc(link)}
+                  stroke={colors.ink}
+                  strokeWidth={LINE_WIDTH.least}
+                  strokeDasharray={WALL_DASHES}
+                />
+              ))}
+            </G>
+            {groups.map(({ id, row, kind, memberCount }) => (
+              <Circle
+                key={id}
+                cx={NODE_X}
+                cy={yOf(row)}
+                r={scaled(NODE_RADIUS, memberCount, largestGroup)}
+                fill={kind === 'ordinary' ? colors['brand-ink'] : colors.card}
+                stroke={kind === 'ordinary' ? colors.card : colors['brand-ink']}
+                strokeWidth={2}
+              />
+            ))}
+          </Svg>
+          {marked.map((link) => (
+            <View
+              key={link.key}
+              style={[
+                tw`absolute h-6 min-w-6 items-center justify-center rounded-full px-1 ${'total' in link ? 'border border-brand-ink bg-card' : 'bg-destroy'}`,
+                {
+                  left: NODE_X + bulge(link) - MARK_SIZE / 2,
+                  top: yOf((link.first.row + link.second.row) / 2) - MARK_SIZE / 2,
+                },
+              ]}
+            >
+              {'total' in link ? (
+                <Text variant="stamp" allowFontScaling={false} style={tw`font-bold`}>
+                  {link.total}
+                </Text>
+              ) : (
+                <Icon glyph={BrickWall} size={14} color="white" />
+              )}
+            </View>
+          ))}
+        </View>
+      </View>
+      <Legend />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PersonLabel } from '@bulkhead/protocol/adminValues';
+import type { GroupKind } from '@bulkhead/protocol/reach';
+import type { MemberStatus } from '@bulkhead/protocol/workspace';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Users from 'lucide-react-native/icons/users';
+import moment from 'moment';
+import { t } from '../../translations';
+import type { Glyph, Tone } from '../Icon';
+
+export const GROUP_ICONS: Record<GroupKind, Glyph> = { ordinary: Users, announcement: Megaphone };
+
+export const STATUS_TONES: Record<MemberStatus, Tone> = {
+  active: 'success',
+  invited: 'warning',
+  suspended: 'danger',
+  removed: 'danger',
+};
+
+/** "Ana, Ben and 3 more", where `names` are the first of `total`. */
+export function someOf(names: string[], total: number = names.length): string {
+  const listed = names.join(', ');
+  const count = total - names.length;
+  return count > 0 ? t('admin.andMore', { listed, count }) : listed;
+}
+
+export const peopleText = (people: PersonLabel[], total?: number): string =>
+  someOf(
+    people.map(({ displayName }) => displayName),
+    total,
+  );
+
+export const groupsText = (groups: { name: string }[]): string =>
+  someOf(groups.map(({ name }) => name));
+
+export const dotted = (...parts: (string | false | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** Evidence is dated in full and to the second, never as "yesterday". */
+export const exactTime = (at: number): string => moment(at).format('ll, LTS');
