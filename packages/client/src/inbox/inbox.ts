@@ -20,6 +20,11 @@ import { peopleToLookUp } from './peopleToLookUp.ts';
 
 /** Large enough to share one fsync widely, small enough that a tap never waits long for its turn. */
 const BATCH_ITEMS = 250;
+/** Nobody waits for a receipt's acknowledgement, so a few ride along with the next one. */
+const LAZY_RECEIPTS = 20;
+const LAZY_ACK_MS = 1000;
+
+const isReceipt = ({ event }: Frame): boolean => event === 'message.ack';
 
 export interface MailboxState {
   epoch: number | null;
@@ -46,6 +51,7 @@ export class Inbox {
   #state: MailboxState;
   #stream: Stream | null = null;
   #running = false;
+  #cancelLazyAck: (() => void) | undefined;
 
   constructor(context: Context, directory: Directory, state: MailboxState) {
     this.#context = context;
@@ -123,7 +129,10 @@ export class Inbox {
     });
 
     if (stream !== this.#stream) return;
-    if (frames.length > Number(drained) || this.#state.failed.length > 0) await this.#acknowledge();
+    const onlyReceipts = frames.length < LAZY_RECEIPTS && frames.every(isReceipt);
+    if (this.#state.failed.length > 0) await this.#reportFailures();
+    else if (onlyReceipts) this.#cancelLazyAck ??= lifetime.after(LAZY_ACK_MS, this.#acknowledge);
+    else if (frames.length > Number(drained)) this.#acknowledge();
     if (drained && stream === this.#stream) this.caughtUp.set(true);
   }
 
@@ -138,12 +147,20 @@ export class Inbox {
     }
   }
 
-  async #acknowledge(): Promise<void> {
-    const { connection, store, lifetime } = this.#context;
+  readonly #acknowledge = (): void => {
+    const { connection, lifetime } = this.#context;
+    this.#cancelLazyAck?.();
+    this.#cancelLazyAck = undefined;
+    const { epoch, cursor, failed } = this.#state;
+    if (epoch !== this.#stream?.welcome.epoch) return;
+    lifetime.background(connection.request(acknowledge, { cursor, failed }));
+  };
+
+  /** Failures are forgotten only once the server has them, or the sender would never repair. */
+  async #reportFailures(): Promise<void> {
+    const { connection, store } = this.#context;
     const { cursor, failed } = this.#state;
-    const reply = connection.request(acknowledge, { cursor, failed });
-    if (failed.length === 0) return lifetime.background(reply);
-    await reply;
+    await connection.request(acknowledge, { cursor, failed });
     const state = { ...this.#state, failed: [] };
     await store.transact((transaction) => transaction.put(mailboxState, 'state', state));
     this.#state = state;

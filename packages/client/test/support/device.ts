@@ -21,7 +21,11 @@ import { Wire } from './wire.ts';
 const PATIENCE_MS = 60_000;
 
 /** Resolves with the first value that passes, subscribing for as long as that takes. */
-export function when<T>(observable: Observable<T>, passes: (value: T) => unknown): Promise<T> {
+export function when<T>(
+  observable: Observable<T>,
+  passes: (value: T) => unknown,
+  patienceMs = PATIENCE_MS,
+): Promise<T> {
   const failure = new Error();
   return new Promise((resolve, reject) => {
     const finish = (settle: () => void) => {
@@ -36,7 +40,7 @@ export function when<T>(observable: Observable<T>, passes: (value: T) => unknown
     const timer = setTimeout(() => {
       failure.message = `Never came true: ${passes}\nLast value: ${JSON.stringify(observable.get())}`;
       finish(() => reject(failure));
-    }, PATIENCE_MS);
+    }, patienceMs);
     const unsubscribe = observable.subscribe(check);
     check();
   });
