@@ -17,7 +17,7 @@ async function pour(cipher: Promise<FileCipher>, input: Uint8Array, pieceBytes =
   const stream = await cipher;
   const output = [];
   for (let at = 0; at < input.length; at += pieceBytes) {
-    output.push(await stream.update(input.subarray(at, at + pieceBytes)));
+    output.push(...(await stream.update(input.subarray(at, at + pieceBytes))));
   }
   return concatBytes([...output, await stream.finish()]);
 }

@@ -1,0 +1,28 @@
+/** Every check, the quickest first. */
+import { run } from './run.ts';
+import { installSystemPrograms } from './systemPrograms.ts';
+
+const STEPS: [title: string, command: string, ...args: string[]][] = [
+  ['Lint', 'npm', 'run', '-s', 'lint'],
+  ['Types', 'npm', 'run', '-s', 'types'],
+  ['Unit and engine tests, on SQLite', 'vitest', 'run'],
+  [
+    'Server tests, on PostgreSQL',
+    'node',
+    'server/test/support/withPostgres.ts',
+    'vitest',
+    'run',
+    'server/test',
+  ],
+  ['Phone projects', 'npm', 'run', '-s', 'check', '--workspace', 'app'],
+  ['Phone screens', 'npm', 'test', '-s', '--workspace', 'app'],
+  ['Soak', 'node', 'soak/main.ts', '--messages', '2000'],
+  ['Browser tests', 'node', 'scripts/e2e.ts'],
+];
+
+installSystemPrograms();
+for (const [title, command, ...args] of STEPS) {
+  console.log(`\n== ${title} (${Math.round(process.uptime())} s in)`);
+  run(command, args);
+}
+console.log(`\nAll checks passed in ${Math.round(process.uptime())} s.`);
