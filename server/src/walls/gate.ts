@@ -61,11 +61,7 @@ export function requireBroadcastRight(
 }
 
 /** Prekeys: of someone in reach, or of someone the caller may broadcast to. */
-export function mayClaimPrekeys(
-  organisation: Organisation,
-  callerId: string,
-  otherId: string,
-): boolean {
+function mayClaimPrekeys(organisation: Organisation, callerId: string, otherId: string): boolean {
   return (
     reaches(organisation, callerId, otherId) || broadcastReaches(organisation, callerId, otherId)
   );
@@ -97,14 +93,6 @@ export function maySeeKeys(organisation: Organisation, callerId: string, otherId
     mayExchangeKeys(organisation, callerId, otherId) ||
     (reaches(organisation, callerId, callerId) && maySitTogether(organisation, callerId, otherId))
   );
-}
-
-export function requireKeyAccess(
-  organisation: Organisation,
-  callerId: string,
-  otherId: string,
-): void {
-  if (!maySeeKeys(organisation, callerId, otherId)) throw forbidden();
 }
 
 /** Asked again inside an admin's write, since another admin may just have demoted them. */
