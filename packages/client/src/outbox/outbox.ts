@@ -11,6 +11,8 @@ import { people } from '../trust/personRow.ts';
 import type { SendFailure } from '../views.ts';
 import { findMessageJob, jobs, laneOf, Withdrawn, type Queued } from './jobs.ts';
 
+const MIRROR_DELAY_MS = 250;
+
 interface Lane {
   /** Oldest first. */
   jobIds: Set<string>;
@@ -44,6 +46,7 @@ export class Outbox {
   readonly #lanes = new Map<string, Lane>();
   /** Counts changes to rosters and pins, so that one during an attempt is not missed. */
   #trustChanges = 0;
+  #mirroring = false;
 
   /** `perform` takes the job out of the queue when it succeeds. */
   constructor(
@@ -80,10 +83,20 @@ export class Outbox {
       lane.jobIds.add(job.id);
       if (!lane.cancelWait) this.#run(name, lane);
     }
-    const sending = [...this.#queue.rows.values()].filter(
-      (job) => job.type === 'message' && isWaiting(job),
-    );
-    this.#context.platform.queue.save(sending.map(({ id }) => id));
+    this.#mirrorSoon();
+  }
+
+  /** Once for a burst of changes, because each copy costs the whole queue. */
+  #mirrorSoon(): void {
+    if (this.#mirroring) return;
+    this.#mirroring = true;
+    this.#context.lifetime.after(MIRROR_DELAY_MS, () => {
+      this.#mirroring = false;
+      const sending = [...this.#queue.rows.values()]
+        .filter((job) => job.type === 'message' && isWaiting(job))
+        .sort((a, b) => a.position - b.position);
+      this.#context.platform.queue.save(sending.map(({ id }) => id));
+    });
   }
 
   #wake(concerned: (lane: Lane) => boolean): void {

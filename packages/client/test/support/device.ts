@@ -38,7 +38,7 @@ export function when<T>(
       if (passes(value)) finish(() => resolve(value));
     };
     const timer = setTimeout(() => {
-      failure.message = `Never came true: ${passes}\nLast value: ${JSON.stringify(observable.get())}`;
+      failure.message = `Never came true: ${passes}\nLast value: ${JSON.stringify(observable.get())?.slice(0, 3000)}`;
       finish(() => reject(failure));
     }, patienceMs);
     const unsubscribe = observable.subscribe(check);
