@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ErrorBoundary';
+import { useMembership } from '../context/MembershipContext';
+import { ADMIN_SCREENS, type AdminRoutes } from '../screens/admin/routes';
 import { CHAT_SCREENS } from '../screens/chats/routes';
 import { CONTACT_SCREENS } from '../screens/contacts/routes';
 import { DEVICE_SCREENS } from '../screens/device/routes';
@@ -12,7 +14,7 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 
-const SCREENS: ScreenList<SignedInRoutes> = {
+const MEMBER_SCREENS: ScreenList<Omit<SignedInRoutes, keyof AdminRoutes>> = {
   Tabs: { component: Tabs },
   ...CHAT_SCREENS,
   ...CONTACT_SCREENS,
@@ -22,12 +24,14 @@ const SCREENS: ScreenList<SignedInRoutes> = {
 };
 
 export function SignedInStack(): ReactElement {
+  const isAdmin = useMembership().me.role === 'admin';
+  const screens = isAdmin ? { ...MEMBER_SCREENS, ...ADMIN_SCREENS } : MEMBER_SCREENS;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
-      {Object.entries(SCREENS).map(([name, { component, options }]) => (
+      {Object.entries(screens).map(([name, { component, options }]) => (
         <Stack.Screen
           key={name}
           name={name as keyof SignedInRoutes}

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useMembership } from '../context/MembershipContext';
 import { useOpenChat } from '../hooks/useAppNavigation';
 import { useIsWide } from '../hooks/useIsWide';
+import { AdminScreen } from '../screens/admin/AdminScreen';
 import { CallsScreen } from '../screens/calls/CallsScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { ContactsScreen } from '../screens/contacts/ContactsScreen';
@@ -14,12 +15,13 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
-  const { adminOnly } = useMembership();
+  const { adminOnly, me } = useMembership();
   const wide = useIsWide();
   const openChat = useOpenChat();
   useEffect(() => onNotificationOpened(openChat), [openChat]);
   return (
     <Tab.Navigator
+      initialRouteName={adminOnly && me.role === 'admin' ? 'Admin' : undefined}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
@@ -31,6 +33,7 @@ export function Tabs(): ReactElement {
         </>
       )}
       <Tab.Screen name="Settings" component={SettingsScreen} />
+      {me.role === 'admin' && <Tab.Screen name="Admin" component={AdminScreen} />}
     </Tab.Navigator>
   );
 }

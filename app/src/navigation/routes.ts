@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AdminRoutes } from '../screens/admin/routes';
 import type { ChatRoutes } from '../screens/chats/routes';
 import type { ContactRoutes } from '../screens/contacts/routes';
 import type { DeviceRoutes } from '../screens/device/routes';
@@ -18,7 +19,8 @@ export type SignedInRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefine
   ContactRoutes &
   SettingsRoutes &
   DeviceRoutes &
-  FileRoutes;
+  FileRoutes &
+  AdminRoutes;
 
 export type SignedOutRoutes = {
   Welcome: undefined;

@@ -1,3 +1,4 @@
+import { admin } from './admin';
 import { callNotifications } from './callNotifications';
 import { calls } from './calls';
 import { chats } from './chats';
@@ -11,6 +12,7 @@ import { settings } from './settings';
 import { signIn } from './signIn';
 
 export const en = {
+  admin,
   callNotifications,
   calls,
   chats,
