@@ -36,15 +36,13 @@ function conflictIn(error: unknown): SeparationConflict | undefined {
   return separationConflict.safeParse(error.details).data;
 }
 
-/** Takes the people whom a separation keeps out of a group away from its other side. */
+/** Takes all who are joining a group out of those separated from it, since a refusal names only some. */
 function movesFor(changes: AdminChange[], { people }: SeparationConflict): AdminChange[] {
   const joining = changes.find(({ type }) => type === 'group.assign');
-  if (!joining || !('groupId' in joining)) return [];
-  return people.flatMap(({ id, groups }) =>
-    groups
-      .filter((group) => group.id !== joining.groupId)
-      .map((group): AdminChange => ({ type: 'group.unassign', groupId: group.id, userIds: [id] })),
-  );
+  if (!joining || !('userIds' in joining)) return [];
+  const otherSides = new Set(people.flatMap(({ groups }) => groups.map(({ id }) => id)));
+  otherSides.delete(joining.groupId);
+  return [...otherSides].map((groupId) => ({ ...joining, type: 'group.unassign', groupId }));
 }
 
 function Conflict({ conflict }: { conflict: SeparationConflict }): ReactElement {

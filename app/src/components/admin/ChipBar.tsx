@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Chip } from '../Chip';
 
-/** Wraps rather than scrolls, so that a mouse reaches every chip. */
+/** Wraps rather than scrolls, so that no filter that is set is out of sight. */
 export function ChipBar({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
   return <View style={tw`flex-row flex-wrap gap-x-2 px-5`}>{children}</View>;
@@ -17,8 +17,15 @@ interface ChoiceProps<Choice> {
 }
 
 export function ChoiceChips<Choice extends string>(props: ChoiceProps<Choice>): ReactElement {
+  const { tw } = useTheme();
   return (
-    <ChipBar>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={tw`shrink-0 grow-0`}
+      contentContainerStyle={tw`gap-2 px-5`}
+    >
       {props.choices.map((choice) => (
         <Chip
           key={choice}
@@ -27,7 +34,7 @@ export function ChoiceChips<Choice extends string>(props: ChoiceProps<Choice>): 
           onPress={() => props.onChoose(choice)}
         />
       ))}
-    </ChipBar>
+    </ScrollView>
   );
 }
 

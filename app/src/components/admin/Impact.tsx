@@ -46,11 +46,13 @@ function Shift({ kind, shift }: { kind: 'lost' | 'gained'; shift: ReachShift }):
     <NamedPeople
       title={t(`admin.preview.${kind}.title`)}
       total={shift.peopleTotal}
-      lines={shift.people.map(({ id, displayName, others, othersTotal }) => ({
-        key: id,
-        name: displayName,
-        text: t(`admin.preview.${kind}.line`, { people: peopleText(others, othersTotal) }),
-      }))}
+      lines={[...shift.people]
+        .sort((a, b) => a.displayName.localeCompare(b.displayName))
+        .map(({ id, displayName, others, othersTotal }) => ({
+          key: id,
+          name: displayName,
+          text: t(`admin.preview.${kind}.line`, { people: peopleText(others, othersTotal) }),
+        }))}
     />
   );
 }
@@ -79,6 +81,9 @@ export function Impact({ preview }: { preview: ChangePreview }): ReactElement {
         {(lost.pairs > 0 || figures.some(({ count }) => count > 0)) && (
           <Figures tone="danger" figures={figures} />
         )}
+        <Text variant="hint" color="muted">
+          {t('activeOnly')}
+        </Text>
       </View>
       <Shift kind="lost" shift={lost} />
       <Shift kind="gained" shift={gained} />

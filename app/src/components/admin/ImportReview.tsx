@@ -12,6 +12,7 @@ import { List } from '../PagedList';
 import { Row } from '../Row';
 import { Caption } from '../Section';
 import { EmptyState } from '../States';
+import { Text } from '../Text';
 import { Figures } from './Figures';
 import { Impact } from './Impact';
 import { someOf } from './wording';
@@ -25,8 +26,8 @@ function Line({ line }: { line: ImportedMember | ImportError }): ReactElement {
   if ('row' in line) {
     return (
       <Row
-        label={t('admin.import.row', { row: line.row })}
-        hint={line.message}
+        label={line.message}
+        hint={t('admin.import.row', { row: line.row })}
         leading={<IconDisc glyph={CircleAlert} tone="danger" />}
       />
     );
@@ -72,10 +73,10 @@ export function ImportReview(props: { report: ImportReport; children: ReactNode 
               <Figures tone="brand" figures={figures} />
             )}
             {!faulty && newGroups.length > 0 && (
-              <Banner text={t('newGroups', { names: firstOf(newGroups) })} />
+              <Text>{t('newGroups', { names: firstOf(newGroups) })}</Text>
             )}
             {ignoredColumns.length > 0 && (
-              <Banner text={t('ignored', { names: firstOf(ignoredColumns) })} />
+              <Text>{t('ignored', { names: firstOf(ignoredColumns) })}</Text>
             )}
           </View>
           {preview && <Impact preview={preview} />}

@@ -30,11 +30,9 @@ function reasonsOf({ verdict, first, second, sharedGroups, separations }: ReachR
   const announcement = sharedGroups.filter(({ kind }) => kind === 'announcement');
   const shared = verdict === 'reach' ? 'shared' : 'sharedInVain';
   return [
-    ...[first, second]
-      .filter(({ status }) => status !== 'active')
-      .map(({ displayName: name, status }) =>
-        translate(`admin.reach.why.${status ?? 'absent'}`, { name }),
-      ),
+    ...[first, second].flatMap(({ displayName: name, status }) =>
+      status === 'active' ? [] : [translate(`admin.reach.why.${status ?? 'absent'}`, { name })],
+    ),
     ...separations.map(([a, b]) =>
       translate('admin.reach.why.separated', { first: a.name, second: b.name }),
     ),
