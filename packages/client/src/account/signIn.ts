@@ -26,8 +26,8 @@ export async function lookUpWorkspace(
 ): Promise<{ workspace: Workspace; methods: SignInMethod[] }> {
   const ask = (baseUrl: string): Promise<EndpointOutput<typeof accounts.lookUpWorkspace>> =>
     Api.anonymous(baseUrl).call(accounts.lookUpWorkspace, { params: { code: code.trim() } });
-  const first = await ask(lookupUrl);
-  const found = 'methods' in first ? first : await ask(first.serverBaseUrl);
+  let found = await ask(lookupUrl);
+  if (!('methods' in found)) found = await ask(found.serverBaseUrl);
   if (!('methods' in found)) throw new Refusal('not_found');
   const { methods, ...workspace } = found;
   return {
