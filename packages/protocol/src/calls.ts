@@ -149,6 +149,13 @@ export const readCallHistory = socketRequest({
   result: z.object({ records: z.array(callRecord).max(CALL_HISTORY_LENGTH), until: instant }),
 });
 
+/** Erases the server's copy of my history. */
+export const eraseCallHistory = socketRequest({
+  event: 'call.forget',
+  fields: z.object({}),
+  result: nothing,
+});
+
 export const callEvent = z.discriminatedUnion('event', [
   z.object({ event: z.literal('call.state'), call: callState }),
   /** Here `userId` and `deviceId` name the sender. */

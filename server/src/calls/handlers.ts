@@ -4,6 +4,7 @@ import {
   confirmRinging,
   declineCall,
   endCall,
+  eraseCallHistory,
   inviteToCall,
   isPresent,
   readCallHistory,
@@ -21,7 +22,7 @@ import { frameHandler, writeAs, type FrameHandler } from '../socket/handler.ts';
 import { sendLive } from '../socket/live.ts';
 import { forbidden } from '../walls/gate.ts';
 import { arbitrate } from './arbitrate.ts';
-import { readHistory } from './history.ts';
+import { eraseHistoryOf, readHistory } from './history.ts';
 import { maySignal } from './liveCall.ts';
 import { loadCalls } from './store.ts';
 import type { Switchboard } from './switchboard.ts';
@@ -169,4 +170,9 @@ export const callHandlers: FrameHandler[] = [
       until: write.now,
     })),
   ),
+
+  frameHandler(eraseCallHistory, 'own', async (request) => {
+    await writeAs(request, (write) => eraseHistoryOf(write, request.caller.userId));
+    return null;
+  }),
 ];

@@ -58,15 +58,24 @@ export async function readHistory(
   return rows.map(({ record }) => JSON.parse(record) as CallRecord);
 }
 
+export async function eraseHistoryOf({ db, workspaceId }: Write, userId: string): Promise<void> {
+  await db
+    .deleteFrom('callHistory')
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .execute();
+}
+
 /** Erases everyone's when the metadata mode becomes none, and a person's when they are removed. */
 export async function eraseHistoryAfter(
-  { db, workspaceId }: Write,
+  write: Write,
   { before, after, people }: OrganisationChange,
 ): Promise<void> {
-  const erase = db.deleteFrom('callHistory').where('workspaceId', '=', workspaceId);
-  if (keepsHistory(before) && !keepsHistory(after)) await erase.execute();
+  if (keepsHistory(before) && !keepsHistory(after)) {
+    await write.db.deleteFrom('callHistory').where('workspaceId', '=', write.workspaceId).execute();
+  }
   for (const person of people) {
-    if (person.after.status === 'removed') await erase.where('userId', '=', person.id).execute();
+    if (person.after.status === 'removed') await eraseHistoryOf(write, person.id);
   }
 }
 

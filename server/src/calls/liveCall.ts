@@ -35,6 +35,8 @@ export interface LiveCall {
   conference: boolean;
   startedAt: number;
   answeredAt: number | null;
+  /** When the latest lease runs out. Talk time stops there, however late the end is noticed. */
+  aliveUntil: number;
   /** In order of first invitation. */
   seats: LiveSeat[];
 }
@@ -77,18 +79,24 @@ export function ring(call: LiveCall, seat: LiveSeat, inviterId: string, now: num
   seat.dueAt = now + RING_TIMEOUT_MS;
 }
 
+export function extendLease(call: LiveCall, seat: LiveSeat, now: number): void {
+  seat.dueAt = now + SEAT_LEASE_MS;
+  call.aliveUntil = seat.dueAt;
+}
+
 export function join(call: LiveCall, seat: LiveSeat, deviceId: string, now: number): void {
   if (!isRung(seat)) seat.stay = call.version;
   if (call.seats.some(isJoined)) call.answeredAt ??= now;
   seat.state = 'joined';
   seat.deviceId = deviceId;
   seat.joinedAt = now;
-  seat.dueAt = now + SEAT_LEASE_MS;
+  extendLease(call, seat, now);
 }
 
 function talkTime(call: LiveCall, seat: LiveSeat, now: number): number | null {
   if (seat.joinedAt === null || call.answeredAt === null) return seat.talkedMs;
-  return (seat.talkedMs ?? 0) + Math.max(0, now - Math.max(seat.joinedAt, call.answeredAt));
+  const stayMs = Math.min(now, call.aliveUntil) - Math.max(seat.joinedAt, call.answeredAt);
+  return (seat.talkedMs ?? 0) + Math.max(0, stayMs);
 }
 
 export function vacate(call: LiveCall, seat: LiveSeat, state: SeatState, now: number): void {

@@ -10,6 +10,7 @@ import { forbidden, requireEveryPair } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
 import {
   addSeat,
+  extendLease,
   introduceSeats,
   join,
   ring,
@@ -90,6 +91,7 @@ export class Switchboard {
       conference: false,
       startedAt: this.#now,
       answeredAt: null,
+      aliveUntil: this.#now,
       seats: [],
     };
     this.#calls.set(callId, call);
@@ -156,7 +158,7 @@ export class Switchboard {
   renew({ userId, deviceId }: Participant, callId: string): void {
     const [call, seat] = this.#placeIn(callId, userId) ?? [];
     if (!call || seat?.deviceId !== deviceId) return;
-    seat.dueAt = this.#now + SEAT_LEASE_MS;
+    extendLease(call, seat, this.#now);
     this.#renewed.add(call);
   }
 

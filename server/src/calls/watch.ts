@@ -14,15 +14,15 @@ type Needs = Pick<Services, 'database' | 'walls' | 'clock' | 'log'>;
 
 export class CallWatch {
   readonly #services: Needs;
-  /** No device could renew its lease before this node started. */
-  readonly #startedAt: number;
+  /** No device could renew its lease before this node started, or while the database was away. */
+  #leasesFrom: number;
   #timer: NodeJS.Timeout | undefined;
   #round: Promise<void> = Promise.resolve();
 
   /** The operator's CLI makes one too, so that its changes to walls end calls. */
   constructor(services: Needs) {
     this.#services = services;
-    this.#startedAt = services.clock.now();
+    this.#leasesFrom = services.clock.now();
     services.walls.onChange(async (write, change) => {
       if (change.narrowedIds.size > 0) {
         await arbitrate(write, change.after, 'workspace', (switchboard) =>
@@ -36,7 +36,10 @@ export class CallWatch {
   start(): void {
     this.#timer = setTimeout(() => {
       this.#round = this.#sweep()
-        .catch((err: unknown) => this.#services.log.error({ err }, 'Calls could not be swept'))
+        .catch((err: unknown) => {
+          this.#leasesFrom = this.#services.clock.now();
+          this.#services.log.error({ err }, 'Calls could not be swept');
+        })
         .then(() => void this.#timer?.refresh());
     }, SWEEP_MS).unref();
   }
@@ -58,7 +61,7 @@ export class CallWatch {
       await database.write(workspaceId, async (write) =>
         arbitrate(write, await walls.inWrite(write), 'workspace', (switchboard) => {
           switchboard.dropDevices(cutOff.map(({ deviceId }) => deviceId));
-          switchboard.expire(this.#startedAt);
+          switchboard.expire(this.#leasesFrom);
         }),
       );
     }

@@ -157,3 +157,20 @@ test('malformed requests are refused and disturb nothing', async () => {
   await expect(ann.invite([bob], `g.${newId()}`)).rejects.toEqual(refused('forbidden'));
   expect(await seatStates(ann, callId)).toEqual(['joined', 'joined']);
 });
+
+test('after an outage devices get time to renew, and a call that nobody returns to is not counted as talk', async () => {
+  const { ann, bob, cat, dan } = await team(['ann', 'bob', 'cat', 'dan']);
+  const [resumedId] = await Promise.all([conference(ann, [bob]), conference(cat, [dan])]);
+  await server.stop();
+  server.clock.advance(3_600_000);
+  await server.restart();
+  const [annAgain, bobAgain, catAgain] = await Promise.all(
+    [ann, bob, cat].map(({ device }) => connectCaller(server, device)),
+  );
+  await server.advance(limits.SEAT_LEASE_MS / 2);
+  await Promise.all([annAgain.sync(resumedId), bobAgain.sync(resumedId)]);
+  await server.advance(limits.SEAT_LEASE_MS / 2);
+  await eventually(async () => expect(await catAgain.history()).toHaveLength(1));
+  expect((await catAgain.history())[0].durationMs).toBeLessThanOrEqual(limits.SEAT_LEASE_MS);
+  expect(await seatStates(annAgain, resumedId)).toEqual(['joined', 'joined']);
+});

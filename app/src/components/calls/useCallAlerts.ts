@@ -7,13 +7,15 @@ import { useObservable } from '../../hooks/useObservable';
 import { openMicrophoneSettings } from '../../services/calls/microphonePermission';
 import { t } from '../../translations';
 import { isHeadset } from './AudioRouteControl';
+import { isOrdinaryEnd } from './wording';
 
-/** Says why a call could not start, and that its audio has moved to a new headset. */
-export function useCallAlerts(): void {
+/** Says why a call could not start, that one out of view has ended, or that its audio has moved. */
+export function useCallAlerts({ callInView }: { callInView: boolean }): void {
   const { calls } = useEngine();
   const toast = useToast();
   const confirm = useConfirm();
   const obstacle = useObservable(calls.obstacle);
+  const ended = useObservable(calls.ended);
   const routes = useObservable(calls.routes);
   const earlierRoutes = useRef(routes);
 
@@ -30,6 +32,14 @@ export function useCallAlerts(): void {
       .then((confirmed) => (confirmed ? openMicrophoneSettings?.() : undefined))
       .catch(toast.error);
   }, [obstacle, calls, toast, confirm]);
+
+  useEffect(() => {
+    if (!ended || callInView) return;
+    calls.dismiss();
+    const text = t(`calls.ended.${ended.reason}`);
+    if (isOrdinaryEnd(ended)) toast.done(text);
+    else toast.problem(text);
+  }, [ended, callInView, calls, toast]);
 
   useEffect(() => {
     const earlier = earlierRoutes.current;

@@ -1,4 +1,4 @@
-import type { CallView } from '@bulkhead/client/calls/index';
+import type { CallView, EndedCall } from '@bulkhead/client/calls/index';
 import type { CallRecord } from '@bulkhead/protocol/calls';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import PhoneMissed from 'lucide-react-native/icons/phone-missed';
@@ -28,6 +28,10 @@ export function glyphOf({ direction, outcome }: CallRecord): Glyph {
   if (outcome === 'missed') return PhoneMissed;
   return direction === 'outgoing' ? PhoneOutgoing : PhoneIncoming;
 }
+
+/** These take one glance. Any other reason is a problem that deserves reading. */
+export const isOrdinaryEnd = ({ reason }: EndedCall): boolean =>
+  ['ended', 'declined', 'busy', 'unanswered', 'answered_elsewhere'].includes(reason);
 
 export const participantIds = (call: CallView): string[] =>
   call.participants.map(({ userId }) => userId);

@@ -102,8 +102,8 @@ export function CallFrame({ children }: { children: ReactNode }): ReactElement {
   const ended = useObservable(calls.ended);
   const isLocked = useLockState().status === 'locked';
   const [minimised, setMinimised] = useState(false);
-  if (minimised && (!call || call.status === 'incoming')) setMinimised(false);
-  useCallAlerts();
+  if (minimised && (call ? call.status === 'incoming' : !ended)) setMinimised(false);
+  useCallAlerts({ callInView: !minimised && !isLocked });
   return (
     <View style={tw`flex-1`}>
       {call && minimised && <CallBar call={call} onOpen={() => setMinimised(false)} />}

@@ -1,114 +1,26 @@
 import type { HistoryEntry, OngoingCall } from '@bulkhead/client/calls/index';
-import { MAX_CALL_PEOPLE } from '@bulkhead/protocol/limits/calls';
 import { useIsFocused } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { CallAvatar } from '../../components/calls/CallSurface';
-import { JoinButton } from '../../components/calls/JoinButton';
+import { HistoryRow, OngoingRow } from '../../components/calls/CallRows';
 import { RingContactsSheet } from '../../components/calls/RingSheets';
-import { useCallTitle, useStartCall, useUnseenCalls } from '../../components/calls/useCalls';
-import { glyphOf, summarise } from '../../components/calls/wording';
-import { Icon, type Glyph } from '../../components/Icon';
+import { useUnseenCalls } from '../../components/calls/useCalls';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState, LoadingState } from '../../components/States';
-import { Text } from '../../components/Text';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
+import { useConfirm } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAction } from '../../hooks/useAction';
 import { useObservable } from '../../hooks/useObservable';
 import { useAppInView } from '../../services/lock/useLock';
 import { reportFault } from '../../services/platform/faults';
-import { shortTime } from '../../utils/time';
-
-interface RowProps {
-  title: string;
-  conference: boolean;
-  icon: Glyph;
-  detail: string;
-  color: 'muted' | 'danger' | 'success';
-  time?: string;
-  children: ReactNode;
-}
-
-function CallRow({
-  title,
-  conference,
-  icon,
-  detail,
-  color,
-  time,
-  children,
-}: RowProps): ReactElement {
-  const { tw } = useTheme();
-  return (
-    <View testID="call-row" style={tw`min-h-17 flex-row items-center gap-3 py-2 pl-5 pr-3`}>
-      <CallAvatar title={title} conference={conference} size={52} />
-      <View style={tw`flex-1 gap-0.5`}>
-        <View style={tw`flex-row items-center gap-2`}>
-          <Text variant="name" numberOfLines={1} style={tw`flex-1`}>
-            {title}
-          </Text>
-          <Text variant="stamp" color="muted">
-            {time}
-          </Text>
-        </View>
-        <View style={tw`flex-row items-center gap-1.5`}>
-          <Icon glyph={icon} size={13} color={color} />
-          <Text variant="detail" color={color} numberOfLines={1} style={tw`flex-1`}>
-            {detail}
-          </Text>
-        </View>
-      </View>
-      {children}
-    </View>
-  );
-}
-
-function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
-  const { t } = useTranslation();
-  const engine = useEngine();
-  const startCall = useStartCall();
-  const title = useCallTitle(entry.chatId, entry.peerIds);
-  return (
-    <CallRow
-      title={title}
-      conference={entry.mode === 'conference'}
-      icon={glyphOf(entry)}
-      detail={summarise(entry)}
-      color={entry.outcome === 'missed' ? 'danger' : 'muted'}
-      time={shortTime(entry.startedAt, engine.now())}
-    >
-      <IconButton
-        kind="brand"
-        icon={Phone}
-        label={t('calls.callBack', { name: title })}
-        onPress={() => startCall(entry.peerIds.slice(0, MAX_CALL_PEOPLE - 1), entry.chatId)}
-      />
-    </CallRow>
-  );
-}
-
-function OngoingRow({ call }: { call: OngoingCall }): ReactElement {
-  const { t } = useTranslation();
-  const title = useCallTitle(call.chatId, call.joinedIds);
-  return (
-    <CallRow
-      title={title}
-      conference
-      icon={Phone}
-      detail={t('calls.history.ongoing')}
-      color="success"
-    >
-      <JoinButton callId={call.callId} />
-    </CallRow>
-  );
-}
 
 export function CallsScreen(): ReactElement {
   const { tw } = useTheme();
@@ -125,13 +37,36 @@ export function CallsScreen(): ReactElement {
     if (unseen > 0 && isFocused && isInView) calls.markHistorySeen().catch(reportFault);
   }, [calls, unseen, isFocused, isInView]);
 
+  const confirm = useConfirm();
+  const clear = useAction(async () => {
+    const confirmed = await confirm({
+      danger: true,
+      icon: Trash,
+      title: t('calls.history.clearTitle'),
+      text: t('calls.history.clearText'),
+      confirmLabel: t('calls.history.clearConfirm'),
+    });
+    if (confirmed) await calls.eraseHistory();
+  });
   const newCall = { label: t('calls.newCall'), onPress: () => setPicking(true) };
   const past = history?.filter(({ callId }) => !ongoing.some((call) => call.callId === callId));
   return (
     <Screen
       root
       title={t('common.tabs.Calls')}
-      actions={<IconButton kind="disc" icon={Plus} {...newCall} />}
+      actions={
+        <>
+          {past && past.length > 0 && (
+            <IconButton
+              kind="disc"
+              icon={Trash}
+              label={t('calls.history.clear')}
+              onPress={clear.run}
+            />
+          )}
+          <IconButton kind="disc" icon={Plus} {...newCall} />
+        </>
+      }
     >
       <List<HistoryEntry | OngoingCall>
         items={[...ongoing, ...(past ?? [])]}

@@ -6,20 +6,12 @@ import { ScrollView, View } from 'react-native';
 import { CallControl } from '../../components/calls/CallControl';
 import { CallAvatar, CallSurface } from '../../components/calls/CallSurface';
 import { useCallTitle } from '../../components/calls/useCalls';
-import { participantIds } from '../../components/calls/wording';
+import { isOrdinaryEnd, participantIds } from '../../components/calls/wording';
 import { Text } from '../../components/Text';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 
 const SHOWN_MS = 2500;
-/** These take one glance. Any other reason stays until it is closed. */
-const ORDINARY: EndedCall['reason'][] = [
-  'ended',
-  'declined',
-  'busy',
-  'unanswered',
-  'answered_elsewhere',
-];
 
 export function EndedCallScreen({ ended }: { ended: EndedCall }): ReactElement {
   const { tw } = useTheme();
@@ -29,7 +21,7 @@ export function EndedCallScreen({ ended }: { ended: EndedCall }): ReactElement {
   const title = useCallTitle(call.chatId, participantIds(call));
   const close = (): void => calls.dismiss();
   useEffect(() => {
-    if (!ORDINARY.includes(ended.reason)) return undefined;
+    if (!isOrdinaryEnd(ended)) return undefined;
     const timer = setTimeout(() => calls.dismiss(), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [calls, ended]);

@@ -128,6 +128,11 @@ export class Calls {
     return this.#history.markSeen();
   }
 
+  /** From this device and the server. My other devices keep theirs. */
+  eraseHistory(): Promise<void> {
+    return this.#history.erase();
+  }
+
   /** At sign-out or shutdown. Leaves any call, and closes its links and the microphone. */
   close(): void {
     this.hangUp();

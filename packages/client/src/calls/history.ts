@@ -1,5 +1,5 @@
 /** This device's call history. The server's copy, where policy keeps one, only fills its gaps. */
-import { readCallHistory, type CallRecord } from '@bulkhead/protocol/calls';
+import { eraseCallHistory, readCallHistory, type CallRecord } from '@bulkhead/protocol/calls';
 import { CALL_HISTORY_LENGTH } from '@bulkhead/protocol/limits/calls';
 import type { CallHost } from '../callHost.ts';
 import { Signal } from '../observable.ts';
@@ -57,6 +57,16 @@ export class CallHistory {
     return this.#change((entries) =>
       [...entries.values()].filter(({ seen }) => !seen).map((entry) => ({ ...entry, seen: true })),
     );
+  }
+
+  /** The server's copy goes first, so that a failure leaves the list as it was. */
+  async erase(): Promise<void> {
+    await this.#host.request(eraseCallHistory, {});
+    await this.#host.store.transact(async (transaction) => {
+      for (const [callId] of await transaction.range(ENTRIES)) transaction.delete(ENTRIES, callId);
+      transaction.afterCommit(() => this.entries.set([]));
+    });
+    await this.#host.store.scrub();
   }
 
   #change(edit: (entries: ReadonlyMap<string, HistoryEntry>) => HistoryEntry[]): Promise<void> {

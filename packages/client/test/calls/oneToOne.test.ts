@@ -69,7 +69,7 @@ test.each(['decline', 'accept'])('a late %s from another device changes nothing'
   const tablet = await world.link(bob);
   await dial(ann, [bob]);
   await reaches(tablet, 'incoming');
-  const answered = Promise.withResolvers<void>();
+  const answered = Promise.withResolvers();
   let ref;
   tablet.wire.outbound = (frame) => (
     (ref ??= frame.event === `call.${late}` ? frame.ref : undefined),
@@ -130,7 +130,7 @@ test('declined, cancelled and unanswered calls each say so', async () => {
     () => ann.engine.calls.hangUp(),
     async () => {
       // Half a minute at a time, so that the caller's device renews its seat.
-      const synced = Promise.withResolvers<void>();
+      const synced = Promise.withResolvers();
       ann.wire.inbound = (frame) => (Array.isArray(frame.result) && synced.resolve(), [frame]);
       await world.advance(RING_TIMEOUT_MS / 2);
       await synced.promise;
