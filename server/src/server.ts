@@ -8,6 +8,7 @@ import { historyExpiryJob } from './calls/history.ts';
 import { type Config, ConfigError, localUrl } from './config/config.ts';
 import { Scheduler } from './jobs/scheduler.ts';
 import { messagingJobs } from './messaging.ts';
+import { serveMetrics } from './metrics/metrics.ts';
 import { startRelay } from './relay/index.ts';
 import { closeServices, openServices, type Services, type Surroundings } from './services.ts';
 
@@ -16,6 +17,7 @@ export interface RunningServer {
   app: FastifyInstance;
   scheduler: Scheduler;
   port: number;
+  metricsPort: number | undefined;
   /** Stops accepting, lets what is in progress finish, then closes the database. */
   close(): Promise<void>;
 }
@@ -52,6 +54,12 @@ export async function startServer(
 
     const app = await createApp(services);
     closers.push(() => app.close());
+    const metrics =
+      config.metrics &&
+      (await serveMetrics(config.metrics, services, app).catch(
+        blaming('METRICS_HOST and METRICS_PORT'),
+      ));
+    if (metrics) closers.push(metrics.close);
     await app.listen({ host: config.host, port: config.port }).catch(blaming('HOST and PORT'));
     const { port } = app.server.address() as AddressInfo;
     // With PORT=0 the system chooses, so the default address is known only now.
@@ -66,7 +74,7 @@ export async function startServer(
     );
     scheduler.start();
     closers.push(() => scheduler.stop());
-    return { services, app, scheduler, port, close: closeAll };
+    return { services, app, scheduler, port, metricsPort: metrics?.port, close: closeAll };
   } catch (error) {
     await closeAll();
     throw error;

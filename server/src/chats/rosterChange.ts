@@ -30,7 +30,7 @@ import { appendRoster, latestRoster, thawIfResolved } from './rosters.ts';
 const invalidRoster = (): Refusal =>
   new Refusal('invalid_roster', 'The roster entry is not valid.');
 
-async function orInvalid<Result>(judgement: Promise<Result>): Promise<Result> {
+export async function orInvalid<Result>(judgement: Promise<Result>): Promise<Result> {
   try {
     return await judgement;
   } catch (error) {

@@ -13,12 +13,13 @@ export function latestRoster({ rosterEntry }: Chat): Promise<Roster> {
   return readRoster(nodePrimitives, rosterEntry);
 }
 
-/** Returns the chat as it then is. */
+/** Returns the chat as it then is. It is sent to everyone concerned but `unheardIds`. */
 export async function appendRoster(
   context: ChatContext,
   chat: Chat,
   roster: Roster,
   authorChain: Uint8Array[],
+  unheardIds: readonly string[] = [],
 ): Promise<Chat> {
   const { write, routing } = context;
   const { id: chatId, retentionSeconds } = chat;
@@ -44,7 +45,7 @@ export async function appendRoster(
   );
   const deviceIds = await routing.mailboxesOf(
     write,
-    new Set([...chat.memberIds, ...next.memberIds]),
+    new Set([...chat.memberIds, ...next.memberIds]).difference(new Set(unheardIds)),
   );
   const order = nextPlace(write);
   post(write, deviceIds, {

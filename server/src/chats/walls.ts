@@ -4,6 +4,7 @@ import { firstConflict, maySitTogether } from '@bulkhead/protocol/reach';
 import type { Database } from '../database/database.ts';
 import type { Source } from '../database/write.ts';
 import { findWalledMail } from '../mailbox/acrossWalls.ts';
+import { isHeld } from '../restore/hold.ts';
 import type { OrganisationChange } from '../walls/change.ts';
 import type { Chat, ChatContext } from './chat.ts';
 import { unseat } from './rosters.ts';
@@ -67,7 +68,14 @@ export async function applyWallsToChats(
   context: ChatContext,
   change: OrganisationChange,
 ): Promise<void> {
-  for (const { chat, removedIds, walledIds, frozen } of await planChats(context.write, change)) {
+  const plans = await planChats(context.write, change);
+  // Members may hold later entries than a restored roster, and one written here would fork them.
+  const mayUnseat = plans.length > 0 && !(await isHeld(context.write));
+  for (const { chat, removedIds, walledIds, frozen } of plans) {
+    if (!mayUnseat && removedIds.length + walledIds.length > 0) {
+      await setStanding(context, chat, 'conflict');
+      continue;
+    }
     const withoutRemoved = await unseat(context, chat, removedIds, 'removed');
     await setStanding(context, await unseat(context, withoutRemoved, walledIds, 'wall'), frozen);
   }

@@ -1,7 +1,10 @@
 /** The operator's command line. Settings come from the environment: see docs/configuration.md. */
 import { Command } from 'commander';
 import { addAuditCommands } from '../audit/command.ts';
+import { addBackupCommands } from '../backup/commands.ts';
+import { addDoctorCommand } from '../doctor/command.ts';
 import { addImportCommand } from '../import/command.ts';
+import { addReleaseCommand } from '../restore/release.ts';
 import { addInviteCommand } from './invite.ts';
 import { addServeCommand } from './serve.ts';
 import { reportFailure } from './support.ts';
@@ -16,5 +19,8 @@ addInviteCommand(program);
 addImportCommand(program);
 addAuditCommands(program);
 addTrialCommands(program);
+addDoctorCommand(program);
+addBackupCommands(program);
+addReleaseCommand(program);
 
 await program.parseAsync().catch(reportFailure);

@@ -30,6 +30,7 @@ export interface Config {
   deploymentMode: Workspace['deploymentMode'];
   logLevel: Settings['LOG_LEVEL'];
   requestsPerMinute: { public: number; device: number };
+  metrics: { host: string; port: number } | null;
   database: DatabaseLocation;
   /** Null means that the secret is kept in the data folder. */
   serverSecret: string | null;
@@ -51,6 +52,8 @@ export class ConfigError extends Error {
 }
 
 export const localUrl = (port: number): string => new URL(`http://localhost:${port}`).origin;
+
+export const databaseFileIn = (folder: string): string => join(folder, 'bulkhead.sqlite');
 
 function readSettings(environment: Environment): Settings {
   // Unit files and containers often pass a setting that is not used as an empty one.
@@ -93,8 +96,9 @@ export function readConfig(environment: Environment): Config {
       public: settings.PUBLIC_REQUESTS_PER_MINUTE,
       device: settings.DEVICE_REQUESTS_PER_MINUTE,
     },
+    metrics: whenSet({ host: settings.METRICS_HOST, port: settings.METRICS_PORT }),
     database: whenSet({ url: settings.DATABASE_URL }) ?? {
-      file: join(dataDirectory, 'bulkhead.sqlite'),
+      file: databaseFileIn(dataDirectory),
     },
     serverSecret: settings.SERVER_SECRET ?? null,
     smtp: whenSet({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),

@@ -79,6 +79,8 @@ export const settingsSchema = z.object({
   LOG_LEVEL: oneOf('debug', 'info', 'warn', 'error', 'silent').default('info'),
   PUBLIC_REQUESTS_PER_MINUTE: perMinute.default(PUBLIC_REQUESTS_PER_MINUTE),
   DEVICE_REQUESTS_PER_MINUTE: perMinute.default(DEVICE_REQUESTS_PER_MINUTE),
+  METRICS_HOST: text.default('127.0.0.1'),
+  METRICS_PORT: port.optional(),
 
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/bulkhead').optional(),
   SERVER_SECRET: text

@@ -13,6 +13,7 @@ import { type KeyTables, createKeyTables } from '../keys/tables.ts';
 import { type MailboxTables, createMailboxTables } from '../mailbox/tables.ts';
 import { type MessageTables, createMessageTables } from '../messages/tables.ts';
 import { type PresenceTables, createPresenceTables } from '../presence/tables.ts';
+import { type RestoreTables, createRestoreTables } from '../restore/tables.ts';
 import { type WallTables, createWallTables } from '../walls/tables.ts';
 import { type WorkspaceTables, createWorkspaceTables } from '../workspaces/tables.ts';
 import type { SchemaTools } from './columns.ts';
@@ -33,7 +34,8 @@ export type Tables = CoreTables &
   KeyTables &
   MailboxTables &
   MessageTables &
-  PresenceTables;
+  PresenceTables &
+  RestoreTables;
 
 /** A handle to query with: `database.read`, or `write.db` inside a write. */
 export type Queries = Kysely<Tables>;
@@ -56,4 +58,5 @@ export const FIRST_SCHEMA: readonly ((tools: SchemaTools) => Promise<void>)[] = 
   createMailboxTables,
   createMessageTables,
   createPresenceTables,
+  createRestoreTables,
 ];

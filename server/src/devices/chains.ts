@@ -23,7 +23,7 @@ export const tooManyDevices = (): Refusal =>
     `You can link ${MAX_DEVICES_PER_PERSON} devices. Revoke one first.`,
   );
 
-async function verified(...chain: Parameters<typeof verifyChain>): Promise<ChainState> {
+export async function verified(...chain: Parameters<typeof verifyChain>): Promise<ChainState> {
   try {
     return await verifyChain(...chain);
   } catch (error) {

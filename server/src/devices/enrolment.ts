@@ -12,6 +12,7 @@ import {
 import { MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
 import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
+import { describeRestoredDevice } from '../restore/chain.ts';
 import type { CoreServices } from '../services.ts';
 import { sendLive } from '../socket/live.ts';
 import { forbidden } from '../walls/gate.ts';
@@ -103,7 +104,10 @@ export async function admitDevice(
 ): Promise<DeviceStatus> {
   const devices = await devicesOf(write, person.id);
   const active = devices.filter(({ status }) => status === 'active');
-  if (active.some(({ id }) => id === device.id)) return 'active';
+  if (active.some(({ id }) => id === device.id)) {
+    await describeRestoredDevice(write, device);
+    return 'active';
+  }
 
   const status = (await isAdminOnly(services, write, device)) ? 'console' : 'pending';
   if (status === 'console' && person.role !== 'admin') throw browserNotAllowed();

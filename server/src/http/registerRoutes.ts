@@ -3,6 +3,7 @@ import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { authenticate } from '../devices/tokens.ts';
+import { requireNotHeld } from '../restore/hold.ts';
 import type { Services } from '../services.ts';
 import { type Caller, requireAccess } from './access.ts';
 import { nulRefusal } from './jsonBody.ts';
@@ -44,6 +45,9 @@ async function admit(
   const key = caller?.deviceId ?? networkOf(request);
   countRequest(services, caller ? 'device' : 'public', key);
   if (caller && access !== 'public') requireAccess(caller, access);
+  if (caller && access === 'member') {
+    await requireNotHeld({ db: services.database.read, workspaceId: caller.workspaceId });
+  }
   if (request.url.includes('%00')) throw nulRefusal();
   if (options.rate) await services.limiter.consume(options.rate, key);
   return caller;

@@ -6,6 +6,7 @@ import { deviceRoutes } from '../devices/routes.ts';
 import { directoryRoutes } from '../directory/routes.ts';
 import { documentRoutes } from '../documents/routes.ts';
 import { messagingRoutes } from '../messaging.ts';
+import { recoveryRoutes } from '../restore/routes.ts';
 import { workspaceRoutes } from '../workspaces/routes.ts';
 import type { Route } from './route.ts';
 import { serviceRoutes } from './serviceRoutes.ts';
@@ -22,4 +23,5 @@ export const ROUTES: readonly Route[] = [
   ...attachmentRoutes,
   ...documentRoutes,
   ...adminRoutes,
+  ...recoveryRoutes,
 ];

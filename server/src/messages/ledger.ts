@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { expiryOf } from '@bulkhead/protocol/retention';
+import type { Policy } from '@bulkhead/protocol/workspace';
 import { sql } from 'kysely';
 import { bulkInsert, isOneOf } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
@@ -26,6 +27,13 @@ export function dropTimeOf(message: MessageRow, kind: MessageHeader['kind']): nu
   const expiresAt = expiryOf(message.sentAt, message.retentionSeconds);
   return kind === 'title' ? expiresAt : (expiresAt ?? message.sentAt + ENVELOPE_LIFETIME_MS);
 }
+
+/** When the sweep first looks at a new message. */
+export const sweepTimeOf = (
+  sentAt: number,
+  expiresAt: number | null,
+  { metadataMode }: Policy,
+): number | null => expiresAt ?? (metadataMode === 'none' ? sentAt + ENVELOPE_LIFETIME_MS : null);
 
 export const insertMessages = bulkInsert('messages', {
   key: 'text',

@@ -2,7 +2,6 @@
 import { equalBytes } from '@bulkhead/crypto';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { RequestFields, RequestResult, sendMessage } from '@bulkhead/protocol/frames';
-import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { expiryOf, retentionAtSend } from '@bulkhead/protocol/retention';
 import { type Chat, createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
@@ -17,7 +16,7 @@ import type { Organisation } from '../walls/organisation.ts';
 import { storeAudienceOf } from './audiences.ts';
 import { requireExactDevices } from './envelopes.ts';
 import type { MessageHooks } from './hooks.ts';
-import { dropTimeOf, insertMessages, loadMessages, messageKey } from './ledger.ts';
+import { dropTimeOf, insertMessages, loadMessages, messageKey, sweepTimeOf } from './ledger.ts';
 import type { MessageRow } from './tables.ts';
 
 export interface Send extends RequestFields<typeof sendMessage> {
@@ -102,7 +101,6 @@ async function accept(context: SendContext, send: Send, key: string): Promise<Me
 
   if (!chat.isStored) await createChat(write, routing, chat);
   if (!route.audienceIsStored) await storeAudienceOf(write, routing, route);
-  const forgets = organisation.policy.metadataMode === 'none';
   const sentAt = write.now;
   const order = nextPlace(write);
   const message: MessageRow = {
@@ -115,7 +113,7 @@ async function accept(context: SendContext, send: Send, key: string): Promise<Me
     sentAt,
     order,
     retentionSeconds,
-    sweepAt: expiresAt ?? (forgets ? sentAt + ENVELOPE_LIFETIME_MS : null),
+    sweepAt: sweepTimeOf(sentAt, expiresAt, organisation.policy),
   };
   postEnvelopes(
     write,

@@ -3,6 +3,7 @@ import { callHandlers } from '../calls/handlers.ts';
 import { chatHandlers } from '../chats/handlers.ts';
 import { messageHandlers } from '../messages/handlers.ts';
 import { presenceHandlers } from '../presence/handlers.ts';
+import { recoveryHandlers } from '../restore/routes.ts';
 import type { FrameHandler } from './handler.ts';
 
 /** Every request that a connection may make after its `hello`. */
@@ -12,4 +13,5 @@ export const FRAME_HANDLERS: readonly FrameHandler[] = [
   ...broadcastHandlers,
   ...presenceHandlers,
   ...callHandlers,
+  ...recoveryHandlers,
 ];

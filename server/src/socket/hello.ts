@@ -8,6 +8,7 @@ import { authenticate } from '../devices/tokens.ts';
 import { requireAccess } from '../http/access.ts';
 import { countOneTimePrekeys } from '../keys/prekeys.ts';
 import { acknowledgeMail } from '../mailbox/acknowledgements.ts';
+import { requireNotHeld } from '../restore/hold.ts';
 import type { Services } from '../services.ts';
 import { membershipOf } from '../workspaces/membership.ts';
 import { writeAs } from './handler.ts';
@@ -37,6 +38,7 @@ export async function greet(services: Services, greeting: Greeting): Promise<voi
   const { userId, deviceId } = caller;
 
   await writeAs({ caller, services }, async (write, organisation) => {
+    await requireNotHeld(write);
     await spendAllowance(write, `${hello.event} ${deviceId}`, HELLO_ALLOWANCE);
     const { epoch } = await write.db
       .selectFrom('workspaces')

@@ -37,7 +37,7 @@ export async function createWorkspaceTables({ schema, bytes }: SchemaTools): Pro
     .addColumn('name', 'text', required)
     .addColumn('primaryColor', 'text', required)
     .addColumn('logoHash', 'text')
-    .addColumn('epoch', 'integer', required)
+    .addColumn('epoch', 'bigint', required)
     .addColumn('createdAt', 'bigint', required)
     .execute();
   await schema

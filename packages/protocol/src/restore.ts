@@ -1,0 +1,54 @@
+/** How devices hand a restored server what its backup lacked. Each call is safe to repeat. */
+import { z } from 'zod';
+import { groupChatId } from './chatId.ts';
+import { endpoint } from './endpoint.ts';
+import { envelope, nothing, socketRequest } from './frames.ts';
+import { MAX_CHAIN_ENTRIES } from './limits/accounts.ts';
+import { RESTORED_ITEMS_PER_FRAME } from './limits/restore.ts';
+import { messageHeader, order, rosterEntry } from './mail.ts';
+import { deviceChain, personKeys } from './people.ts';
+import { id, instant } from './values.ts';
+
+export const getRecovery = endpoint({
+  method: 'GET',
+  path: '/recovery',
+  summary: 'When the backup was made, for as long as devices may hand back what it lacked',
+  response: z.object({ backedUpAt: instant.nullable() }),
+});
+
+/** The calling device must be live in it. That makes active a device linked after the backup. */
+export const restoreChain = endpoint({
+  method: 'PUT',
+  path: '/recovery/chain',
+  summary: "Bring this account's devices and revocations up to date after a restore",
+  body: z.object({
+    chain: personKeys.shape.chain,
+    revoked: z.array(z.object({ deviceId: id, chainLength: z.int() })).max(MAX_CHAIN_ENTRIES),
+  }),
+  response: z.object({}),
+});
+
+export const loggedRoster = z.object({ entry: rosterEntry, authorChain: deviceChain });
+export type LoggedRoster = z.output<typeof loggedRoster>;
+
+/** A group's entries since the backup, oldest first. The server takes those that follow its own. */
+export const restoreRosters = socketRequest({
+  event: 'recovery.rosters',
+  fields: z.object({
+    chatId: groupChatId,
+    entries: z.array(loggedRoster).max(RESTORED_ITEMS_PER_FRAME),
+  }),
+  result: nothing,
+});
+
+/** A message from before the restore, under the present roster and with its first stamp. */
+export const restoreMessage = socketRequest({
+  event: 'recovery.message',
+  fields: z.object({
+    header: messageHeader,
+    sentAt: instant,
+    order,
+    envelopes: z.array(envelope).max(RESTORED_ITEMS_PER_FRAME),
+  }),
+  result: nothing,
+});

@@ -1,0 +1,73 @@
+/** Takes again a message that was waiting when the server was lost. It keeps its place and expiry. */
+import { equalBytes } from '@bulkhead/crypto';
+import type { RequestFields } from '@bulkhead/protocol/frames';
+import type { restoreMessage } from '@bulkhead/protocol/restore';
+import { expiryOf } from '@bulkhead/protocol/retention';
+import { createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
+import type { Caller } from '../http/access.ts';
+import { postEnvelopes } from '../mailbox/post.ts';
+import { storeAudienceOf } from '../messages/audiences.ts';
+import {
+  dropTimeOf,
+  insertMessages,
+  isLive,
+  loadMessage,
+  messageKey,
+  sweepTimeOf,
+} from '../messages/ledger.ts';
+import type { SendContext } from '../messages/send.ts';
+import { forbidden } from '../walls/gate.ts';
+import type { RestoreRow } from './tables.ts';
+
+export async function adoptMessage(
+  context: Omit<SendContext, 'hooks'>,
+  { restoredAt }: RestoreRow,
+  { userId: senderId, deviceId: senderDeviceId }: Caller,
+  { header, envelopes, ...claimed }: RequestFields<typeof restoreMessage>,
+): Promise<void> {
+  const { write, organisation, routing, quota } = context;
+  const { chatId, rosterHash, retentionSeconds } = header;
+  const chat = await requireOpenChat(context, senderId, chatId);
+  if (chat.rosterHash && !(rosterHash && equalBytes(rosterHash, chat.rosterHash))) {
+    throw staleRefusal('stale_roster', chat);
+  }
+  const route = await routing.route(write, organisation, chat);
+  const key = messageKey(senderId, header.messageId);
+  const recorded = await loadMessage(write, key);
+  const message = recorded ?? {
+    ...claimed,
+    key,
+    workspaceId: write.workspaceId,
+    senderId,
+    senderDeviceId,
+    chatId,
+    audienceId: route.audienceId,
+    retentionSeconds,
+    sweepAt: sweepTimeOf(
+      claimed.sentAt,
+      expiryOf(claimed.sentAt, retentionSeconds),
+      organisation.policy,
+    ),
+  };
+  const { sentAt, order } = message;
+  const dropAt = dropTimeOf(message, 'message') ?? 0;
+  const fits =
+    isLive(message, write.now) &&
+    dropAt > write.now &&
+    Math.max(sentAt, order / 1000) < restoredAt &&
+    header.kind === 'message' &&
+    message.senderDeviceId === senderDeviceId &&
+    message.chatId === chatId &&
+    message.retentionSeconds === retentionSeconds;
+  if (!fits) throw forbidden();
+  const deliverable = new Map(envelopes.filter(([deviceId]) => route.owners.has(deviceId)));
+  await quota.require(write, senderId, chatId, [...deliverable]);
+
+  if (!recorded) {
+    if (!chat.isStored) await createChat(write, routing, chat);
+    if (!route.audienceIsStored) await storeAudienceOf(write, routing, route);
+    await insertMessages(write, [message]);
+  }
+  const item = { event: 'message.send', header, senderId, senderDeviceId, sentAt, order } as const;
+  postEnvelopes(write, deliverable, item, dropAt);
+}

@@ -1,0 +1,112 @@
+/** Replays the roster entries that a group gained after the backup. */
+import {
+  equalBytes,
+  judgeFirstRoster,
+  judgeNextRoster,
+  readRoster,
+  type Roster,
+  type RosterChange,
+  verifyChain,
+} from '@bulkhead/crypto';
+import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
+import { firstConflict, maySitTogether } from '@bulkhead/protocol/reach';
+import type { LoggedRoster } from '@bulkhead/protocol/restore';
+import { blankChat, type Chat, type ChatContext, createChat } from '../chats/chat.ts';
+import { orInvalid } from '../chats/rosterChange.ts';
+import { appendRoster, latestRoster } from '../chats/rosters.ts';
+import { setStanding } from '../chats/standing.ts';
+import { devicesOf } from '../devices/queries.ts';
+import { forbidden } from '../walls/gate.ts';
+import type { Organisation } from '../walls/organisation.ts';
+import type { RestoreRow } from './tables.ts';
+
+interface Offer {
+  roster: Roster;
+  authorChain: Uint8Array[];
+}
+
+async function judge(
+  { write }: ChatContext,
+  { backedUpAt }: RestoreRow,
+  chat: Chat,
+  { roster, authorChain }: Offer,
+): Promise<RosterChange> {
+  const { author } = roster;
+  const { workspaceId } = write;
+  if (author.kind === 'server') {
+    return judgeNextRoster(nodePrimitives, await latestRoster(chat), roster);
+  }
+  const signer = (await devicesOf(write, author.userId)).find(({ id }) => id === author.deviceId);
+  if ((signer?.revokedAt ?? Infinity) < backedUpAt) throw forbidden();
+  const owner = { workspaceId, userId: author.userId };
+  const chain = await verifyChain(nodePrimitives, owner, authorChain);
+  return chat.isStored
+    ? judgeNextRoster(nodePrimitives, await latestRoster(chat), roster, chain)
+    : judgeFirstRoster(nodePrimitives, { workspaceId, chatId: chat.id }, roster, chain, chain);
+}
+
+/** Anyone could write the server's unsigned removals, so a member's word counts only so far. */
+const mayVouchFor = (
+  organisation: Organisation,
+  chat: Chat,
+  callerId: string,
+  removedIds: string[],
+): boolean =>
+  chat.managerIds.has(callerId) ||
+  removedIds.every((id) => id === callerId || !maySitTogether(organisation, callerId, id));
+
+/**
+ * Whether a present manager's entry follows these unsigned ones. Its signature is checked in its
+ * turn, and a bad one undoes the whole write.
+ */
+function isBuiltOn({ managerIds }: Chat, offers: Offer[]): boolean {
+  let previous: Roster | undefined;
+  for (const { roster } of offers) {
+    if (previous && !equalBytes(previous.hash, roster.previousHash)) return false;
+    if (roster.author.kind === 'manager') return managerIds.has(roster.author.userId);
+    previous = roster;
+  }
+  return false;
+}
+
+/** Today's walls decide who may hear that they were added. */
+function walledNewcomers(organisation: Organisation, roster: Roster, added: string[]): string[] {
+  const seated = roster.members
+    .map(({ userId }) => userId)
+    .filter((id) => maySitTogether(organisation, id, id));
+  return added.filter((id) => !seated.every((other) => maySitTogether(organisation, id, other)));
+}
+
+export async function adoptRosters(
+  context: ChatContext,
+  restore: RestoreRow,
+  callerId: string,
+  { chatId, entries }: { chatId: string; entries: LoggedRoster[] },
+): Promise<void> {
+  const { write, organisation, routing } = context;
+  const offers: Offer[] = [];
+  for (const { entry, authorChain } of entries) {
+    offers.push({ roster: await orInvalid(readRoster(nodePrimitives, entry)), authorChain });
+  }
+  const found = (await routing.chat(write, chatId)) ?? blankChat(write.workspaceId, chatId);
+  let chat = found;
+  for (const [place, offer] of offers.entries()) {
+    const { roster, authorChain } = offer;
+    const { rosterHash } = chat;
+    if (rosterHash ? !equalBytes(rosterHash, roster.previousHash) : roster.index !== 0) continue;
+    const isSeated = roster.members.some(({ userId }) => userId === callerId);
+    if (!isSeated && !chat.memberIds.has(callerId)) throw forbidden();
+    const { added, removed } = await orInvalid(judge(context, restore, chat, offer));
+    const isVouchedFor =
+      roster.author.kind === 'manager' ||
+      mayVouchFor(organisation, chat, callerId, removed) ||
+      isBuiltOn(chat, offers.slice(place));
+    if (!isVouchedFor) break;
+    if (!chat.isStored) await createChat(write, routing, chat);
+    const unheard = walledNewcomers(organisation, roster, added);
+    chat = await appendRoster(context, chat, roster, authorChain, unheard);
+  }
+  if (chat === found) return;
+  const conflict = firstConflict(organisation, [...chat.memberIds]);
+  await setStanding(context, chat, conflict ? 'conflict' : null);
+}

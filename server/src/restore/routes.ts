@@ -1,0 +1,45 @@
+import * as api from '@bulkhead/protocol/restore';
+import { asCaller } from '../devices/tokens.ts';
+import { type Route, route } from '../http/route.ts';
+import { type FrameHandler, frameHandler, writeAs } from '../socket/handler.ts';
+import { adoptChain } from './chain.ts';
+import { openRecoveryOf, requireRecovery } from './hold.ts';
+import { adoptMessage } from './message.ts';
+import { adoptRosters } from './rosters.ts';
+
+export const recoveryRoutes: Route[] = [
+  route(api.getRecovery, 'enrolling', async ({ caller: { workspaceId }, services }) => {
+    const scope = { db: services.database.read, workspaceId };
+    return { backedUpAt: (await openRecoveryOf(scope, services.clock.now()))?.backedUpAt ?? null };
+  }),
+
+  route(api.restoreChain, 'enrolling', ({ body, caller, services }) =>
+    asCaller(services, caller, async (write) => {
+      await requireRecovery(write, caller.deviceId);
+      await adoptChain(services, write, caller, body);
+      return {};
+    }),
+  ),
+];
+
+export const recoveryHandlers: FrameHandler[] = [
+  frameHandler(api.restoreRosters, 'chat', (call) =>
+    writeAs(call, async (write, organisation) => {
+      const { caller, fields, services } = call;
+      const restore = await requireRecovery(write, caller.deviceId);
+      const context = { write, organisation, routing: services.messaging.routing };
+      await adoptRosters(context, restore, caller.userId, fields);
+      return null;
+    }),
+  ),
+
+  frameHandler(api.restoreMessage, 'chat', (call) =>
+    writeAs(call, async (write, organisation) => {
+      const { routing, quota } = call.services.messaging;
+      const restore = await requireRecovery(write, call.caller.deviceId);
+      const context = { write, organisation, routing, quota };
+      await adoptMessage(context, restore, call.caller, call.fields);
+      return null;
+    }),
+  ),
+];
