@@ -12,7 +12,10 @@ export type TableName = keyof Tables;
 type Row = Record<string, unknown>;
 
 /** These describe running processes, or the database itself. */
-const NEVER_COPIED = ['schemaVersions', 'pendingEvents', 'jobRuns', 'onlinePeople'];
+const NEVER_COPIED = new Set(['schemaVersions', 'pendingEvents', 'jobRuns', 'onlinePeople']);
+
+const tablesIn = async (db: Queries): Promise<Set<string>> =>
+  new Set((await db.introspection.getTables()).map(({ name }) => name));
 
 /** `source.db` must be a transaction, for a cursor and so that all tables are of one moment. */
 async function* rowsOf({ db, engine }: Source, table: string): AsyncGenerator<Row[]> {
@@ -40,11 +43,10 @@ export async function copyTables(
   target: Queries,
   keeps: (table: TableName, row: Row) => boolean = () => true,
 ): Promise<number> {
-  const found = await source.db.introspection.getTables();
-  const ours = new Set((await target.introspection.getTables()).map(({ name }) => name));
-  const names = new Set(found.map(({ name }) => name)).values();
+  // A PostgreSQL database may hold other programs' tables too.
+  const ours = (await tablesIn(source.db)).intersection(await tablesIn(target));
   let copied = 0;
-  for (const name of names.filter((each) => ours.has(each) && !NEVER_COPIED.includes(each))) {
+  for (const name of ours.difference(NEVER_COPIED)) {
     const table = name as TableName;
     await target.deleteFrom(table).execute();
     for await (const rows of rowsOf(source, table)) {
