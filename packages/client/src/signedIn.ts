@@ -20,6 +20,7 @@ import { Emitter, type Observable } from './observable.ts';
 import { jobs } from './outbox/jobs.ts';
 import { Outbox } from './outbox/outbox.ts';
 import { jobPerformer } from './outbox/perform.ts';
+import { Recovery } from './restore/recovery.ts';
 import { keepPrekeysStocked } from './sessions/upkeep.ts';
 import { Mirror } from './store/mirror.ts';
 import { Directory } from './trust/directory.ts';
@@ -72,6 +73,7 @@ export async function startSignedIn(core: Core, options: SignedInOptions): Promi
   ]);
   const directory = new Directory(context);
   const inbox = new Inbox(context, directory, mailbox ?? EMPTY_MAILBOX);
+  const recovery = new Recovery(context, directory, inbox.caughtUp);
   const presence = new PresenceWatch(context);
   const restock = keepPrekeysStocked(context);
   const callFrames = new Emitter<Frame>();
@@ -84,6 +86,7 @@ export async function startSignedIn(core: Core, options: SignedInOptions): Promi
   function onWelcome(welcome: Welcome): void {
     options.onMembership(welcome.membership);
     inbox.begin(welcome);
+    recovery.begin(welcome);
     directory.markStale();
     restock(welcome.oneTimePrekeys);
     lifetime.background(time.save(store));
@@ -120,7 +123,7 @@ export async function startSignedIn(core: Core, options: SignedInOptions): Promi
 
   connection.state.subscribe(() => connection.online || inbox.end());
   const perform = jobPerformer(context, directory, (attachment) => attachments.upload(attachment));
-  new Outbox(context, queue, inbox.caughtUp, perform).start();
+  new Outbox(context, queue, recovery.ready, perform).start();
   if (options.connect) connection.start();
 
   return {

@@ -3,6 +3,7 @@ import { equalBytes, liveDevices, verifyChain } from '@bulkhead/crypto';
 import { deleteHandover, getDeviceStatus, getHandover } from '@bulkhead/protocol/accounts';
 import type { Core, Self } from '../context.ts';
 import { UntrustedKeys } from '../errors.ts';
+import { rejoinAfterRestore } from '../restore/ownChain.ts';
 import { hasUploadedPrekeys, replenishPrekeys } from '../sessions/prekeys.ts';
 import { ownChainEntries } from '../trust/directory.ts';
 import { people, STRANGER } from '../trust/personRow.ts';
@@ -21,7 +22,10 @@ export async function enrol(
   { linkedTo, signedIn }: AccountRecord,
 ): Promise<Enrolment> {
   const { primitives, store, api } = core;
-  if (await isEnrolled(core)) return { enrolled: true };
+  if (await isEnrolled(core)) {
+    if (signedIn?.status === 'pending') await rejoinAfterRestore(core, me);
+    return { enrolled: true };
+  }
   // First, because the approving device needs a prekey to encrypt the handover.
   if (!(await hasUploadedPrekeys(core))) await replenishPrekeys(core, me.device, { onServer: 0 });
   const { status, identityKey, chain: entries, hasHandover } = await api.call(getDeviceStatus);

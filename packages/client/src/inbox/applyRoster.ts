@@ -15,6 +15,7 @@ import { chats, ensureChat, rosters, updateChat } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
 import { addNotice } from '../history/notices.ts';
 import { enqueueTitle } from '../outbox/jobs.ts';
+import { logRoster } from '../restore/rosterLog.ts';
 import type { Transaction } from '../store/transaction.ts';
 import { chainsOf, people, STRANGER, wasRevokedBefore } from '../trust/personRow.ts';
 import type { NoticeOf } from '../views.ts';
@@ -80,6 +81,7 @@ async function accept(
   const memberIds = next.members.map(({ userId }) => userId);
   const reset = author.kind === 'server' && author.reason === 'identity_reset';
   transaction.put(rosters, chatId, next);
+  logRoster(transaction, item, next.index);
   transaction.put(chats, chatId, {
     ...chat,
     ...(joining && { retention: item.retentionSeconds, frozen: null }),
