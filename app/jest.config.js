@@ -7,6 +7,8 @@ const NEEDS_BABEL = [
   '@react-navigation',
   '@shopify',
   '@expo',
+  '@dr.pogodin',
+  'image-dimensions',
   '@reduxjs',
   '@scure',
   '@noble',
@@ -15,11 +17,12 @@ const NEEDS_BABEL = [
   'react-redux',
 ];
 
-module.exports = {
+const phone = (platform, tests) => ({
+  displayName: platform,
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  testTimeout: 120_000,
+  testMatch: [`<rootDir>/test/**/${tests}`],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${NEEDS_BABEL.join('|')})/)`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/nativeModules.ts'],
@@ -27,8 +30,15 @@ module.exports = {
   moduleNameMapper: {
     '^node:sqlite$': standIn('nodeSqlite'),
     '^@op-engineering/op-sqlite$': standIn('opSqlite'),
+    '^@dr.pogodin/react-native-fs$': standIn('fileSystem'),
     '^react-native-biometrics$': standIn('biometrics'),
     '^react-native-keychain$': standIn('keychain'),
     '^react-native-notify-kit$': standIn('notifyKit'),
   },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  // Screens are rendered as both platforms, and everything else is tested once.
+  projects: [phone('android', '*.test.{ts,tsx}'), phone('ios', '*.test.tsx')],
 };

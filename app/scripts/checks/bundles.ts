@@ -32,7 +32,8 @@ export const checkBundle =
       ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]),
     ]);
     await run(HERMESC, ['-emit-binary', '-w', '-out', join(scratch, 'main.hbc'), bundle]);
-    const { sources } = JSON.parse(read(map)) as { sources: string[] };
+    const { sections } = JSON.parse(read(map)) as { sections: { map: { sources: string[] } }[] };
+    const sources = sections.flatMap((section) => section.map.sources);
     return sources
       .filter((source) => NOT_FOR_PHONES.test(source))
       .map((source) => `The bundle holds ${source}`);

@@ -1,5 +1,5 @@
 /** Replaces native modules, with each library's own mock where it has one. */
-import { TurboModuleRegistry } from 'react-native';
+import { Platform, TurboModuleRegistry } from 'react-native';
 import { phone } from '../standIns/phone';
 
 const listen = (listeners: Set<unknown>) => (listener: unknown) => {
@@ -15,10 +15,12 @@ const OWN_MODULES = {
   },
   ManagedConfig: { getString: (key: string) => phone.managedConfig[key] ?? null },
   SteadyClock: { now: () => process.uptime() * 1000 },
-  BackgroundConnection: {
-    setEnabled: (enabled: boolean) => (phone.backgroundService = enabled),
-    stayAwake: jest.fn(),
-  },
+  BackgroundConnection: Platform.select({
+    android: {
+      setEnabled: (enabled: boolean) => (phone.backgroundService = enabled),
+      stayAwake: jest.fn(),
+    },
+  }),
 };
 
 for (const method of ['get', 'getEnforcing'] as const) {
@@ -32,11 +34,8 @@ jest.mock('react-native-quick-crypto', () => ({
   __esModule: true,
   default: jest.requireActual('node:crypto'),
 }));
-jest.mock('react-native-mmkv', () => ({
-  createMMKV: jest.requireActual(
-    '../../../node_modules/react-native-mmkv/src/createMMKV/createMockMMKV',
-  ).createMockMMKV,
-}));
+// MMKV swaps in a store in memory by itself under Jest, but still imports Nitro.
+jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -56,3 +55,15 @@ jest.mock(
 );
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => undefined) }));
 jest.mock('react-native-passkey', () => ({ Passkey: { isSupported: () => true } }));
+jest.mock('react-native-quick-base64', () => ({
+  fromByteArray: (bytes: Uint8Array) => Buffer.from(bytes).toString('base64'),
+  toByteArray: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')),
+}));
+
+// These fail on import without their native side, and the screens under test never call them.
+jest.mock('react-native-webrtc', () => ({}));
+jest.mock('react-native-incall-manager', () => ({}));
+jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-image-picker', () => ({}));
+jest.mock('react-native-pdf-renderer', () => 'PdfRenderer');
+jest.mock('@react-native-documents/picker', () => ({}));

@@ -1,0 +1,188 @@
+/** One member's day on a phone. Each test starts where the one before it ended. */
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { AppState, Platform } from 'react-native';
+import notifee, { EventType } from 'react-native-notify-kit';
+import brand from '../brand/brand.json';
+import { App } from '../src/App';
+import { runningEngine } from '../src/services/platform/engine';
+import { phone } from './standIns/phone';
+import { openOffice, type Office } from './support/office';
+
+const PASSCODE = 'correct horse';
+const EVEN_IF_HIDDEN = { includeHiddenElements: true };
+const android = Platform.OS === 'android';
+let office: Office;
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const press = async (name: string | RegExp, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const tray = () =>
+  [...phone.tray.values()].map(({ title, body }) => (body ? `${title}: ${body}` : title));
+const trayShows = (...alerts: string[]) => waitFor(() => expect(tray()).toEqual(alerts));
+
+/** Gifted Chat shows its list only once it has been given a size. */
+async function layOutThread() {
+  const list = await screen.findByTestId('GC_WRAPPER', EVEN_IF_HIDDEN);
+  await fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+}
+
+const inThread = (text: string) =>
+  within(screen.getByTestId('thread', EVEN_IF_HIDDEN)).findByText(text, EVEN_IF_HIDDEN);
+
+const moveApp = (state: 'active' | 'background') =>
+  act(() => {
+    for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      if (event === 'change') listener(state);
+    }
+  });
+
+const tapNotification = () =>
+  act(async () => {
+    const [[handler]] = jest.mocked(notifee.onBackgroundEvent).mock.calls;
+    await handler({ type: EventType.PRESS, detail: { notification: [...phone.tray.values()][0] } });
+  });
+
+beforeAll(async () => {
+  // The engine changes the screens whenever the network says so, outside any `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  office = await openOffice();
+});
+
+afterAll(async () => {
+  await cleanup();
+  await runningEngine.get()?.close();
+  await office.close();
+  phone.uninstall();
+});
+
+test('a member signs in with the workspace code that device management filled in', async () => {
+  const { url, code, invite } = await office.ask('details');
+  brand.lookupAddress = url;
+  phone.managedConfig = { workspaceCode: code };
+  await render(<App />);
+  await screen.findByDisplayValue(code);
+  await press('Continue');
+  await type('Invite code', invite);
+  await press('Continue');
+  await press('Email me a passcode');
+  await type('Passcode', await office.ask('passcode'));
+  await press('Sign in');
+
+  await screen.findByText('No conversations yet');
+  expect(phone.backgroundService).toBe(android);
+});
+
+test('every tab draws', async () => {
+  await press('Calls', 'tab');
+  await screen.findByText('No calls yet');
+  await press('Contacts', 'tab');
+  await screen.findByText('Bob');
+  await press('Settings', 'tab');
+  await screen.findByText('Sign out');
+  await press('Chats', 'tab');
+});
+
+test('messages go both ways, and none is readable in the phone’s files', async () => {
+  await office.ask('bobSays', 'the tender closes on Friday');
+  await fireEvent.press(await screen.findByTestId('chat-row'));
+  await layOutThread();
+  await type('Message', 'understood, thank you');
+  await press('Send');
+  await office.ask('bobSees', 'understood, thank you');
+  expect(await inThread('the tender closes on Friday')).toBeVisible();
+  expect(phone.disk().includes('tender closes')).toBe(false);
+  expect(tray()).toEqual([]);
+});
+
+test('acceptance 7: the native module is told to block while a conversation is open', async () => {
+  expect(phone.capture).toEqual({ block: false, hideInSwitcher: false });
+  await office.ask('setPolicy', { screenshotBlock: true });
+  await waitFor(() => expect(phone.capture).toEqual({ block: true, hideInSwitcher: true }));
+
+  await act(() => phone.screenshotListeners.forEach((listener) => listener()));
+  await office.ask('bobHearsOfCapture');
+
+  await office.ask('setPolicy', { screenshotBlock: false });
+  await waitFor(() => expect(phone.capture.block).toBe(false));
+  await press('Back');
+});
+
+test('deleted text leaves the notification tray', async () => {
+  await moveApp('background');
+  const key = await office.ask('bobSays', '<b>offer</b> 4.2m');
+  await trayShows(android ? 'Bob: &lt;b>offer&lt;/b> 4.2m' : 'Bob: <b>offer</b> 4.2m');
+  await office.ask('bobDeletes', key);
+  await trayShows();
+});
+
+test('expiring text is shown only where the system will withdraw it on time', async () => {
+  await office.ask('bobSetsTimer', 300);
+  await office.ask('bobSays', 'the vault code is 4711');
+  await trayShows(android ? 'Bob: the vault code is 4711' : 'New message');
+  const [{ timeoutAfter }] = [...phone.tray.values()].map((alert) => alert.android);
+  expect(timeoutAfter).toBeGreaterThan(0);
+  expect(timeoutAfter).toBeLessThanOrEqual(301_000);
+
+  await tapNotification();
+  await moveApp('active');
+  await screen.findByLabelText('Message');
+  await trayShows();
+  await press('Back');
+});
+
+test('with the app lock on, a tapped notification shows nothing until biometrics match', async () => {
+  await press('Settings', 'tab');
+  await press(/App lock/);
+  await press('Require a passcode', 'switch');
+  await type('New passcode', PASSCODE);
+  await type('Repeat new passcode', PASSCODE);
+  await press('Save');
+  await press('Immediately', 'radio');
+  await press('Unlock with fingerprint or face', 'switch');
+  await type('Current passcode', PASSCODE);
+  await press('Continue');
+  await screen.findByRole('switch', { name: 'Unlock with fingerprint or face', checked: true });
+  expect(phone.keychain.has('storeKey')).toBe(false);
+  expect(phone.capture).toEqual({ block: false, hideInSwitcher: true });
+
+  phone.biometricPrompt = 'cancelled';
+  await moveApp('background');
+  await screen.findByText('Locked');
+  await office.ask('bobSays', 'counter-offer 5m');
+  await trayShows('New message');
+  await tapNotification();
+  await moveApp('active');
+  await layOutThread();
+  await inThread('counter-offer 5m');
+  expect(screen.queryByText(/Bob|offer/)).toBeNull();
+  expect(tray()).toEqual(['New message']);
+
+  phone.biometricPrompt = 'matches';
+  await press('Use fingerprint or face');
+  expect(await inThread('counter-offer 5m')).toBeVisible();
+  await trayShows();
+});
+
+test('a newly enrolled finger or face turns biometrics off, and the passcode still unlocks', async () => {
+  phone.biometricPrompt = 'enrolmentChanged';
+  await moveApp('background');
+  await moveApp('active');
+  await screen.findByText('Locked');
+  await waitFor(() => expect(screen.queryByText('Use fingerprint or face')).toBeNull());
+  await type('Passcode', PASSCODE);
+  await press('Unlock');
+  expect(await inThread('counter-offer 5m')).toBeVisible();
+});
