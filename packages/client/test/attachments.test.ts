@@ -143,7 +143,7 @@ describe('a file', () => {
     const original = readFileSync(blob);
     const cipher = await createFileEncryptor(nodePrimitives, fileKey!);
     const forged = Buffer.concat([
-      await cipher.update(Buffer.from('pay 900')),
+      ...(await cipher.update(Buffer.from('pay 900'))),
       await cipher.finish(),
     ]);
     for (const bytes of [forged, randomBytes(original.length)]) {

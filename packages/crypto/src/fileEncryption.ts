@@ -3,7 +3,7 @@
  * and less than one chunk is held between calls. Await each call before making the next.
  */
 import { concatBytes, equalBytes, NO_BYTES, utf8 } from './bytes.ts';
-import { Reader, Writer } from './encoding.ts';
+import { Reader } from './encoding.ts';
 import { ensure } from './errors.ts';
 import { KEY_BYTES, NONCE_BYTES, TAG_BYTES, type Primitives } from './primitives.ts';
 
@@ -15,7 +15,8 @@ const INFO_PREFIX = utf8('c2sp.org/chunked-encryption@v1+AEAD_AES_256_GCM\0');
 
 /** Write out what each call returns, in order. A file is whole only once `finish` has returned. */
 export interface FileCipher {
-  update(input: Uint8Array): Promise<Uint8Array>;
+  /** Not joined, because that copy would cost a fifth of the time. */
+  update(input: Uint8Array): Promise<Uint8Array[]>;
   finish(): Promise<Uint8Array>;
 }
 
@@ -63,14 +64,12 @@ function chunked(
   let ready = true;
 
   function next(chunk: Uint8Array): Promise<Uint8Array> {
-    const counter = new Writer()
-      .bytes(new Uint8Array(NONCE_BYTES - 4))
-      .uint(4, count++)
-      .finish();
-    return transform(
-      chunk,
-      counter.map((byte, i) => byte ^ (baseNonce[i] ?? 0)),
-    );
+    const nonce = baseNonce.slice();
+    // Four bytes number the chunks of 64 TiB.
+    for (let at = NONCE_BYTES - 1, rest = count++; rest > 0; at--, rest >>>= 8) {
+      nonce[at] = (baseNonce[at] ?? 0) ^ (rest & 0xff);
+    }
+    return transform(chunk, nonce);
   }
 
   function begin(): void {
@@ -81,14 +80,15 @@ function chunked(
   return {
     async update(input) {
       begin();
-      const data = pending.length === 0 ? input : concatBytes([pending, input]);
       const outputs: Promise<Uint8Array>[] = [];
       let offset = 0;
-      for (; offset + chunkBytes <= data.length; offset += chunkBytes) {
-        outputs.push(next(data.subarray(offset, offset + chunkBytes)));
+      while (pending.length + input.length - offset >= chunkBytes) {
+        const part = input.subarray(offset, (offset += chunkBytes - pending.length));
+        outputs.push(next(pending.length === 0 ? part : concatBytes([pending, part])));
+        pending = NO_BYTES;
       }
-      pending = new Uint8Array(data.subarray(offset));
-      const output = concatBytes(await Promise.all(outputs));
+      pending = concatBytes([pending, input.subarray(offset)]);
+      const output = await Promise.all(outputs);
       ready = true;
       return output;
     },
@@ -111,11 +111,9 @@ export async function createFileEncryptor(
     primitives.aeadEncrypt(key, nonce, chunk, NO_BYTES),
   );
   const unsentHeader = [salt, commitment];
-  const afterHeader = (output: Uint8Array): Uint8Array =>
-    unsentHeader.length === 0 ? output : concatBytes([...unsentHeader.splice(0), output]);
   return {
-    update: async (input) => afterHeader(await body.update(input)),
-    finish: async () => afterHeader(await body.finish()),
+    update: async (input) => [...unsentHeader.splice(0), ...(await body.update(input))],
+    finish: async () => concatBytes([...unsentHeader.splice(0), await body.finish()]),
   };
 }
 
@@ -143,7 +141,7 @@ export async function createFileDecryptor(
       if (body) return body.update(input);
       const missing = HEADER_BYTES - header.length;
       header = concatBytes([header, input.subarray(0, missing)]);
-      if (header.length < HEADER_BYTES) return NO_BYTES;
+      if (header.length < HEADER_BYTES) return [];
       body = await openBody();
       return body.update(input.subarray(missing));
     },
@@ -159,6 +157,6 @@ export async function* throughCipher(
   cipher: FileCipher,
   input: AsyncIterable<Uint8Array>,
 ): AsyncIterable<Uint8Array> {
-  for await (const piece of input) yield await cipher.update(piece);
+  for await (const piece of input) yield* await cipher.update(piece);
   yield await cipher.finish();
 }

@@ -16,12 +16,12 @@ describe('a safe file name', () => {
     [`${'é'.repeat(250)}.pdf`, `${'é'.repeat(98)}.pdf`],
   ])('turns %j into %j', (name, safe) => expect(safeFileName(name)).toBe(safe));
 
-  it('is one short, visible segment whatever it was made from', () => {
+  it('is one short, visible segment whatever it was made from', async () => {
     const unit = fc.oneof(
       fc.constantFrom(...'./\\ \0\n\ud800'),
       fc.string({ unit: 'binary', maxLength: 4 }),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(fc.string({ unit, maxLength: 200, size: 'max' }), (name) => {
         const safe = safeFileName(name);
         expect(safe).toMatch(/^(?![\s.])[^/\\\p{Cc}\p{Cs}]+(?<![\s.])$/u);

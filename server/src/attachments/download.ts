@@ -1,4 +1,5 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
+import { countGarbage } from '@bulkhead/crypto/adapters/nodeGarbage';
 import { DOWNLOAD_RECHECK_BYTES } from '@bulkhead/protocol/limits/files';
 import { requireGoodStanding } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
@@ -39,6 +40,7 @@ export async function openDownload(
   let unchecked = 0;
   const guard = new Transform({
     transform(piece: Buffer, _encoding, pass) {
+      countGarbage(piece.length);
       if ((unchecked += piece.length) < DOWNLOAD_RECHECK_BYTES) return pass(null, piece);
       unchecked = 0;
       requireReader(services, caller, id).then(() => pass(null, piece), pass);

@@ -59,7 +59,9 @@ async function sweep(store: Store, now: number): Promise<void> {
     const ids = rows.map(({ id }) => id);
     // Asked again, because a message may have claimed one since the read.
     const dropped = await database.write(workspaceId, (write) =>
-      dropAttachments(write, (row) => row('dropAt', '<=', now).and(isOneOf(write, 'id', ids))),
+      dropAttachments(write, (row) =>
+        row.and([row('dropAt', '<=', now), isOneOf(write, 'id', ids)]),
+      ),
     );
     await removeBlobs(store, workspaceId, dropped);
   }

@@ -1,5 +1,6 @@
 /** The unread body of a route that streams. */
 import { encryptedFileSize } from '@bulkhead/crypto';
+import { collectingGarbage } from '@bulkhead/crypto/adapters/nodeGarbage';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { MAX_FILE_BYTES } from '@bulkhead/protocol/limits/files';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -12,7 +13,7 @@ export interface FileBody {
 async function* bytesOf({ raw }: FastifyRequest): AsyncIterable<Uint8Array> {
   try {
     // Left open, so that a failure further on can still be answered.
-    yield* raw.iterator({ destroyOnReturn: false });
+    yield* collectingGarbage(raw.iterator({ destroyOnReturn: false }));
   } catch {
     throw new Refusal('invalid_request', 'The upload broke off');
   } finally {

@@ -3,6 +3,7 @@
  * then moved with `Overwrite: F`: servers that ignore `If-None-Match` honour that, and a broken
  * upload never appears under the document's name.
  */
+import { setTimeout as pause } from 'node:timers/promises';
 import { splitExtension } from '@bulkhead/protocol/attachments';
 import { MAX_NUMBERED_COPIES } from '@bulkhead/protocol/limits/files';
 import { isSuccess, type OutgoingRequest } from '../blobs/sendRequest.ts';
@@ -15,6 +16,9 @@ import type { Transport } from './transport.ts';
 /** Below the base address. Each part is a safe file name. */
 export type Path = readonly string[];
 
+const CLEAN_UP_WAITS_MS = [0, 100, 400, 1000];
+
+const NOT_FOUND = 404;
 const ALREADY_EXISTS = 405;
 const NAME_TAKEN = 412;
 /** Another request is writing to the same name. */
@@ -72,14 +76,22 @@ export class WebDav {
       await beforeNaming?.();
       return await this.#moveToFreeName(incoming, folders, name);
     } catch (error) {
-      // The first failure is the one to report.
-      await this.remove(incoming).catch(() => undefined);
+      await this.#clearAway(incoming);
       throw error;
     }
   }
 
   async remove(path: Path): Promise<void> {
     requireSuccess(await this.#ask('DELETE', path));
+  }
+
+  /** A server may hold a broken upload locked, or still be creating it, for a moment afterwards. */
+  async #clearAway(path: Path): Promise<void> {
+    for (const waitMs of CLEAN_UP_WAITS_MS) {
+      await pause(waitMs);
+      const status = await this.#ask('DELETE', path).catch(() => null);
+      if (status !== LOCKED && status !== NOT_FOUND) return;
+    }
   }
 
   async #moveToFreeName(from: Path, folders: Path, name: string): Promise<Path> {

@@ -61,7 +61,7 @@ async function firm(settings?: DmsSettings, target = server()) {
   ) {
     const fileKey = randomBytes(32);
     const cipher = await createFileEncryptor(nodePrimitives, fileKey);
-    const body = Buffer.concat([await cipher.update(content), await cipher.finish()]);
+    const body = Buffer.concat([...(await cipher.update(content)), await cipher.finish()]);
     spoil?.(body);
     const whole = {
       fileKey,

@@ -7,6 +7,7 @@ import {
   readdir,
   stopDownload,
 } from '@dr.pogodin/react-native-fs';
+import { inBatches } from './batches';
 import { readPieces, removePath, removeReadableCopies, uriOf, writePieces } from './phoneDisk';
 
 const FOLDER = `${DocumentDirectoryPath}/attachments`;
@@ -16,12 +17,12 @@ const at = (name: string): string => `${FOLDER}/${name}`;
 const makeFolder = (): Promise<void> => mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
 
 export const files: Files = {
-  write: (name, pieces) => makeFolder().then(() => writePieces(at(name), pieces)),
+  write: (name, pieces) => makeFolder().then(() => writePieces(at(name), inBatches(pieces))),
   read: (name) => readPieces(at(name)),
   list: () => makeFolder().then(() => readdir(FOLDER)),
   remove: (name) => removePath(at(name)),
   // React Native's own networking sends this from the disk. react-native-fs cannot stop an upload on Android.
-  asRequestBody: (name) => Promise.resolve({ uri: uriOf(at(name)) }),
+  asRequestBody: (name) => Promise.resolve({ data: { uri: uriOf(at(name)) } }),
   clearTemporary: removeReadableCopies,
 
   async download(name, { url, headers, signal, onProgress }) {

@@ -1,6 +1,7 @@
 /** Encrypted copies live in the origin's private file system. */
 import { fetchDownload } from '@bulkhead/client/adapters/fetchDownload';
 import type { Files } from '@bulkhead/client/attachments/index';
+import { inBatches } from './batches';
 import { piecesOf } from './blobPieces.web';
 
 const folder = async (): Promise<FileSystemDirectoryHandle> =>
@@ -13,7 +14,7 @@ const write: Files['write'] = async (name, pieces) => {
   const handle = await (await folder()).getFileHandle(name, { create: true });
   const sink = await handle.createWritable();
   try {
-    for await (const piece of pieces) await sink.write(piece as Uint8Array<ArrayBuffer>);
+    for await (const piece of inBatches(pieces)) await sink.write(piece as Uint8Array<ArrayBuffer>);
   } catch (error) {
     await sink.abort();
     throw error;
@@ -38,7 +39,7 @@ export const files: Files = {
         throw error;
     });
   },
-  asRequestBody: fileNamed,
+  asRequestBody: async (name) => ({ data: await fileNamed(name) }),
   download: (name, request) => fetchDownload(write, name, request),
   // A browser reads picked files in place and previews from memory.
   clearTemporary: () => Promise.resolve(),

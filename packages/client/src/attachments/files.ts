@@ -21,8 +21,8 @@ export interface Files {
   list(): Promise<string[]>;
   /** Does nothing if there is no such file. */
   remove(name: string): Promise<void>;
-  /** The file in the form that this platform's HTTP client sends from the disk, with its length. */
-  asRequestBody(name: string): Promise<unknown>;
+  /** The file in the form that this platform's HTTP client sends from the disk. It must send a length. */
+  asRequestBody(name: string): Promise<{ data: unknown; headers?: Record<string, string> }>;
   /** Writes the file if the answer is 200. Rejects when the connection fails or is aborted. */
   download(name: string, request: TransferRequest): Promise<TransferReply>;
   /** Removes every unencrypted copy that a picker, the viewer or the share sheet needed. */

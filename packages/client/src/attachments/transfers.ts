@@ -53,11 +53,17 @@ export class Transfers {
     moreHeaders: Record<string, string> = {},
   ): Promise<EndpointOutput<E>> {
     const body = await this.#run(transfer, endpoint.path, async (request) => {
+      const file = await this.#context.platform.files.asRequestBody(transfer.localId);
       const { status, data } = await axios.request<string>({
         url: request.url,
         method: endpoint.method,
-        headers: { ...request.headers, ...moreHeaders, 'Content-Type': 'application/octet-stream' },
-        data: await this.#context.platform.files.asRequestBody(transfer.localId),
+        headers: {
+          ...request.headers,
+          ...file.headers,
+          ...moreHeaders,
+          'Content-Type': 'application/octet-stream',
+        },
+        data: file.data,
         // The default would turn a phone's file reference into JSON.
         transformRequest: [],
         responseType: 'text',
