@@ -14,6 +14,7 @@ import { AppState, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import brand from '../brand/brand.json';
 import { App } from '../src/App';
+import { queryClient } from '../src/bootstrap/queryClient';
 import { runningEngine } from '../src/services/platform/engine';
 import { phone } from './standIns/phone';
 import { openOffice, type Office } from './support/office';
@@ -42,6 +43,11 @@ async function layOutThread() {
 const inThread = (text: string) =>
   within(screen.getByTestId('thread', EVEN_IF_HIDDEN)).findByText(text, EVEN_IF_HIDDEN);
 
+async function threadShows(text: string) {
+  const bubble = await inThread(text);
+  await waitFor(() => expect(bubble).toBeVisible());
+}
+
 const moveApp = (state: 'active' | 'background') =>
   act(() => {
     for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
@@ -63,6 +69,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await cleanup();
+  queryClient.clear();
   await runningEngine.get()?.close();
   await office.close();
   phone.uninstall();
@@ -102,7 +109,7 @@ test('messages go both ways, and none is readable in the phone’s files', async
   await type('Message', 'understood, thank you');
   await press('Send');
   await office.ask('bobSees', 'understood, thank you');
-  expect(await inThread('the tender closes on Friday')).toBeVisible();
+  await threadShows('the tender closes on Friday');
   expect(phone.disk().includes('tender closes')).toBe(false);
   expect(tray()).toEqual([]);
 });
@@ -172,7 +179,7 @@ test('with the app lock on, a tapped notification shows nothing until biometrics
 
   phone.biometricPrompt = 'matches';
   await press('Use fingerprint or face');
-  expect(await inThread('counter-offer 5m')).toBeVisible();
+  await threadShows('counter-offer 5m');
   await trayShows();
 });
 
@@ -184,5 +191,5 @@ test('a newly enrolled finger or face turns biometrics off, and the passcode sti
   await waitFor(() => expect(screen.queryByText('Use fingerprint or face')).toBeNull());
   await type('Passcode', PASSCODE);
   await press('Unlock');
-  expect(await inThread('counter-offer 5m')).toBeVisible();
+  await threadShows('counter-offer 5m');
 });
