@@ -1,0 +1,179 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runCli } from '@bulkhead/server/testing/cli';
+import { createPlace } from '@bulkhead/server/testing/place';
+import { expect, onTestFinished, test } from 'vitest';
+import { type TestDevice, when } from './support/device.ts';
+import { storeHolds } from './support/inspect.ts';
+import { setUp } from './support/setUp.ts';
+
+const MINUTE = 60_000;
+
+async function firm() {
+  const place = await createPlace(null);
+  const backups = mkdtempSync(join(tmpdir(), 'bulkhead-backups-'));
+  onTestFinished(() => place.remove().then(() => rmSync(backups, { recursive: true })));
+  const plan = { admins: ['alice'], groups: { Team: ['alice', 'bob', 'carol', 'dave'] } } as const;
+  const everyone = await setUp(plan, { place });
+  const { world, server, workspace } = everyone;
+
+  async function bulkhead(...args: string[]): Promise<string> {
+    const { code, stdout, stderr } = await runCli(place.env, ...args);
+    expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
+    return stdout;
+  }
+  const release = (...args: string[]) =>
+    bulkhead('release', '--workspace', workspace.code, ...args);
+  async function loseAndRestore(): Promise<void> {
+    await server.stop();
+    rmSync(place.dataDirectory, { recursive: true });
+    await bulkhead('restore', join(backups, 'latest'));
+    await server.restart();
+  }
+  async function signInAgain(device: TestDevice): Promise<void> {
+    if (!device.running) await device.start();
+    device.wire.setOnline(true);
+    const state = await when(device.engine.account.state, ({ status }) => status === 'signed_out');
+    const email = (state.status === 'signed_out' && state.email) as string;
+    await world.signIn(device, { email }, email);
+  }
+  async function comeBack(...devices: TestDevice[]): Promise<void> {
+    for (const device of devices) {
+      await signInAgain(device);
+      await device.online();
+    }
+  }
+  const backUp = () => bulkhead('backup', join(backups, 'latest'));
+  return { ...everyone, backUp, loseAndRestore, release, signInAgain, comeBack };
+}
+
+test('undelivered messages arrive once and in order, and none that was deleted or expired', async () => {
+  const { alice, bob, carol, world, ...operator } = await firm();
+  const chatId = await alice.directWith(bob);
+  const timedId = await carol.directWith(bob);
+  await alice.say(chatId, 'delivered');
+  await bob.sees(chatId, 'delivered');
+  await bob.stop();
+  await alice.say(chatId, 'before the backup');
+  const regretted = await alice.say(chatId, 'regretted');
+  await carol.chats.setRetention(timedId, 300);
+  await when(carol.chats.detail(timedId), (chat) => chat?.retentionSeconds === 300);
+  await carol.say(timedId, 'short-lived');
+  await operator.backUp();
+  await alice.chats.deleteForEveryone(regretted.key);
+  const later = await alice.say(chatId, 'after the backup');
+
+  await operator.loseAndRestore();
+  await operator.release('--confirm');
+  await world.advance(6 * MINUTE);
+  await operator.comeBack(bob, alice, carol);
+  await alice.say(chatId, 'after the restore');
+  await carol.say(timedId, 'new');
+  await Promise.all([bob.sees(chatId, 'after the restore'), bob.sees(timedId, 'new')]);
+
+  const expected = ['delivered', 'before the backup', 'after the backup', 'after the restore'];
+  expect(await bob.texts(chatId)).toEqual(expected);
+  expect((await bob.sees(chatId, 'after the backup')).sentAt).toBe(later.sentAt);
+  expect(await storeHolds(bob, 'regretted')).toBe(false);
+  expect(await storeHolds(bob, 'short-lived')).toBe(false);
+  await bob.say(chatId, 'reply');
+  await alice.sees(chatId, 'reply');
+});
+
+test('groups that changed or began after the backup carry on, also for a member who was away', async () => {
+  const { alice, bob, carol, dave, ...operator } = await firm();
+  const changed = await alice.chats.createGroup('Deal', [bob.userId, carol.userId]);
+  await alice.say(changed, 'first');
+  await bob.sees(changed, 'first');
+  await operator.backUp();
+  const bobId = bob.userId;
+  await bob.stop();
+  await carol.chats.leave(changed);
+  await alice.chats.addMembers(changed, [dave.userId]);
+  const begun = await alice.chats.createGroup('Later', [bobId, dave.userId]);
+  await alice.say(changed, 'while Bob was away');
+  await alice.say(begun, 'welcome');
+
+  await operator.loseAndRestore();
+  await operator.release('--confirm');
+  await operator.comeBack(dave, bob, carol, alice);
+  await bob.sees(changed, 'while Bob was away');
+  await bob.sees(begun, 'welcome');
+  for (const chatId of [changed, begun]) {
+    await bob.say(chatId, 'back');
+    await Promise.all([alice.sees(chatId, 'back'), dave.sees(chatId, 'back')]);
+  }
+  await when(bob.chats.detail(begun), (chat) => chat?.title === 'Later');
+  expect(await carol.texts(changed)).toEqual(['first']);
+  expect(await dave.texts(changed)).toEqual(['while Bob was away', 'back']);
+});
+
+test('a device linked after the backup returns by itself, and takes the revoked one away again', async () => {
+  const { alice, bob: lost, world, ...operator } = await firm();
+  const chatId = await alice.directWith(lost);
+  await alice.say(chatId, 'hello');
+  await lost.sees(chatId, 'hello');
+  await operator.backUp();
+  const phone = await world.link(lost);
+  const lostId = lost.deviceId;
+  await lost.stop();
+  await phone.engine.devices.remove(
+    (await phone.engine.devices.list()).find(({ id }) => id === lostId)!,
+  );
+
+  await operator.loseAndRestore();
+  await operator.release('--confirm');
+  await operator.comeBack(phone, alice);
+  await alice.say(chatId, 'for the new phone');
+  await phone.sees(chatId, 'for the new phone');
+  expect(await phone.engine.devices.list()).toMatchObject([
+    { thisDevice: true, name: 'Test device' },
+  ]);
+  await lost.start();
+  await operator.signInAgain(lost);
+  expect(lost.engine.account.state.get().status).toBe('awaiting_approval');
+  expect(await storeHolds(lost, 'hello')).toBe(false);
+});
+
+test('nothing moves until the operator confirms, and someone removed meanwhile stays out', async () => {
+  const { alice, bob, carol, workspace, ...operator } = await firm();
+  const chatId = await alice.chats.createGroup('Deal', [bob.userId, carol.userId]);
+  await operator.backUp();
+  await alice.chats.makeManager(chatId, bob.userId);
+  await carol.stop();
+  await workspace.change({
+    type: 'person.update',
+    id: workspace.people.carol.id,
+    status: 'removed',
+  });
+  await when(alice.chats.detail(chatId), (chat) => chat?.members.length === 2);
+
+  await operator.loseAndRestore();
+  await operator.signInAgain(alice);
+  await alice.chats.send(chatId, { text: 'held' });
+  await expect(alice.chats.createGroup('Other', [])).rejects.toMatchObject({ code: 'unavailable' });
+  expect(await operator.release()).toContain('carol@example.com\tmember\tactive\tTeam');
+  expect(await operator.release('--remove', 'carol@example.com')).not.toContain('carol');
+  expect(alice.engine.connection.get()).not.toBe('online');
+
+  await operator.release('--confirm');
+  alice.wire.setOnline(true);
+  await operator.comeBack(bob);
+  await bob.sees(chatId, 'held');
+  const { members } = (await when(bob.chats.detail(chatId), (chat) => chat?.members.length))!;
+  expect(members.map(({ id }) => id)).toEqual([alice.userId, bob.userId]);
+});
+
+test('restoring the same backup a second time starts another recovery', async () => {
+  const { alice, bob, ...operator } = await firm();
+  await operator.backUp();
+  const chatId = await alice.chats.createGroup('Deal', [bob.userId]);
+  for (const text of ['once', 'twice']) {
+    await operator.loseAndRestore();
+    await operator.release('--confirm');
+    await operator.comeBack(alice, bob);
+    await alice.say(chatId, text);
+    await bob.sees(chatId, text);
+  }
+});
