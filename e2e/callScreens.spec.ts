@@ -70,7 +70,7 @@ test('calls: a call is missed, called back, checked, minimised and listed', () =
     expect(await kept.execute()).toEqual([{ userId: bob.id }]);
 
     await bob.page.context().setOffline(true);
-    await expect(shown(bob.page, 'No connection')).toBeVisible();
+    await expect(bob.page.getByRole('alert').getByText('No connection')).toBeVisible();
     await button(bob.page, 'Call Alice').first().click();
     await expect(bob.page.getByRole('status').getByText('No connection')).toBeVisible();
     await expect(callScreen(bob)).toBeHidden();

@@ -80,6 +80,9 @@ export class Switchboard {
       this.#leaveOtherCalls(caller, null, crossed);
       if (this.#canContinue(crossed)) {
         this.accept(caller, crossed.id);
+        // By dialling, the device dropped any link that it had made while it rang.
+        const seat = seatOf(crossed, caller.userId);
+        if (seat) seat.stay = crossed.version;
         return crossed.id;
       }
     }

@@ -52,7 +52,7 @@ function CallRow({
         )}
         <View style={tw`flex-row items-center gap-1.5`}>
           <Icon glyph={icon} size={13} color={color} />
-          <Text variant="detail" color={color} numberOfLines={1} style={tw`flex-1`}>
+          <Text variant="detail" color={color} style={tw`flex-1`}>
             {detail}
           </Text>
         </View>

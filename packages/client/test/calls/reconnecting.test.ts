@@ -78,3 +78,15 @@ test('a decline made offline reaches the caller once the device is back', async 
   expect(bob.calls.current.get()).toBeNull();
   expect(ann.calls.ended.get()).toMatchObject({ reason: 'declined' });
 });
+
+test('dialling a conference that rings here joins it on new links', async () => {
+  const simulation = new Simulation(['ann', 'bob']);
+  const [ann, bob] = simulation.devices;
+  await ann.calls.start([bob.me.userId], GROUP_CHAT);
+  await simulation.time.advance(500);
+  const ringingStay = simulation.liveCalls[0].seats[1].stay;
+  await bob.calls.start([ann.me.userId], GROUP_CHAT);
+  await simulation.time.advance(500);
+  expect(simulation.liveCalls[0].seats[1].stay).not.toBe(ringingStay);
+  expect(hears(ann, bob)).toBe(true);
+});
