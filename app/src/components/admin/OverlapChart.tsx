@@ -18,9 +18,10 @@ const MARK_SIZE = 24;
 /** How far the arc between neighbours bulges. Longer arcs share out the remaining width. */
 const LEAST_BULGE = 40;
 const MOST_BULGE_PER_ROW = 48;
-/** Beyond this many links, only the selected group's carry their marks. */
+/** Beyond this many links, overlaps recede and lose their counts until a group is selected. */
 const MOST_MARKED_LINKS = 24;
 const FADED = 0.12;
+const RECEDED = 0.4;
 const WALL_DASHES = '6 5';
 
 /** By the square root, so that one huge group does not shrink the others to nothing. */
@@ -35,7 +36,7 @@ function Legend(): ReactElement {
     { label: t('admin.overlaps.legendWall'), stroke: colors.ink, dashes: WALL_DASHES },
   ];
   return (
-    <View aria-hidden style={tw`flex-row flex-wrap justify-center gap-x-5 gap-y-1 px-4 pt-2`}>
+    <View aria-hidden style={tw`flex-row flex-wrap justify-center gap-x-5 gap-y-1 px-4`}>
       {keys.map(({ label, stroke, dashes }) => (
         <View key={label} style={tw`flex-row items-center gap-2`}>
           <Svg width={28} height={4}>
@@ -72,15 +73,17 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
     d: `M${NODE_X} ${yOf(link.first.row)}A${bulge(link)} ${(span(link) * rowHeight) / 2} 0 0 1 ${NODE_X} ${yOf(link.second.row)}`,
     opacity: touches(link, selectedId) ? 1 : FADED,
   });
-  const marked =
-    selectedId === null && links.length > MOST_MARKED_LINKS
-      ? []
-      : links.filter((link) => touches(link, selectedId));
+  const crowded = selectedId === null && links.length > MOST_MARKED_LINKS;
+  const marked = crowded ? walls : links.filter((link) => touches(link, selectedId));
   const largestGroup = Math.max(...groups.map(({ memberCount }) => memberCount));
   const largestOverlap = Math.max(...overlaps.map(({ total }) => total));
 
   return (
     <View style={tw`py-3`}>
+      <Legend />
+      <Text variant="hint" color="muted" style={tw`px-4 pb-2 pt-1 text-center`}>
+        {t('admin.overlaps.howTo')}
+      </Text>
       <View style={tw`flex-row`}>
         <View style={tw`w-2/5 pl-2`}>
           {groups.map(({ id, name, kind, memberCount }) => (
@@ -120,6 +123,7 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
                   key={link.key}
                   {...arc(link)}
                   stroke={colors['brand-ink']}
+                  strokeOpacity={crowded ? RECEDED : 1}
                   strokeWidth={scaled(LINE_WIDTH, link.total, largestOverlap)}
                 />
               ))}
@@ -167,7 +171,6 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
           ))}
         </View>
       </View>
-      <Legend />
     </View>
   );
 }

@@ -39,7 +39,7 @@ function Overlaps({ picture }: { picture: OverlapPicture }): ReactElement {
   }
   return (
     <>
-      <Section note={leftOut > 0 ? t('overlaps.leftOut', { count: leftOut }) : t('overlaps.howTo')}>
+      <Section note={leftOut > 0 ? t('overlaps.leftOut', { count: leftOut }) : undefined}>
         <OverlapChart graph={graph} selectedId={selectedId} onSelect={select} />
       </Section>
       {walls.length > 0 && (

@@ -28,7 +28,7 @@ export const adminAudit = {
     cause: 'Cause',
     head: 'Last hash',
     keepHead:
-      'Keep this hash outside the server, such as in the matter file. It later proves that nothing up to today was rewritten.',
+      'Keep this hash outside the server, such as in the matter file. It later proves that nothing before it was rewritten.',
     copy: 'Copy the hash',
   },
   actions: {
