@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { type AdminChange, applyChanges } from '@bulkhead/protocol/adminChanges';
-import { test as base, expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { audience, connect, isOut } from '../../packages/client/test/calls/phones.ts';
 import { type TestDevice, textOf, when } from '../../packages/client/test/support/device.ts';
 import { World } from '../../packages/client/test/support/world.ts';
@@ -33,24 +33,18 @@ async function joinAcrossNodes({ nodes, urls }: Cluster, world: World) {
   };
 }
 
-const test = base.extend<
-  { firm: Awaited<ReturnType<typeof joinAcrossNodes>> },
-  { cluster: Cluster }
->({
-  cluster: [
-    async ({ browserName: _ }, use) => {
-      const cluster = await startCluster();
-      await use(cluster);
-      await cluster.close();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-  async firm({ cluster }, use) {
-    const world = new World({ ...cluster.nodes[0]!, close: async () => {} });
-    await use(await joinAcrossNodes(cluster, world));
-    await world.close();
-  },
+let cluster: Cluster;
+let world: World;
+let firm: Awaited<ReturnType<typeof joinAcrossNodes>>;
+
+test.beforeAll(async () => void (cluster = await startCluster()));
+test.afterAll(() => cluster.close());
+
+test.beforeEach(async () => {
+  world = new World({ ...cluster.nodes[0]!, close: async () => {} });
+  firm = await joinAcrossNodes(cluster, world);
 });
+test.afterEach(() => world.close());
 
 /** Oldest first. */
 async function wholeThread(device: TestDevice, chatId: string, count: number) {
@@ -64,10 +58,9 @@ async function wholeThread(device: TestDevice, chatId: string, count: number) {
   return texts().toReversed();
 }
 
-test('cluster: through a killed node and a database restart, each message arrives once and in order', async ({
-  cluster: { nodes, postgres },
-  firm: { alice, devices },
-}) => {
+test('cluster: through a killed node and a database restart, each message arrives once and in order', async () => {
+  const { nodes, postgres } = cluster;
+  const { alice, devices } = firm;
   const chatId = await alice.chats.createGroup(
     'Everyone',
     devices.slice(1).map(({ userId }) => userId),
@@ -103,10 +96,9 @@ test('cluster: through a killed node and a database restart, each message arrive
   }
 });
 
-test('cluster: a wall raised on one node holds on the others from its acknowledgement', async ({
-  cluster: { urls },
-  firm: { alice, bob, carol, workspace, asAdminOn },
-}) => {
+test('cluster: a wall raised on one node holds on the others from its acknowledgement', async () => {
+  const { urls } = cluster;
+  const { alice, bob, carol, workspace, asAdminOn } = firm;
   const sellers = await Promise.all(
     [bob, carol].map(async (seller) => ({ seller, chatId: await seller.directWith(alice) })),
   );
@@ -126,10 +118,9 @@ test('cluster: a wall raised on one node holds on the others from its acknowledg
   }
 });
 
-test('cluster: a file and a call cross nodes, and a suspension on a third ends the call', async ({
-  cluster: { s3, urls },
-  firm: { alice, bob, asAdminOn },
-}) => {
+test('cluster: a file and a call cross nodes, and a suspension on a third ends the call', async () => {
+  const { s3, urls } = cluster;
+  const { alice, bob, asAdminOn } = firm;
   const chatId = await alice.directWith(bob);
   const bytes = randomBytes(1_000_000);
   const attachment = await alice.engine.attachments.import({

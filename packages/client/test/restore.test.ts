@@ -165,6 +165,18 @@ test('nothing moves until the operator confirms, and someone removed meanwhile s
   expect(members.map(({ id }) => id)).toEqual([alice.userId, bob.userId]);
 });
 
+test('a group whose only manager is removed during the hold gets another', async () => {
+  const { alice, bob, carol, ...operator } = await firm();
+  const chatId = await carol.chats.createGroup('Deal', [alice.userId, bob.userId]);
+  await operator.backUp();
+  await operator.loseAndRestore();
+  await operator.release('--remove', 'carol@example.com', '--confirm');
+  await operator.comeBack(alice, bob);
+  await when(bob.chats.detail(chatId), (chat) => chat?.members.length === 2 && !chat.readOnly);
+  await bob.say(chatId, 'carrying on');
+  await alice.sees(chatId, 'carrying on');
+});
+
 test('restoring the same backup a second time starts another recovery', async () => {
   const { alice, bob, ...operator } = await firm();
   await operator.backUp();

@@ -31,7 +31,10 @@ export const restoreChain = endpoint({
 export const loggedRoster = z.object({ entry: rosterEntry, authorChain: deviceChain });
 export type LoggedRoster = z.output<typeof loggedRoster>;
 
-/** A group's entries since the backup, oldest first. The server takes those that follow its own. */
+/**
+ * A group's entries since the backup, oldest first. The server takes those that follow its own. An
+ * empty list says that there are no more, which lets it replace managers who have been removed.
+ */
 export const restoreRosters = socketRequest({
   event: 'recovery.rosters',
   fields: z.object({

@@ -11,9 +11,9 @@ import {
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import { firstConflict, maySitTogether } from '@bulkhead/protocol/reach';
 import type { LoggedRoster } from '@bulkhead/protocol/restore';
-import { blankChat, type Chat, type ChatContext, createChat } from '../chats/chat.ts';
+import { blankChat, type Chat, type ChatContext, createChat, requireSeat } from '../chats/chat.ts';
 import { orInvalid } from '../chats/rosterChange.ts';
-import { appendRoster, latestRoster } from '../chats/rosters.ts';
+import { appendRoster, latestRoster, thawIfResolved, unseat } from '../chats/rosters.ts';
 import { setStanding } from '../chats/standing.ts';
 import { devicesOf } from '../devices/queries.ts';
 import { forbidden } from '../walls/gate.ts';
@@ -75,6 +75,19 @@ function walledNewcomers(organisation: Organisation, roster: Roster, added: stri
     .map(({ userId }) => userId)
     .filter((id) => maySitTogether(organisation, id, id));
   return added.filter((id) => !seated.every((other) => maySitTogether(organisation, id, other)));
+}
+
+/** A group whose every manager was removed during the hold has nobody who could thaw it. */
+export async function replaceLostManagers(
+  context: ChatContext,
+  callerId: string,
+  chatId: string,
+): Promise<void> {
+  const chat = await requireSeat(context, callerId, chatId);
+  const isGone = (id: string): boolean => !maySitTogether(context.organisation, id, id);
+  if (![...chat.managerIds].every(isGone)) return;
+  const goneIds = [...chat.memberIds].filter(isGone);
+  await thawIfResolved(context, await unseat(context, chat, goneIds, 'removed'));
 }
 
 export async function adoptRosters(

@@ -5,7 +5,7 @@ import { type FrameHandler, frameHandler, writeAs } from '../socket/handler.ts';
 import { adoptChain } from './chain.ts';
 import { openRecoveryOf, requireRecovery } from './hold.ts';
 import { adoptMessage } from './message.ts';
-import { adoptRosters } from './rosters.ts';
+import { adoptRosters, replaceLostManagers } from './rosters.ts';
 
 export const recoveryRoutes: Route[] = [
   route(api.getRecovery, 'enrolling', async ({ caller: { workspaceId }, services }) => {
@@ -28,7 +28,9 @@ export const recoveryHandlers: FrameHandler[] = [
       const { caller, fields, services } = call;
       const restore = await requireRecovery(write, caller.deviceId);
       const context = { write, organisation, routing: services.messaging.routing };
-      await adoptRosters(context, restore, caller.userId, fields);
+      await (fields.entries.length > 0
+        ? adoptRosters(context, restore, caller.userId, fields)
+        : replaceLostManagers(context, caller.userId, fields.chatId));
       return null;
     }),
   ),

@@ -179,6 +179,6 @@ test('recovery lets nobody cross a wall, revive a message, unseat a manager or t
   );
 
   await server.advance(RECOVERY_WINDOW_MS);
-  const late = bob.socket.request(restoreRosters, { chatId: roster.chatId, entries: [] });
+  const late = bob.socket.request(restoreRosters, { chatId: roster.chatId, entries });
   expect(await outcomeOf(late)).toBe('forbidden');
 });

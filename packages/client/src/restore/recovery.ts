@@ -98,7 +98,7 @@ export class Recovery {
     const context = this.#context;
     const { store, connection, me } = context;
     const { id: chatId, retention: retentionSeconds } = chat;
-    await unlessRefused(offerRosters(context, chatId, since));
+    await unlessRefused(offerRosters(context, chat, since));
     // A place in a chat's order is its time in microseconds.
     if (chat.settingsOrder >= since * 1000) {
       await unlessRefused(connection.request(setRetention, { chatId, retentionSeconds }));

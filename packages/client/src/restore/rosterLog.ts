@@ -2,6 +2,7 @@
 import { ROSTER_LOG_ENTRIES, RESTORED_ITEMS_PER_FRAME } from '@bulkhead/protocol/limits/restore';
 import type { Mail } from '@bulkhead/protocol/mail';
 import { type LoggedRoster, restoreRosters } from '@bulkhead/protocol/restore';
+import type { ChatRow } from '../chats/chatRow.ts';
 import { chunksOf } from '../collections.ts';
 import type { Context } from '../context.ts';
 import { sortable, table } from '../store/table.ts';
@@ -22,7 +23,7 @@ export function logRoster(
 
 export async function offerRosters(
   { store, connection }: Context,
-  chatId: string,
+  { id: chatId, frozen }: ChatRow,
   since: number,
 ): Promise<void> {
   const logged = await store.range(rosterLog, { prefix: `${chatId}/` });
@@ -30,4 +31,5 @@ export async function offerRosters(
   for (const entries of chunksOf(recent, RESTORED_ITEMS_PER_FRAME)) {
     await connection.request(restoreRosters, { chatId, entries });
   }
+  if (frozen === 'conflict') await connection.request(restoreRosters, { chatId, entries: [] });
 }
