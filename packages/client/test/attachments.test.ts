@@ -51,7 +51,7 @@ async function pair(env = {}) {
   }
   /** The server takes no more of an upload until the result is called. */
   function holdUploads() {
-    const { promise, resolve } = Promise.withResolvers<void>();
+    const { promise, resolve } = Promise.withResolvers();
     const { blobs } = server.services;
     const put = blobs.put;
     const spy = vi
@@ -59,7 +59,7 @@ async function pair(env = {}) {
       .mockImplementation((...args) => promise.then(() => put(...args)));
     return {
       reached: () => expect.poll(() => spy.mock.calls).not.toHaveLength(0),
-      release: resolve,
+      release: () => resolve(null),
     };
   }
   const blobFolder = blobFolderOf(server.services.config);
@@ -229,8 +229,9 @@ describe('a transfer', () => {
 
   it('is made again on retry if the server swept it before the message left', async () => {
     const { server, alice, bob, queue, settled, arrived } = await pair();
-    const { promise: uploaded, resolve } = Promise.withResolvers<void>();
-    alice.wire.outbound = (frame) => (frame.event === 'message.send' ? (resolve(), []) : [frame]);
+    const { promise: uploaded, resolve } = Promise.withResolvers();
+    alice.wire.outbound = (frame) =>
+      frame.event === 'message.send' ? (resolve(frame), []) : [frame];
     const key = await queue(Buffer.from('late'));
     await uploaded;
     await server.advance(25 * 60 * MINUTE);

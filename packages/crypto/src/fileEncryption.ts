@@ -15,7 +15,7 @@ const INFO_PREFIX = utf8('c2sp.org/chunked-encryption@v1+AEAD_AES_256_GCM\0');
 
 /** Write out what each call returns, in order. A file is whole only once `finish` has returned. */
 export interface FileCipher {
-  /** Not joined, because that copy would cost a fifth of the time. */
+  /** Not joined, which would copy the whole file once more. */
   update(input: Uint8Array): Promise<Uint8Array[]>;
   finish(): Promise<Uint8Array>;
 }
