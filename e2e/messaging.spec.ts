@@ -238,3 +238,22 @@ test('in a wide window: drafts survive, long text is held back, and a moved wall
   await expect(message(alice, 'Morning')).toBeVisible();
   await photograph(alice, 'frozen', ['desktop']);
 });
+
+test('swiping a message inwards with a finger replies to it', async ({ server, join }) => {
+  const { people } = await seedWorkspace(server, PAIR);
+  await seedDevice(server, people.bob);
+  const alice = await join(people.alice, { hasTouch: true });
+  await startChat(alice, 'Bob');
+  await send(alice, 'Clause four needs another look');
+  await expect(stateMark(alice, 'Clause four', 'Sent')).toBeVisible();
+
+  const box = (await message(alice, 'Clause four').getByText('Clause four').boundingBox())!;
+  const devtools = await alice.context().newCDPSession(alice);
+  const at = (moved: number) => [{ x: box.x + box.width / 2 - moved, y: box.y + box.height / 2 }];
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+  for (const moved of [20, 40, 60, 80, 100]) {
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(moved) });
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(shown(alice, 'Replying to You')).toBeVisible();
+});

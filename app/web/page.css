@@ -20,6 +20,11 @@ body {
   scrollbar-color: #8e8e9366 transparent;
 }
 
+/* Inside the edge, where a card's clipping cannot cut it. */
+:focus-visible {
+  outline-offset: -2px;
+}
+
 /* Fields draw their own focus border. */
 input,
 textarea {
@@ -29,4 +34,9 @@ textarea {
 /* Grows the composer with its text, as a multiline field does on a phone. */
 textarea {
   field-sizing: content;
+}
+
+/* A sideways swipe in a thread is a reply, so the browser must not take it for a pan. */
+[data-testid='thread'] * {
+  touch-action: pan-y pinch-zoom;
 }

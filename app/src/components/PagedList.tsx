@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Loadable } from './Loaded';
 import { ErrorState, LoadingState } from './States';
@@ -8,31 +8,31 @@ interface ListProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
-  /** Rows of different shapes name their kind, so that each is recycled as its own. */
-  kindOf?: (item: Item) => string;
   empty: ReactElement;
   header?: ReactElement;
   footer?: ReactElement;
   onEndReached?: () => void;
 }
 
-const KEEP_SCROLL_OFFSET = { disabled: true };
-
-/** Draws only the rows in view and reuses them, so a row must keep no state of its own. */
+/**
+ * Draws only the rows near the view. Not FlashList: in a browser it measures the rows of a covered
+ * screen as having no height, and then draws every one of them.
+ */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { tw } = useTheme();
   return (
-    <FlashList
+    <FlatList
       data={props.items}
       keyExtractor={props.keyOf}
       renderItem={({ item }) => props.renderItem(item)}
-      getItemType={props.kindOf}
       ListEmptyComponent={props.empty}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      initialNumToRender={12}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={tw`pb-4`}
     />

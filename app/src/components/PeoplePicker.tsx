@@ -14,8 +14,21 @@ import { CheckRow } from './Row';
 import { SearchField } from './SearchField';
 import { EmptyState, NoMatches } from './States';
 
-export const groupNamesOf = (contact: Contact): string =>
+const groupNamesOf = (contact: Contact): string =>
   contact.groups.map(({ name }) => name).join(', ');
+
+/** The server leaves the chosen out. They keep their rows, so that the list holds still under a thumb. */
+function withChosen(offered: Contact[], chosen: Contact[]): Contact[] {
+  const rows = [...offered];
+  for (const person of chosen) {
+    if (rows.some(({ id }) => id === person.id)) continue;
+    const next = rows.findIndex(
+      ({ displayName }) => displayName.localeCompare(person.displayName) > 0,
+    );
+    rows.splice(next === -1 ? rows.length : next, 0, person);
+  }
+  return rows;
+}
 
 interface Props {
   chosen: Contact[];
@@ -61,7 +74,9 @@ export function PeoplePicker({ chosen, onChange, limit, presentIds = [] }: Props
         ))}
       </ScrollView>
       <PagedList
-        query={offered}
+        query={
+          search ? offered : { ...offered, data: offered.data && withChosen(offered.data, chosen) }
+        }
         keyOf={({ id }) => id}
         renderItem={(person) => (
           <CheckRow

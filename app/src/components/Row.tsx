@@ -7,7 +7,7 @@ import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const ROW = 'min-h-13 flex-row items-center gap-3.5 px-4 py-2.5';
+const ROW = 'min-h-13 flex-row items-center gap-3.5 rounded-2xl px-5 py-2.5';
 
 interface ContentProps {
   label: string;
@@ -91,6 +91,12 @@ function ToggleRow(
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
+      onKeyDown={(event) => {
+        // The browser build presses only buttons with the space bar.
+        if (event.nativeEvent.key !== ' ' || disabled) return;
+        event.preventDefault();
+        onChange(!checked);
+      }}
       style={tw`${ROW}`}
     >
       <RowContent {...content} />

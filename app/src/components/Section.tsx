@@ -33,7 +33,7 @@ export function Section({ title, note, children }: Props): ReactElement {
       <View style={tw`mx-3 overflow-hidden rounded-2xl border border-divider bg-card`}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={isValidElement(row) ? row.key : index}>
-            {index > 0 && <View style={tw`ml-4 h-px bg-divider`} />}
+            {index > 0 && <View style={tw`ml-5 h-px bg-divider`} />}
             {row}
           </Fragment>
         ))}

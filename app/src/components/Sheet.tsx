@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, layout = 'rows', footer, children }: Pro
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`${layout === 'form' ? 'gap-4 px-5 pb-3 pt-2' : 'px-1'}`}
+          contentContainerStyle={tw`${layout === 'form' ? 'gap-4 px-5 pb-3 pt-2' : ''}`}
         >
           {children}
         </ScrollView>

@@ -6,8 +6,11 @@ const DAYS_NAMED_BY_WEEKDAY = 6;
 
 export const clockTime = (at: number): string => moment(at).format('LT');
 
+const daysBetween = (at: number, now: number): number =>
+  moment(now).startOf('day').diff(moment(at).startOf('day'), 'days');
+
 function dayName(at: number, now: number, weekday: string, date: string): string {
-  const daysAgo = moment(now).startOf('day').diff(moment(at).startOf('day'), 'days');
+  const daysAgo = daysBetween(at, now);
   if (daysAgo <= 0) return t('common.today');
   if (daysAgo === 1) return t('common.yesterday');
   return moment(at).format(daysAgo <= DAYS_NAMED_BY_WEEKDAY ? weekday : date);
@@ -21,6 +24,14 @@ export const shortTime = (at: number, now: number): string =>
 
 export const dayAndTime = (at: number, now: number): string =>
   `${dayName(at, now, 'dddd', 'll')}, ${clockTime(at)}`;
+
+/** To follow other words, as in "Last seen yesterday at 9:30". */
+export function whenPhrase(at: number, now: number): string {
+  const time = clockTime(at);
+  const daysAgo = daysBetween(at, now);
+  if (daysAgo <= 1) return t(daysAgo === 1 ? 'common.yesterdayAt' : 'common.todayAt', { time });
+  return t('common.dayAt', { day: dayName(at, now, 'dddd', 'll'), time });
+}
 
 export const retentionLabel = (seconds: RetentionSeconds): string =>
   t(seconds === null ? 'common.retention.off' : `common.retention.${seconds}s`);

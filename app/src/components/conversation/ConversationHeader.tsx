@@ -14,7 +14,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePresence } from '../../hooks/useViews';
 import { titleOf } from '../../utils/chatText';
-import { dayAndTime, retentionLabel } from '../../utils/time';
+import { whenPhrase, retentionLabel } from '../../utils/time';
 import { CallButton } from '../calls/CallButton';
 import { ChatAvatar } from '../chatList/ChatAvatar';
 import { Icon } from '../Icon';
@@ -28,7 +28,7 @@ function PeerStatus({ userId }: { userId: string }): string {
   const presence = usePresence(userId);
   if (presence?.online) return t('conversation.online');
   if (!presence?.lastSeenAt) return t('conversation.encrypted');
-  return t('conversation.lastSeen', { when: dayAndTime(presence.lastSeenAt, engine.now()) });
+  return t('conversation.lastSeen', { when: whenPhrase(presence.lastSeenAt, engine.now()) });
 }
 
 function Status({ chat }: { chat: ChatDetail }): ReactElement | string {

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { Bubble } from './Bubble';
 import { MessageProblems } from './MessageProblems';
 import { MessageStamp } from './MessageStamp';
-import { SwipeToReply } from './SwipeToReply';
+import { SwipeRow } from './SwipeToReply';
 
 export interface RowActions {
   /** Missing where nothing can be written. */
@@ -43,7 +43,7 @@ function NoticeLine({ notice }: { notice: Notice }): ReactElement {
   );
 }
 
-interface Props extends RowActions {
+interface Props extends Pick<RowActions, 'onOptions'> {
   message: MessageView;
   /** The one above it. */
   earlier: MessageView | undefined;
@@ -51,20 +51,19 @@ interface Props extends RowActions {
 }
 
 export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
-  const { message, earlier, showsSenders, onReply, onOptions } = props;
+  const { message, earlier, showsSenders, onOptions } = props;
   const { tw } = useTheme();
   const { key, content, mine, sender } = message;
   const newDay = !earlier || !isSameDay(earlier.sentAt, message.sentAt);
   const named = showsSenders && !mine && (newDay || earlier.sender?.id !== sender?.id);
   const openOptions = content.type === 'text' ? () => onOptions(key) : undefined;
-  const reply = onReply && content.type === 'text' ? () => onReply(key) : undefined;
   return (
     <View>
       {newDay && <DaySeparator at={message.sentAt} />}
       {content.type === 'notice' ? (
         <NoticeLine notice={content.notice} />
       ) : (
-        <SwipeToReply leftwards={mine} onReply={reply}>
+        <SwipeRow messageKey={content.type === 'text' ? key : null} leftwards={mine}>
           <View
             testID="message"
             style={tw`gap-0.5 px-5 py-1 ${mine ? 'items-end' : 'items-start'}`}
@@ -88,7 +87,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
               <MessageProblems message={message} />
             )}
           </View>
-        </SwipeToReply>
+        </SwipeRow>
       )}
     </View>
   );

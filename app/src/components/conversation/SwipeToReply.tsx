@@ -1,42 +1,97 @@
-import type { ReactElement, ReactNode } from 'react';
+/** One gesture serves the whole thread, because setting one up per row makes scrolling stutter. */
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTheme } from '../../context/ThemeContext';
 
 const REPLY_AT = 40;
 const FURTHEST = 64;
 const STARTS_AT = 14;
 
-interface Props {
-  /** The swipe goes inwards, away from the bubble's own side. */
-  leftwards: boolean;
-  onReply: (() => void) | undefined;
+interface Touched {
+  key: string;
+  /** 1 or -1. The swipe goes inwards, away from the bubble's own side. */
+  direction: number;
+}
+
+interface Swipe {
+  touched: SharedValue<Touched | null>;
+  pulled: SharedValue<number>;
+}
+
+const SwipeContext = createContext<Swipe | null>(null);
+
+interface AreaProps {
+  onReply: ((key: string) => void) | undefined;
   children: ReactNode;
 }
 
-export function SwipeToReply({ leftwards, onReply, children }: Props): ReactElement {
-  const direction = leftwards ? -1 : 1;
+export function SwipeArea({ onReply, children }: AreaProps): ReactElement {
+  const { tw } = useTheme();
+  const touched = useSharedValue<Touched | null>(null);
   const pulled = useSharedValue(0);
+  const swipe = useMemo(() => ({ touched, pulled }), [touched, pulled]);
   const pan = usePanGesture({
     enabled: onReply !== undefined,
-    activeOffsetX: STARTS_AT * direction,
+    activeOffsetX: [-STARTS_AT, STARTS_AT],
     failOffsetY: [-STARTS_AT, STARTS_AT],
     onUpdate: ({ translationX }) => {
       'worklet';
-      pulled.set(Math.min(FURTHEST, Math.max(0, translationX * direction)));
+      pulled.set(Math.min(FURTHEST, Math.max(0, translationX * (touched.get()?.direction ?? 0))));
     },
     onDeactivate: () => {
       'worklet';
-      if (onReply && pulled.get() >= REPLY_AT) scheduleOnRN(onReply);
-      pulled.set(withTiming(0));
+      const key = touched.get()?.key;
+      if (onReply && key && pulled.get() >= REPLY_AT) scheduleOnRN(onReply, key);
+      pulled.set(
+        withTiming(0, undefined, () => {
+          'worklet';
+          touched.set(null);
+        }),
+      );
     },
   });
+  return (
+    <SwipeContext value={swipe}>
+      <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
+        <View testID="thread" collapsable={false} style={tw`flex-1`}>
+          {children}
+        </View>
+      </GestureDetector>
+    </SwipeContext>
+  );
+}
+
+interface RowProps {
+  /** Null for a message that cannot be answered. */
+  messageKey: string | null;
+  leftwards: boolean;
+  children: ReactNode;
+}
+
+/** Only a finger swipes. A mouse that drags is selecting text. */
+export function SwipeRow({ messageKey: key, leftwards, children }: RowProps): ReactElement {
+  const swipe = useContext(SwipeContext);
+  if (!swipe) throw new Error('SwipeRow needs a SwipeArea');
+  const { touched, pulled } = swipe;
+  const direction = leftwards ? -1 : 1;
   const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: pulled.get() * direction }],
+    transform: [{ translateX: touched.get()?.key === key ? pulled.get() * direction : 0 }],
   }));
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
-      <Animated.View style={shifted}>{children}</Animated.View>
-    </GestureDetector>
+    <Animated.View
+      style={shifted}
+      onTouchStart={() => touched.set(key ? { key, direction } : null)}
+      onTouchEnd={() => pulled.get() === 0 && touched.set(null)}
+    >
+      {children}
+    </Animated.View>
   );
 }

@@ -13,10 +13,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
 import { useTheme } from '../../context/ThemeContext';
-import { Banner } from '../Banner';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { LoadingState } from '../States';
+import { Text } from '../Text';
 import { MessageRow, type RowActions } from './MessageRow';
+import { SwipeArea } from './SwipeToReply';
 
 /** Scrolled further back than this, the way down is offered. */
 const FAR_FROM_LATEST = 400;
@@ -37,7 +39,7 @@ interface Props extends RowActions {
 }
 
 /** Gifted Chat is only the list. The rows, the composer and the keyboard are handled outside it. */
-export function Thread({ thread, onLoadEarlier, ...row }: Props): ReactElement {
+export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const list: NonNullable<ShellProps['messagesContainerRef']> = useRef(null as never);
@@ -65,15 +67,16 @@ export function Thread({ thread, onLoadEarlier, ...row }: Props): ReactElement {
     hasEarlier || status === 'loading' ? (
       <LoadingState />
     ) : (
-      <Banner
-        icon={Lock}
-        text={t('conversation.intro')}
-        style={tw`mx-6 mt-4 max-w-form self-center`}
-      />
+      <View style={tw`max-w-80 items-center gap-1.5 self-center px-4 pt-6`}>
+        <Icon glyph={Lock} size={16} color="muted" />
+        <Text variant="hint" color="muted" style={tw`text-center`}>
+          {t('conversation.intro')}
+        </Text>
+      </View>
     );
 
   return (
-    <View testID="thread" style={tw`flex-1`}>
+    <SwipeArea onReply={onReply}>
       <GiftedChat<Entry>
         messages={entries}
         messagesContainerRef={list}
@@ -87,8 +90,9 @@ export function Thread({ thread, onLoadEarlier, ...row }: Props): ReactElement {
         listProps={{
           contentContainerStyle: tw`w-full max-w-thread self-center py-2`,
           ListFooterComponent: top,
-          initialNumToRender: 14,
-          windowSize: 5,
+          initialNumToRender: 10,
+          maxToRenderPerBatch: 3,
+          windowSize: 4,
           onEndReached: hasEarlier ? onLoadEarlier : undefined,
           onEndReachedThreshold: 2,
           onScroll: (event: unknown) =>
@@ -107,6 +111,6 @@ export function Thread({ thread, onLoadEarlier, ...row }: Props): ReactElement {
           />
         </View>
       )}
-    </View>
+    </SwipeArea>
   );
 }

@@ -22,7 +22,6 @@ export function ContactsScreen(): ReactElement {
       <PagedList
         query={useContactsByGroup(search)}
         keyOf={({ key }) => key}
-        kindOf={(entry) => ('group' in entry ? 'group' : 'contact')}
         renderItem={(entry) =>
           'group' in entry ? (
             <Caption text={entry.group.name} />

@@ -16,7 +16,7 @@ import { useEngine } from '../../context/EngineContext';
 import { useConfirm } from '../../context/PromptContext';
 import { useAction } from '../../hooks/useAction';
 import { useEndpoint, useEndpointMutation } from '../../hooks/useEndpoint';
-import { dayAndTime } from '../../utils/time';
+import { whenPhrase } from '../../utils/time';
 
 export function DeletionRequestScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.deletion' });
@@ -44,7 +44,7 @@ export function DeletionRequestScreen(): ReactElement {
               <Banner
                 tone="warning"
                 icon={Clock}
-                text={t('pending', { when: dayAndTime(request.requestedAt, engine.now()) })}
+                text={t('pending', { when: whenPhrase(request.requestedAt, engine.now()) })}
               />
               <Button
                 kind="secondary"

@@ -21,7 +21,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { useDevices } from '../../hooks/useViews';
-import { dayAndTime } from '../../utils/time';
+import { dayAndTime, whenPhrase } from '../../utils/time';
 
 const iconOf = ({ platform }: DeviceView): Glyph =>
   platform === 'android' || platform === 'ios' ? Smartphone : Monitor;
@@ -83,7 +83,7 @@ function LinkedDevice({ device, last, onChanged }: DeviceProps & { last: boolean
     await engine.devices.remove(device);
     if (!device.thisDevice) await onChanged();
   });
-  const when = dayAndTime(lastSeenAt ?? device.createdAt, engine.now());
+  const when = whenPhrase(lastSeenAt ?? device.createdAt, engine.now());
   const activity = t(lastSeenAt ? 'settings.devices.lastActive' : 'settings.devices.added', {
     when,
   });

@@ -29,7 +29,7 @@ function ProfileCard({ onPress }: { onPress: () => void }): ReactElement {
   const { tw } = useTheme();
   const { me } = useMembership();
   return (
-    <Touchable onPress={onPress} style={tw`flex-row items-center gap-4 p-4`}>
+    <Touchable onPress={onPress} style={tw`flex-row items-center gap-4 rounded-2xl px-5 py-4`}>
       <Avatar name={me.displayName} size={64} />
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="title" numberOfLines={2}>

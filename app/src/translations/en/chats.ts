@@ -21,7 +21,7 @@ export const chats = {
     nextWithCount: 'Next ({{count}})',
     name: 'Group name',
     create: 'Create group',
-    withPeople: 'You and {{names}}',
+    withPeople: 'You, {{names}}',
   },
   info: {
     title: 'Chat info',
