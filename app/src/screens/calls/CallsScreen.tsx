@@ -71,7 +71,6 @@ export function CallsScreen(): ReactElement {
       <List<HistoryEntry | OngoingCall>
         items={[...ongoing, ...(past ?? [])]}
         keyOf={({ callId }) => callId}
-        kindOf={(item) => ('joinedIds' in item ? 'ongoing' : 'past')}
         renderItem={(item) =>
           'joinedIds' in item ? <OngoingRow call={item} /> : <HistoryRow entry={item} />
         }
