@@ -57,7 +57,6 @@ test('calls: audio is back within 3 s of an address change, twice running', () =
     const quickTwice = () => gaps.length >= 2 && Math.max(...gaps.slice(-2)) < 3000;
     while (!quickTwice() && gaps.length < 8)
       gaps.push(await timeAddressChange(network!, alice, bob));
-    console.log(gaps);
     expect(quickTwice(), `gaps of ${gaps.join(', ')} ms`).toBe(true);
     await expectConversation(alice, bob);
   }));

@@ -54,6 +54,10 @@ function install({ tone, tones }: { tone: number; tones: number[] }): void {
     const hiss = new AudioBufferSourceNode(context, { buffer, loop: true });
     const voice = new GainNode(context, { gain: 0.25 });
     hum.connect(voice);
+    // A microphone in a silent room still delivers samples, which a node with no input does not.
+    const room = new ConstantSourceNode(context, { offset: 0 });
+    room.connect(voice);
+    room.start();
     hum.start();
     hiss.start();
     return { context, ears, hum, hiss, voice };

@@ -7,6 +7,8 @@ import type { Caller } from './stage.ts';
 /** Generous, since twelve browsers may share two cores. */
 const PATIENTLY = { timeout: 60_000, intervals: [50, 100, 200] };
 
+const RUNG_TOGETHER = 4;
+
 export const callScreen = ({ page }: Caller) => page.getByRole('dialog', { name: 'Active call' });
 export const ringScreen = ({ page }: Caller) => page.getByRole('dialog', { name: /^Incoming c/ });
 
@@ -14,7 +16,7 @@ async function ring({ page }: Caller, guests: Caller[]): Promise<void> {
   const search = page.getByRole('dialog').last().getByRole('searchbox');
   for (const { name } of guests) {
     // The list draws only the rows that fit.
-    if (guests.length > 3) await search.fill(name);
+    await search.fill(name);
     await choosePeople(page, [name]);
   }
   await button(page, /^Call \d+ (person|people)$/).click();
@@ -92,13 +94,17 @@ export const expectLinkReady = ({ page }: Caller) =>
     )
     .toEqual(['connected']);
 
-/** Everyone but the first answers, and all end up muted: twelve live microphones need more cores. */
+/** Brings the guests into a call in which all are muted: twelve live microphones need more cores. */
 export async function gatherMuted(host: Caller, guests: Caller[]): Promise<void> {
-  await dial(host, ...guests);
-  await toggleMute(host);
-  for (const guest of guests) {
-    await accept(guest);
-    await toggleMute(guest);
+  // A few at a time, so that a slow machine answers each before it stops ringing.
+  for (let first = 0; first < guests.length; first += RUNG_TOGETHER) {
+    const rung = guests.slice(first, first + RUNG_TOGETHER);
+    await (first === 0 ? dial : add)(host, ...rung);
+    if (first === 0) await toggleMute(host);
+    for (const guest of rung) {
+      await accept(guest);
+      await toggleMute(guest);
+    }
   }
 }
 
