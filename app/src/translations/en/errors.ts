@@ -22,6 +22,7 @@ export const errors = {
   rate_limited: 'Too many tries. Wait a little, then try again.',
   internal: 'The server had a problem. Try again.',
   unavailable: 'The server is not available just now. Try again shortly.',
+  tls_required: 'This server accepts only https:// connections.',
   storage_full: 'The server has no space left. Tell your admin.',
 
   invite_not_valid: 'Invite not valid',
@@ -48,6 +49,7 @@ export const errors = {
   members_in_conflict: 'Some of these people do not share a closed group with each other.',
   mailbox_full: 'They have too many of your messages waiting. Try again later.',
 
+  stale_preview: 'Someone else changed the workspace meanwhile. Review your change again.',
   last_admin: 'A workspace needs at least one active admin.',
   already_a_member: 'That person is already a member.',
   wrong_member_status: 'That member’s status has changed. Reload and try again.',
