@@ -56,14 +56,14 @@ async function deriveKeys(
 function chunked(
   chunkBytes: number,
   baseNonce: Uint8Array,
-  transform: (chunk: Uint8Array, nonce: Uint8Array) => Promise<Uint8Array>,
+  transform: (chunk: Uint8Array, nonce: Uint8Array) => Promise<Uint8Array[]>,
 ): FileCipher {
   let pending: Uint8Array = NO_BYTES;
   let count = 0;
   /** Stays false after a failure or `finish`, so that neither can be ignored. */
   let ready = true;
 
-  function next(chunk: Uint8Array): Promise<Uint8Array> {
+  function next(chunk: Uint8Array): Promise<Uint8Array[]> {
     const nonce = baseNonce.slice();
     // Four bytes number the chunks of 64 TiB.
     for (let at = NONCE_BYTES - 1, rest = count++; rest > 0; at--, rest >>>= 8) {
@@ -80,7 +80,7 @@ function chunked(
   return {
     async update(input) {
       begin();
-      const outputs: Promise<Uint8Array>[] = [];
+      const outputs: Promise<Uint8Array[]>[] = [];
       let offset = 0;
       while (pending.length + input.length - offset >= chunkBytes) {
         const part = input.subarray(offset, (offset += chunkBytes - pending.length));
@@ -90,11 +90,11 @@ function chunked(
       pending = concatBytes([pending, input.subarray(offset)]);
       const output = await Promise.all(outputs);
       ready = true;
-      return output;
+      return output.flat();
     },
     async finish() {
       begin();
-      return next(pending);
+      return concatBytes(await next(pending));
     },
   };
 }
@@ -108,7 +108,7 @@ export async function createFileEncryptor(
   const salt = primitives.randomBytes(SALT_BYTES);
   const { key, baseNonce, commitment } = await deriveKeys(primitives, fileKey, salt, context);
   const body = chunked(CHUNK_BYTES, baseNonce, (chunk, nonce) =>
-    primitives.aeadEncrypt(key, nonce, chunk, NO_BYTES),
+    primitives.aeadEncryptUnjoined(key, nonce, chunk),
   );
   const unsentHeader = [salt, commitment];
   return {
@@ -132,7 +132,7 @@ export async function createFileDecryptor(
     return chunked(CHUNK_BYTES + TAG_BYTES, baseNonce, async (chunk, nonce) => {
       const plaintext = await primitives.aeadDecrypt(key, nonce, chunk, NO_BYTES);
       ensure(plaintext, 'authentication_failed');
-      return plaintext;
+      return [plaintext];
     });
   }
 
@@ -157,6 +157,9 @@ export async function* throughCipher(
   cipher: FileCipher,
   input: AsyncIterable<Uint8Array>,
 ): AsyncIterable<Uint8Array> {
-  for await (const piece of input) yield* await cipher.update(piece);
+  for await (const piece of input) {
+    // Not `yield*`, which would wrap each item of the array in further promises.
+    for (const output of await cipher.update(piece)) yield output;
+  }
   yield await cipher.finish();
 }

@@ -46,6 +46,12 @@ export interface Primitives {
     plaintext: Uint8Array,
     associatedData: Uint8Array,
   ): Promise<Uint8Array>;
+  /** The bytes of `aeadEncrypt` without associated data, in the pieces that the platform makes. */
+  aeadEncryptUnjoined(
+    key: Uint8Array,
+    nonce: Uint8Array,
+    plaintext: Uint8Array,
+  ): Promise<Uint8Array[]>;
   aeadDecrypt(
     key: Uint8Array,
     nonce: Uint8Array,

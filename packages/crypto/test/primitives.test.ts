@@ -143,6 +143,7 @@ test('the adapters agree on generated input, given as views into larger buffers'
         await primitives.hmac('sha512', key, data),
         await primitives.hkdf(key, other, context, 64),
         await primitives.aeadEncrypt(key, nonce, data, context),
+        Buffer.concat(await primitives.aeadEncryptUnjoined(key, nonce, data)),
         await primitives.agree(key, await primitives.agreementPublicKey(other)),
         await primitives.signingPublicKey(key),
         await primitives.sign(key, data),

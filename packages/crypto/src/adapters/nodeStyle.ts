@@ -1,5 +1,5 @@
 /** Primitives over any module shaped like node:crypto: Node's own, or quick-crypto on a phone. */
-import { concatBytes, utf8 } from '../bytes.ts';
+import { concatBytes, NO_BYTES, utf8 } from '../bytes.ts';
 import { KEY_BYTES, PASSCODE_SCRYPT, TAG_BYTES } from '../primitives.ts';
 import type { HashName, Primitives } from '../primitives.ts';
 import { importOnce, isWorthVerifying, unlessZero } from './guards.ts';
@@ -95,6 +95,19 @@ export function createNodeStylePrimitives(crypto: NodeStyleCrypto): Primitives {
   const publicHalf = (key: KeyObject): Uint8Array =>
     plain(crypto.createPublicKey(key).export({ format: 'raw-public' }));
 
+  function bodyAndTag(
+    key: Uint8Array,
+    nonce: Uint8Array,
+    plaintext: Uint8Array,
+    associatedData: Uint8Array,
+  ): Uint8Array[] {
+    const cipher = crypto.createCipheriv('aes-256-gcm', key, nonce);
+    if (associatedData.length > 0) cipher.setAAD(associatedData);
+    const body = cipher.update(plaintext);
+    cipher.final();
+    return [body, cipher.getAuthTag()];
+  }
+
   return {
     randomBytes(length) {
       const bytes = new Uint8Array(length);
@@ -119,13 +132,8 @@ export function createNodeStylePrimitives(crypto: NodeStyleCrypto): Primitives {
         );
       }),
 
-    async aeadEncrypt(key, nonce, plaintext, associatedData) {
-      const cipher = crypto.createCipheriv('aes-256-gcm', key, nonce);
-      if (associatedData.length > 0) cipher.setAAD(associatedData);
-      const body = cipher.update(plaintext);
-      cipher.final();
-      return concatBytes([body, cipher.getAuthTag()]);
-    },
+    aeadEncrypt: async (...input) => concatBytes(bodyAndTag(...input)),
+    aeadEncryptUnjoined: async (...input) => bodyAndTag(...input, NO_BYTES).map(plain),
     async aeadDecrypt(key, nonce, ciphertext, associatedData) {
       // quick-crypto would accept a shorter tag, which is easier to forge.
       if (ciphertext.length < TAG_BYTES) return null;

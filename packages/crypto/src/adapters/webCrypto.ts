@@ -7,7 +7,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { ml_kem1024 as kem } from '@noble/post-quantum/ml-kem.js';
 import { fromBase64Url } from '@bulkhead/protocol/values';
-import { concatBytes, utf8 } from '../bytes.ts';
+import { concatBytes, NO_BYTES, utf8 } from '../bytes.ts';
 import { KEY_BYTES, PASSCODE_SCRYPT, type Primitives } from '../primitives.ts';
 import { importOnce, isWorthVerifying, unlessZero } from './guards.ts';
 
@@ -89,6 +89,7 @@ export const webPrimitives: Primitives = {
     scryptAsync(utf8(passcode.normalize('NFKC')), salt, { ...PASSCODE_SCRYPT, dkLen: KEY_BYTES }),
 
   aeadEncrypt: gcm('encrypt'),
+  aeadEncryptUnjoined: async (...input) => [await gcm('encrypt')(...input, NO_BYTES)],
   aeadDecrypt: (...input) => gcm('decrypt')(...input).catch(() => null),
 
   agreementPublicKey: (secret) => publicHalf(agreementKey(secret)),
