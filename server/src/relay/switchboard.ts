@@ -22,6 +22,16 @@ const RELAYED_IP = '203.0.113.1';
 const LOWEST_PORT = 1024;
 const PORT_COUNT = 65_536;
 
+const STUN_CLASS_BITS = 0x0110;
+/** Binding keeps a path open, and Send needs an allocation that a checked request made. */
+const ALLOWED_INDICATIONS = [0x0011, 0x0016];
+
+/** The library checks credentials on requests only, yet acts on any method sent as an indication. */
+function isCheckedOrHarmless([high = 0, low = 0]: Uint8Array): boolean {
+  const type = (high << 8) | low;
+  return (type & STUN_CLASS_BITS) === 0 || ALLOWED_INDICATIONS.includes(type);
+}
+
 interface Client {
   key: string;
   session: TurnSession;
@@ -57,7 +67,7 @@ export class Switchboard {
     if (packet.length > MAX_RELAYED_PACKET_BYTES) return;
     const key = `${source.ip} ${source.port}`;
     const known = this.#bySource.get(key) ?? this.#strangers.get(key);
-    if (!known && !wire.is_stun(packet)) return;
+    if (wire.is_stun(packet) ? !isCheckedOrHarmless(packet) : !known) return;
     const client = known ?? this.#greet(key, source);
     client.heardAt = this.#clock.now();
     client.session.message(packet);

@@ -140,11 +140,11 @@ test('an address left behind is freed, and one in use is kept', async () => {
   expect(relay.allocations()).toBe(1);
 });
 
-test('noise and unanswered challenges get no address and throw nothing', () => {
+test('noise and unanswered challenges get no address and throw nothing', async () => {
   const switchboard = new Switchboard('secret', systemClock, () => undefined);
   const request = () =>
     wire.encode_message({ method: 3, cls: wire.CLASS.REQUEST, attributes: [] }).buf;
-  fc.assert(
+  await fc.assert(
     fc.property(fc.uint8Array({ maxLength: 200 }), fc.boolean(), (noise, framed) => {
       const packet = Buffer.concat(framed ? [request(), noise] : [noise]);
       if (framed) packet.writeUInt16BE(noise.length, 2);
@@ -158,3 +158,19 @@ test('noise and unanswered challenges get no address and throw nothing', () => {
   expect(switchboard.allocations).toBe(0);
   expect(switchboard.strangers).toBe(MAX_RELAY_STRANGERS);
 });
+
+test.each(Object.entries(wire.CLASS))(
+  'an unsigned Allocate of class %s gets no address',
+  (_, cls) => {
+    const switchboard = new Switchboard('secret', systemClock, () => undefined);
+    const attributes = [
+      { type: wire.ATTR.REQUESTED_TRANSPORT, value: 17 },
+      { type: wire.ATTR.USERNAME, value: access('ada').username },
+    ];
+    switchboard.receive(wire.encode_message({ method: 3, cls, attributes }).buf, {
+      ip: '127.0.0.1',
+      port: 1,
+    });
+    expect(switchboard.allocations).toBe(0);
+  },
+);
