@@ -58,6 +58,8 @@ test('a further device waits for approval, gets new messages only, and is wiped 
   await expect(keyCode(alice)).toHaveText((await keyCode(tablet).textContent())!);
   await photograph(alice, 'devices');
   await button(alice, 'The digits match: approve').click();
+  await expect(shown(alice, 'Device approved')).toBeVisible();
+  await button(tablet, 'My other device shows these digits').click();
   await expect(tab(tablet, 'Chats')).toBeVisible();
 
   await send(bob, 'After the tablet');

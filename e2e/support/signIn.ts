@@ -26,7 +26,7 @@ export async function signInWithInvite(
   await tab(page, 'Settings').waitFor();
 }
 
-/** On a device that is new to the account. It ends waiting for approval. */
+/** On a device that is new to the account. It ends showing its link code. */
 export async function signInFurtherDevice(
   page: Page,
   server: { url: string; mail: Inbox },
@@ -38,12 +38,4 @@ export async function signInFurtherDevice(
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await button(page, 'Continue').click();
   await proveByPasscode(page, server.mail, email);
-}
-
-/** From Chats, and back to it. */
-export async function approveWaitingDevice(page: Page): Promise<void> {
-  await button(page, 'Review').click();
-  await button(page, 'The digits match: approve').click();
-  await page.getByText('Device approved').waitFor();
-  await button(page, 'Back').click();
 }

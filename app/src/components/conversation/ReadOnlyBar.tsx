@@ -3,8 +3,10 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
+import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isMyChannel } from '../../utils/chatText';
 import { mayBroadcast } from '../../utils/rights';
@@ -17,6 +19,9 @@ export function ReadOnlyBar({ chat }: { chat: ChatDetail }): ReactElement {
   const { t } = useTranslation();
   const { me } = useMembership();
   const navigation = useAppNavigation();
+  const engine = useEngine();
+  const rejoin = useAction(() => engine.chats.acceptRejoin(chat.id));
+  const showMembers = (): void => navigation.navigate('ChatInfo', { chatId: chat.id });
   return (
     <View style={tw`min-h-17 items-center justify-center gap-2 px-6 py-3`}>
       {isMyChannel(chat, me.id) && mayBroadcast(me) ? (
@@ -36,8 +41,19 @@ export function ReadOnlyBar({ chat }: { chat: ChatDetail }): ReactElement {
           compact
           kind="secondary"
           label={t('conversation.readOnly.manage')}
-          onPress={() => navigation.navigate('ChatInfo', { chatId: chat.id })}
+          onPress={showMembers}
         />
+      )}
+      {chat.readOnly === 'rejoined' && (
+        <View style={tw`flex-row flex-wrap justify-center gap-2`}>
+          <Button
+            compact
+            kind="secondary"
+            label={t('conversation.readOnly.checkMembers')}
+            onPress={showMembers}
+          />
+          <Button compact label={t('common.continue')} busy={rejoin.busy} onPress={rejoin.run} />
+        </View>
       )}
     </View>
   );

@@ -1,7 +1,11 @@
 /** One gesture serves the whole thread, because setting one up per row makes scrolling stutter. */
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -38,26 +42,31 @@ export function SwipeArea({ onReply, children }: AreaProps): ReactElement {
   const touched = useSharedValue<Touched | null>(null);
   const pulled = useSharedValue(0);
   const swipe = useMemo(() => ({ touched, pulled }), [touched, pulled]);
-  const pan = usePanGesture({
-    enabled: onReply !== undefined,
-    activeOffsetX: [-STARTS_AT, STARTS_AT],
-    failOffsetY: [-STARTS_AT, STARTS_AT],
-    onUpdate: ({ translationX }) => {
-      'worklet';
-      pulled.set(Math.min(FURTHEST, Math.max(0, translationX * (touched.get()?.direction ?? 0))));
-    },
-    onDeactivate: () => {
-      'worklet';
-      const key = touched.get()?.key;
-      if (onReply && key && pulled.get() >= REPLY_AT) scheduleOnRN(onReply, key);
-      pulled.set(
-        withTiming(0, undefined, () => {
-          'worklet';
-          touched.set(null);
-        }),
-      );
-    },
-  });
+  // A new configuration forces a style pass in a browser, so it must not come with each message.
+  const config = useMemo<PanGestureConfig>(
+    () => ({
+      enabled: onReply !== undefined,
+      activeOffsetX: [-STARTS_AT, STARTS_AT],
+      failOffsetY: [-STARTS_AT, STARTS_AT],
+      onUpdate: ({ translationX }) => {
+        'worklet';
+        pulled.set(Math.min(FURTHEST, Math.max(0, translationX * (touched.get()?.direction ?? 0))));
+      },
+      onDeactivate: () => {
+        'worklet';
+        const key = touched.get()?.key;
+        if (onReply && key && pulled.get() >= REPLY_AT) scheduleOnRN(onReply, key);
+        pulled.set(
+          withTiming(0, undefined, () => {
+            'worklet';
+            touched.set(null);
+          }),
+        );
+      },
+    }),
+    [onReply, touched, pulled],
+  );
+  const pan = usePanGesture(config);
   return (
     <SwipeContext value={swipe}>
       <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">

@@ -43,6 +43,7 @@ export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): React
   const { tw } = useTheme();
   const { t } = useTranslation();
   const list: NonNullable<ShellProps['messagesContainerRef']> = useRef(null as never);
+  const offset = useRef(0);
   const [farBack, setFarBack] = useState(false);
   const { messages, hasEarlier, status } = thread;
   const entries = useMemo(
@@ -60,7 +61,8 @@ export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): React
 
   const justWritten = messages[0]?.state === 'sending' ? messages[0].key : null;
   useEffect(() => {
-    if (justWritten) list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (justWritten && offset.current > 0)
+      list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [justWritten]);
 
   const top =
@@ -80,25 +82,25 @@ export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): React
       <GiftedChat<Entry>
         messages={entries}
         messagesContainerRef={list}
-        renderMessage={({ currentMessage: { view, earlier } }) => (
-          <MessageRow {...row} message={view} earlier={earlier} />
-        )}
         renderInputToolbar={nothing}
         renderFooter={nothing}
         isDayAnimationEnabled={false}
         keyboardAvoidingViewProps={{ enabled: false }}
         listProps={{
           contentContainerStyle: tw`w-full max-w-thread self-center py-2`,
+          renderItem: ({ item }) => (
+            <MessageRow {...row} message={item.view} earlier={item.earlier} />
+          ),
           ListFooterComponent: top,
           initialNumToRender: 10,
           maxToRenderPerBatch: 3,
           windowSize: 4,
           onEndReached: hasEarlier ? onLoadEarlier : undefined,
           onEndReachedThreshold: 2,
-          onScroll: (event: unknown) =>
-            setFarBack(
-              (event as { contentOffset: { y: number } }).contentOffset.y > FAR_FROM_LATEST,
-            ),
+          onScroll: (event: unknown) => {
+            offset.current = (event as { contentOffset: { y: number } }).contentOffset.y;
+            setFarBack(offset.current > FAR_FROM_LATEST);
+          },
         }}
       />
       {farBack && (

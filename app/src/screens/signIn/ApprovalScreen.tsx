@@ -1,3 +1,4 @@
+import type { AccountState } from '@bulkhead/client';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -9,10 +10,15 @@ import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 
-export function ApprovalScreen({ code, qr }: { code: string; qr: string }): ReactElement {
+interface Props {
+  state: Extract<AccountState, { status: 'awaiting_approval' }>;
+}
+
+export function ApprovalScreen({ state }: Props): ReactElement {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const { account } = useEngine();
+  const confirm = useAction(() => account.confirmLink());
   const cancel = useAction(() => account.signOut());
   return (
     <WelcomeFrame
@@ -33,13 +39,17 @@ export function ApprovalScreen({ code, qr }: { code: string; qr: string }): Reac
         </>
       }
     >
-      <KeyCode digits={code} qr={qr} columns={3} />
-      <View style={tw`flex-row items-center justify-center gap-2`}>
-        <ActivityIndicator aria-hidden color={colors.warning} />
-        <Text variant="caption" color="warning">
-          {t('signIn.approval.waiting')}
-        </Text>
-      </View>
+      <KeyCode digits={state.linkCode} qr={state.linkQr} columns={3} />
+      {state.confirmed ? (
+        <View style={tw`flex-row items-center justify-center gap-2`}>
+          <ActivityIndicator aria-hidden color={colors.warning} />
+          <Text variant="caption" color="warning">
+            {t('signIn.approval.waiting')}
+          </Text>
+        </View>
+      ) : (
+        <Button label={t('signIn.approval.confirm')} busy={confirm.busy} onPress={confirm.run} />
+      )}
     </WelcomeFrame>
   );
 }

@@ -9,8 +9,7 @@ import { WorkspaceScreen } from './WorkspaceScreen';
 export function WelcomeScreen(): ReactElement {
   const account = useAppSelector(({ session }) => session.account);
   const invitation = useAppSelector(({ session }) => session.invitation);
-  if (account?.status === 'awaiting_approval')
-    return <ApprovalScreen code={account.linkCode} qr={account.linkQr} />;
+  if (account?.status === 'awaiting_approval') return <ApprovalScreen state={account} />;
   if (invitation) return <InvitationScreen key={invitation.invite} invitation={invitation} />;
   if (account?.status === 'signed_out') return <SignInScreen account={account} />;
   return <WorkspaceScreen />;

@@ -56,6 +56,9 @@ export const conversation = {
     broadcast: 'This is a broadcast channel. Replies are off.',
     roster_refused:
       'This chat is paused, because its member list could not be verified. Tell your admin.',
+    rejoined:
+      'You were added back by someone who was not a manager when you left. Check the members before you write.',
+    checkMembers: 'Check members',
     manage: 'Manage members',
   },
   trust: {

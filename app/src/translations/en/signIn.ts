@@ -40,7 +40,8 @@ export const signIn = {
   approval: {
     title: 'Approve this device',
     subtitle:
-      'On a device that you already use, open Settings, then Linked devices. Approve only if it shows these digits.',
+      'On a device that you already use, open Settings, then Linked devices. If it shows these digits, confirm here and approve there.',
+    confirm: 'My other device shows these digits',
     waiting: 'Waiting for approval',
     noDevice: 'No other device? Ask your admin for a new invite.',
   },
