@@ -48,7 +48,7 @@ const standingOf = (device: Pick<SignedIn, 'call'>) =>
   outcomeOf(device.call(accounts.getDeviceStatus));
 
 describe('a further device', () => {
-  test('may only read its status, upload prekeys and cancel until it is approved', async () => {
+  test('may only read its status, upload prekeys, recover and cancel until it is approved', async () => {
     const { phone, signIn } = await bobWithPhone();
     const tablet = await signIn();
     expect(await tablet.call(accounts.getDeviceStatus)).toEqual({
@@ -64,7 +64,7 @@ describe('a further device', () => {
       const { code } = (await (await tablet.fetch(endpoint)).json()) as { code?: string };
       if (code !== 'approval_required') open.push(`${endpoint.method} ${endpoint.path}`);
     }
-    expect(open).toEqual(['GET /device', 'PUT /prekeys']);
+    expect(open).toEqual(['GET /device', 'PUT /prekeys', 'GET /recovery', 'PUT /recovery/chain']);
 
     await tablet.call(accounts.signOut);
     expect(await standingOf(tablet)).toBe('unauthenticated');

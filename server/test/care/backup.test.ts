@@ -2,11 +2,12 @@ import { appendFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { removeFromRoster } from '@bulkhead/crypto';
+import { generateDeviceKeys, removeFromRoster } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import { RECOVERY_WINDOW_MS } from '@bulkhead/protocol/limits/restore';
 import { restoreChain, restoreMessage, restoreRosters } from '@bulkhead/protocol/restore';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { admitDevice } from '../../src/devices/enrolment.ts';
 import { issueToken } from '../../src/devices/tokens.ts';
 import {
   between,
@@ -177,6 +178,22 @@ test('recovery lets nobody cross a wall, revive a message, unseat a manager or t
   expect(await outcomeOf(bob.call(restoreChain, { body: { chain, revoked: [] } }))).toBe(
     'forbidden',
   );
+
+  const keys = await generateDeviceKeys(nodePrimitives);
+  const token = await server.services.database.write(workspace.id, async (write) => {
+    const person = (await server.services.walls.inWrite(write)).people.get(carol.userId)!;
+    await admitDevice(server.services, write, person, {
+      id: keys.id,
+      keys,
+      name: 'Unapproved',
+      platform: 'node',
+    });
+    return issueToken(write, { userId: carol.userId, deviceId: keys.id });
+  });
+  const revoked = [{ deviceId: carol.deviceId, chainLength: 1 }];
+  const takeover = apiAt(server.url, token).call(restoreChain, { body: { chain, revoked } });
+  expect(await outcomeOf(takeover)).toBe('forbidden');
+  await signedInAgain(server, carol);
 
   await server.advance(RECOVERY_WINDOW_MS);
   const late = bob.socket.request(restoreRosters, { chatId: roster.chatId, entries });

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import type { Environment } from '../../src/config/config.ts';
 
 export const CLI_FILE = join(import.meta.dirname, '../../src/cli/main.ts');
+/** Compiling is most of what a command costs. */
+const NODE_COMPILE_CACHE = join(import.meta.dirname, '../../../.cache/node');
 
 /** Runs `bulkhead …` with only these settings, such as a test server's `place.env`. */
 export const runCli = (
@@ -13,7 +15,7 @@ export const runCli = (
     execFile(
       process.execPath,
       [CLI_FILE, ...args],
-      { env, maxBuffer: Infinity },
+      { env: { NODE_COMPILE_CACHE, ...env }, maxBuffer: Infinity },
       (error, stdout, stderr) =>
         resolve({ code: error ? Number(error.code ?? 1) : 0, stdout, stderr }),
     );
