@@ -45,6 +45,8 @@ export interface AccountApi {
   requestPasscode(identifier: SignInIdentifier): Promise<void>;
   /** Moves to `active`, or to `awaiting_approval` and by itself onwards from there. */
   signIn(identifier: SignInIdentifier, proof: SignInProof): Promise<void>;
+  /** The member's word that the approving device shows the same link code. */
+  confirmLink(): Promise<void>;
   addPasskey(passkeys: Passkeys): Promise<void>;
   rename(displayName: string): Promise<void>;
   /** Reads branding, policy and profile again. An admin-only browser has no socket to tell it. */
@@ -106,6 +108,8 @@ export interface ChatsApi {
   removeMember(chatId: string, userId: string): Promise<void>;
   makeManager(chatId: string, userId: string): Promise<void>;
   leave(chatId: string): Promise<void>;
+  /** Ends the `rejoined` state, once the member has checked who is in the group. */
+  acceptRejoin(chatId: string): Promise<void>;
   rename(chatId: string, title: string): Promise<void>;
   setRetention(chatId: string, retention: RetentionSeconds): Promise<void>;
 

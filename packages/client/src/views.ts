@@ -22,7 +22,13 @@ export type AccountState =
       reason: SignOutReason | null;
     }
   /** `linkCode` is the 30 digits that the approving device shows too. */
-  | { status: 'awaiting_approval'; workspace: Workspace; linkCode: string; linkQr: string }
+  | {
+      status: 'awaiting_approval';
+      workspace: Workspace;
+      linkCode: string;
+      linkQr: string;
+      confirmed: boolean;
+    }
   /** `adminOnly`: policy keeps this browser to the Admin tab, and it has no chats or calls. */
   | ({ status: 'active'; deviceId: string; adminOnly: boolean } & Membership);
 
@@ -127,8 +133,8 @@ export interface ChatSummary {
   activeAt: number;
   /** With the policy applied. */
   retentionSeconds: RetentionSeconds;
-  /** Why there is no composer. `left` covers removal. */
-  readOnly: FrozenReason | 'left' | 'broadcast' | 'roster_refused' | null;
+  /** Why there is no composer. `left` covers removal. `rejoined`: added back by someone unknown as a manager. */
+  readOnly: FrozenReason | 'left' | 'broadcast' | 'roster_refused' | 'rejoined' | null;
 }
 
 export interface ChatDetail extends ChatSummary {

@@ -106,6 +106,36 @@ describe('a timed message', () => {
     expect(bob.chats.list.get()[0]!.unread).toBe(0);
   });
 
+  it('expires while its member is suspended, and the rest goes when they are removed', async () => {
+    const { world, workspace, alice, bob, chatId } = await timedChat(null);
+    await alice.say(chatId, 'untimed');
+    await alice.chats.setRetention(chatId, 300);
+    await alice.say(chatId, 'offer 4.2m');
+    await bob.sees(chatId, 'offer 4.2m');
+    const id = bob.userId;
+    await workspace.change({ type: 'person.update', id, status: 'suspended' });
+    await when(bob.engine.account.state, ({ status }) => status === 'signed_out');
+    await world.advance(5 * MINUTE);
+    await expect.poll(() => storeHolds(bob, '4.2m')).toBe(false);
+    expect(await storeHolds(bob, 'untimed')).toBe(true);
+
+    await workspace.change({ type: 'person.update', id, status: 'removed' });
+    await bob.restart();
+    await expect.poll(() => storeHolds(bob, 'untimed')).toBe(false);
+  });
+
+  it('has the same deadline on both sides when its reply is lost and the timer changes', async () => {
+    const { alice, bob, chatId } = await timedChat(null);
+    alice.wire.inbound = (frame) => (frame.event === 'reply' ? [] : [frame]);
+    await alice.chats.send(chatId, { text: 'untimed' });
+    await bob.sees(chatId, 'untimed');
+    await bob.chats.setRetention(chatId, 300);
+    alice.wire.inbound = null;
+    await alice.restart();
+    const sent = await alice.sees(chatId, ({ state }) => state === 'delivered');
+    expect(sent.expiresAt).toBeNull();
+  });
+
   it('keeps the timer that it was written under, and obeys the policy', async () => {
     const { workspace, alice, bob, chatId } = await timedChat();
     await bob.sees(chatId, isNotice('retention'));
@@ -148,6 +178,18 @@ describe('deleting for everyone', () => {
       expect(await storeHolds(device, 'mistake')).toBe(false);
       expect(device.chats.list.get()[0]!.unread).toBe(0);
     }
+  });
+
+  it('is still carried out after signing out and in again', async () => {
+    const { world, workspace, alice, bob, chatId } = await timedChat(null);
+    const { key } = await alice.say(chatId, 'mistake');
+    alice.wire.setOnline(false);
+    await alice.chats.deleteForEveryone(key);
+    await alice.engine.account.signOut();
+    alice.wire.setOnline(true);
+    const { email } = workspace.people.alice;
+    await world.signIn(alice, { email }, email);
+    await tombstone(bob, chatId);
   });
 
   it('names the admin who deleted it, where policy allows that', async () => {

@@ -1,4 +1,5 @@
 import type { CallView } from '@bulkhead/client/calls/index';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,20 @@ export function EncryptionBadge({ onPress }: { onPress: () => void }): ReactElem
         </Text>
       </View>
     </Touchable>
+  );
+}
+
+export function KeyChangeWarning({ userId }: { userId: string }): ReactElement {
+  const { tw } = useTheme();
+  const { t } = useTranslation();
+  const name = nameOf(usePerson(userId));
+  return (
+    <Banner
+      tone="warning"
+      icon={ShieldAlert}
+      text={t('calls.encryption.warning', { name })}
+      style={tw`mt-3 w-full max-w-96`}
+    />
   );
 }
 

@@ -13,7 +13,7 @@ import { AudioRouteControl } from '../../components/calls/AudioRouteControl';
 import { CallClock } from '../../components/calls/CallClock';
 import { CallControl } from '../../components/calls/CallControl';
 import { CallAvatar, CallSurface } from '../../components/calls/CallSurface';
-import { EncryptionBadge } from '../../components/calls/Encryption';
+import { EncryptionBadge, KeyChangeWarning } from '../../components/calls/Encryption';
 import {
   CallNote,
   ParticipantGrid,
@@ -98,6 +98,9 @@ export function ActiveCallScreen({ call, onMinimise, onOpenSheet }: Props): Reac
           ))}
         </View>
         {conference && <ParticipantGrid call={call} />}
+        {call.keyChangedIds.map((userId) => (
+          <KeyChangeWarning key={userId} userId={userId} />
+        ))}
       </ScrollView>
       <View style={tw`w-full max-w-form flex-row justify-evenly self-center px-3 pb-8 pt-3`}>
         <CallControl

@@ -14,6 +14,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { CallControl } from '../../components/calls/CallControl';
 import { CallAvatar, CallSurface } from '../../components/calls/CallSurface';
+import { KeyChangeWarning } from '../../components/calls/Encryption';
 import { useCallTitle } from '../../components/calls/useCalls';
 import { participantIds } from '../../components/calls/wording';
 import { Icon } from '../../components/Icon';
@@ -69,6 +70,9 @@ export function IncomingCallScreen({ call }: { call: CallView }): ReactElement {
           <Animated.View style={[tw`mt-7 rounded-full bg-white/15 p-3`, pulse]}>
             <CallAvatar title={title} conference={call.conference} size={120} />
           </Animated.View>
+          {call.keyChangedIds.map((userId) => (
+            <KeyChangeWarning key={userId} userId={userId} />
+          ))}
         </ScrollView>
         <View style={tw`flex-row justify-center gap-18 pb-14 pt-4`}>
           <CallControl

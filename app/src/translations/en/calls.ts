@@ -58,6 +58,8 @@ export const calls = {
     personVerified: 'Safety number verified',
     personUnverified: 'Safety number not verified',
     keyChanged: 'Safety number changed',
+    warning:
+      'Your safety number with {{name}} has changed. Verify it before you say anything private.',
   },
   ended: {
     hung_up: 'Call ended',

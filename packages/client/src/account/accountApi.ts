@@ -25,8 +25,8 @@ export function createAccountApi(core: Core, keeper: AccountKeeper): AccountApi 
       (each) => each?.workspaceId === id && each.email === email.trim().toLowerCase(),
     );
     try {
-      const device = held?.device ?? (await generateDeviceKeys(primitives));
-      return await signInWithEmail(core, code, email, proof, device);
+      const keys = held ?? { device: await generateDeviceKeys(primitives), createdIdentity: null };
+      return await signInWithEmail(core, code, email, proof, keys);
     } catch (error) {
       if (!held || !isRefusal(error, 'device_revoked', 'device_keys_used', 'account_removed')) {
         throw error;
@@ -70,6 +70,7 @@ export function createAccountApi(core: Core, keeper: AccountKeeper): AccountApi 
           ));
       await keeper.begin(reply);
     },
+    confirmLink: () => keeper.confirmLink(),
     async addPasskey(passkeys) {
       const { challenge, passkeyOptions } = await api.call(accounts.startPasskeyCreation);
       const registration = passkeyRegistration.parse(await passkeys.create(passkeyOptions));

@@ -3,6 +3,7 @@ import {
   deviceIdOf,
   isCryptoError,
   linkCode,
+  liveDevices,
   type ChainChange,
   type ChainState,
   type ChainStep,
@@ -63,8 +64,9 @@ export function createDevicesApi(
       await directory.refresh([me.userId]);
       const { chain, revoked } = await myself();
       try {
-        await submit(await appendToChain(primitives, chain, me.device, change, revoked));
-        return;
+        const step = await appendToChain(primitives, chain, me.device, change, revoked);
+        await submit(step);
+        return await directory.pinOwnEntry(step);
       } catch (error) {
         if (isCryptoError(error, 'too_many_devices')) throw new Refusal('too_many_devices');
         if (!isRefusal(error, 'stale_chain', 'stale_mailbox') || attempt === ATTEMPTS) throw error;
@@ -74,7 +76,24 @@ export function createDevicesApi(
   }
 
   return {
-    list: async () => Promise.all((await api.call(listDevices)).devices.map(viewOf)),
+    async list() {
+      const { devices } = await api.call(listDevices);
+      await directory.refresh([me.userId]);
+      const { chain, revoked } = await myself();
+      // A device that the server leaves off its list must still be there to revoke.
+      const unlisted = liveDevices(chain, revoked)
+        .filter(({ id }) => !devices.some((device) => device.id === id))
+        .map(({ id, ...keys }): LinkedDevice => ({
+          id,
+          name: id,
+          platform: 'node',
+          status: 'active',
+          keys,
+          createdAt: 0,
+          lastSeenAt: null,
+        }));
+      return Promise.all([...devices, ...unlisted].map(viewOf));
+    },
 
     async approve({ keys }) {
       await extendChain({ kind: 'add', device: keys }, async ({ entry, state }) => {
@@ -83,7 +102,6 @@ export function createDevicesApi(
         const body = { entry, ...(await packHandover(context, added)) };
         await api.call(approveDevice, { params: { deviceId: added.id }, body });
       });
-      await directory.refresh([me.userId]);
     },
 
     async remove({ id: deviceId, status }) {
@@ -92,7 +110,7 @@ export function createDevicesApi(
       await extendChain({ kind: 'revoke', deviceId }, ({ entry }) =>
         api.call(revokeDevice, { params, body: { entry } }),
       );
-      await (deviceId === me.deviceId ? onSelfRevoked() : directory.refresh([me.userId]));
+      if (deviceId === me.deviceId) await onSelfRevoked();
     },
   };
 }

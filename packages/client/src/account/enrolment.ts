@@ -19,7 +19,7 @@ export const isEnrolled = async ({ store }: Core): Promise<boolean> =>
 export async function enrol(
   core: Core,
   me: Self,
-  { linkedTo, signedIn }: AccountRecord,
+  { keyring, linkedTo, linkConfirmed, signedIn }: AccountRecord,
 ): Promise<Enrolment> {
   const { primitives, store, api } = core;
   if (await isEnrolled(core)) {
@@ -29,13 +29,17 @@ export async function enrol(
   // First, because the approving device needs a prekey to encrypt the handover.
   if (!(await hasUploadedPrekeys(core))) await replenishPrekeys(core, me.device, { onServer: 0 });
   const { status, identityKey, chain: entries, hasHandover } = await api.call(getDeviceStatus);
-  if (status === 'pending' && identityKey) return { enrolled: false, identityKey };
+  const createdIdentity = keyring?.createdIdentity;
+  const mustWait = !createdIdentity && (status === 'pending' || !linkConfirmed);
+  if (mustWait && identityKey) return { enrolled: false, identityKey };
 
   const chain = await verifyChain(primitives, me, entries);
   const own = liveDevices(chain).find(({ id }) => id === me.deviceId);
-  const isFirstDevice = own?.addedAt === 0;
-  const wasApproved = own && hasHandover && linkedTo && equalBytes(linkedTo, chain.identityKey);
-  if (!isFirstDevice && !wasApproved) throw new UntrustedKeys(me.userId, 'refused');
+  // Anyone can sign a chain that names this device's public keys, so its root must be a known key.
+  const root = createdIdentity ?? linkedTo;
+  const isFirstDevice = Boolean(createdIdentity);
+  const isMine = own && root && equalBytes(root, chain.identityKey);
+  if (!isMine || !(isFirstDevice || hasHandover)) throw new UntrustedKeys(me.userId, 'refused');
 
   const left = isFirstDevice ? null : await api.call(getHandover);
   await store.transact(async (transaction) => {

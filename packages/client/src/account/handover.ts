@@ -13,6 +13,7 @@ import { mailboxState } from '../inbox/inbox.ts';
 import { openFrom, sealFor } from '../sessions/sessions.ts';
 import { STORE_VERSION } from '../store/openStore.ts';
 import type { Transaction } from '../store/transaction.ts';
+import { CHECKS_OF_GRACE } from '../trust/mailChecks.ts';
 import { people, type PersonRow } from '../trust/personRow.ts';
 
 interface Contents {
@@ -67,7 +68,11 @@ export async function applyHandover(
   ) as Contents;
   if (contents.storeVersion !== STORE_VERSION) throw new UntrustedKeys(me.userId, 'refused');
 
-  for (const [userId, person] of contents.people) transaction.put(people, userId, person);
+  for (const [userId, person] of contents.people) {
+    // No device that was already revoked can have written to this one.
+    const revoked = person.revoked.map((each) => ({ ...each, pinnedAtCheck: -CHECKS_OF_GRACE }));
+    transaction.put(people, userId, { ...person, revoked });
+  }
   for (const [chatId, roster] of contents.rosters) transaction.put(rosters, chatId, roster);
   for (const [chatId, chat] of contents.chats) {
     transaction.put(chats, chatId, {

@@ -7,8 +7,10 @@ import { isPassing, type SessionEndCode } from '../connection/refusals.ts';
 import type { Core, Self } from '../context.ts';
 import { UntrustedKeys } from '../errors.ts';
 import { Signal } from '../observable.ts';
+import { DELETION_JOBS } from '../outbox/jobs.ts';
 import { startSignedIn, type SignedIn } from '../signedIn.ts';
 import { HISTORY_PREFIX, KEPT_PREFIX } from '../store/table.ts';
+import { Turns } from '../turns.ts';
 import type { AccountState, ConnectionState, SignOutReason } from '../views.ts';
 import { enrol } from './enrolment.ts';
 import {
@@ -20,9 +22,11 @@ import {
   type AccountRecord,
   type SavedSession,
 } from './records.ts';
+import { watchWhileSignedOut } from './signedOutWatch.ts';
 import type { SignInReply } from './signIn.ts';
 
 const APPROVAL_POLL_MS = 1500;
+const NO_KEYS = { keyring: null, linkedTo: null, linkConfirmed: false };
 
 export class AccountKeeper {
   readonly state = new Signal<AccountState>({ status: 'no_workspace' });
@@ -32,7 +36,7 @@ export class AccountKeeper {
   /** The latest one. It outlives sign-out, so that screens on their way out can still read it. */
   signedIn: SignedIn | null = null;
   readonly #core: Core;
-  #lastTurn: Promise<unknown> = Promise.resolve();
+  readonly #turns = new Turns();
   #membership: Signal<Membership> | undefined;
   #stop: (() => void) | undefined;
 
@@ -41,7 +45,7 @@ export class AccountKeeper {
   }
 
   open(): Promise<void> {
-    return this.#inTurn(async () => {
+    return this.#turns.take(async () => {
       const { store, platform } = this.#core;
       this.record = (await store.get(accountRecord, 'account')) ?? NO_ACCOUNT;
       this.session = this.record.signedIn && (await readSession(platform.secrets));
@@ -53,7 +57,7 @@ export class AccountKeeper {
   }
 
   close(): Promise<void> {
-    return this.#inTurn(async () => {
+    return this.#turns.take(async () => {
       this.#halt();
       this.session = null;
     });
@@ -61,26 +65,27 @@ export class AccountKeeper {
 
   /** For changes that need no session to start or stop. */
   amend(change: Partial<AccountRecord>): Promise<void> {
-    return this.#inTurn(async () => {
+    return this.#turns.take(async () => {
       await this.#save(change);
       if (!this.session) this.#showSignedOut();
     });
   }
 
-  begin({ token, device, status, membership }: SignInReply): Promise<void> {
-    return this.#inTurn(async () => {
+  begin({ token, device, createdIdentity, status, membership }: SignInReply): Promise<void> {
+    return this.#turns.take(async () => {
       const { workspace, keyring } = this.record;
       if (!workspace) return;
       this.#halt();
       if (keyring && keyring.device.id !== device.id) {
-        await this.#save({ keyring: null, linkedTo: null, erasing: 'everything' });
+        await this.#save({ ...NO_KEYS, erasing: 'everything' });
         await this.#finishErasing();
       }
       const { id: userId, email } = membership.me;
       this.session = { token, serverBaseUrl: workspace.serverBaseUrl };
       await saveSession(this.#core.platform.secrets, this.session);
       await this.#save({
-        keyring: { device, workspaceId: workspace.id, userId, email },
+        keyring: { device, createdIdentity, workspaceId: workspace.id, userId, email },
+        voided: null,
         unconfirmed: null,
         signedIn: { status, membership },
         reason: null,
@@ -89,9 +94,20 @@ export class AccountKeeper {
     });
   }
 
+  confirmLink(): Promise<void> {
+    return this.#turns.take(async () => {
+      const state = this.state.get();
+      if (state.status !== 'awaiting_approval') return;
+      await this.#save({ linkConfirmed: true });
+      this.state.set({ ...state, confirmed: true });
+      this.#halt();
+      await this.#resume();
+    });
+  }
+
   /** The server ended the session that `token` names. */
   ended(code: SessionEndCode, token: string): Promise<void> {
-    return this.#inTurn(async () => {
+    return this.#turns.take(async () => {
       if (token !== this.session?.token) return;
       const declined = code === 'unauthenticated' && this.record.signedIn?.status === 'pending';
       const gone = declined || code === 'account_removed' || code === 'device_revoked';
@@ -101,13 +117,13 @@ export class AccountKeeper {
 
   /** Only a device in the chain has keys worth keeping. */
   signOut(): Promise<void> {
-    return this.#inTurn(() =>
+    return this.#turns.take(() =>
       this.#leave(null, this.record.signedIn?.status === 'active' ? 'history' : 'everything'),
     );
   }
 
   forgetKeys(reason: SignOutReason | null): Promise<void> {
-    return this.#inTurn(() => this.#leave(reason, 'everything'));
+    return this.#turns.take(() => this.#leave(reason, 'everything'));
   }
 
   /** Shown at once, because a new policy must bind before the next frame is handled. */
@@ -117,7 +133,7 @@ export class AccountKeeper {
     if (JSON.stringify(membership) === JSON.stringify(this.#membership?.get())) return;
     this.#membership?.set(membership);
     this.state.set({ ...state, ...membership });
-    const saving = this.#inTurn(async () => {
+    const saving = this.#turns.take(async () => {
       const { signedIn, workspace } = this.record;
       if (!signedIn || !workspace) return;
       await this.#save({
@@ -126,12 +142,6 @@ export class AccountKeeper {
       });
     });
     saving.catch((error: unknown) => this.#core.platform.reportFault(error));
-  }
-
-  #inTurn(work: () => Promise<void>): Promise<void> {
-    const turn = this.#lastTurn.then(work);
-    this.#lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   async #save(change: Partial<AccountRecord>): Promise<void> {
@@ -150,18 +160,23 @@ export class AccountKeeper {
 
   async #leave(reason: SignOutReason | null, erasing: AccountRecord['erasing']): Promise<void> {
     this.#halt();
+    const voided = erasing ? null : this.session;
     this.session = null;
-    const keys = erasing === 'everything' && { keyring: null, linkedTo: null };
-    await this.#save({ signedIn: null, reason, erasing, ...keys });
+    const keys = erasing === 'everything' && NO_KEYS;
+    await this.#save({ signedIn: null, reason, erasing, voided, ...keys });
     await saveSession(this.#core.platform.secrets, null);
     await this.#finishErasing();
-    this.#showSignedOut();
+    await this.#resume();
   }
 
   async #finishErasing(): Promise<void> {
     const { store, platform } = this.#core;
     if (!this.record.erasing) return;
-    await store.erase(HISTORY_PREFIX);
+    // A deletion that has not left yet holds only ids, and the other side is still owed it.
+    await store.erase(
+      HISTORY_PREFIX,
+      this.record.erasing === 'history' ? DELETION_JOBS : undefined,
+    );
     if (this.record.erasing === 'everything') await store.erase(KEPT_PREFIX);
     await store.transact(async (transaction) => {
       for (const [id, chat] of await transaction.range(chats)) {
@@ -181,8 +196,12 @@ export class AccountKeeper {
   }
 
   async #resume(): Promise<void> {
-    const { keyring, signedIn } = this.record;
+    const { keyring, signedIn, voided } = this.record;
     const { session } = this;
+    if (!session && voided) {
+      const { platform } = this.#core;
+      this.#stop = await watchWhileSignedOut(platform, voided, (reason) => this.forgetKeys(reason));
+    }
     if (!session || !keyring || !signedIn) return this.#showSignedOut();
     const me = selfOf(keyring);
     const adminOnly = signedIn.status === 'console';
@@ -223,7 +242,7 @@ export class AccountKeeper {
     }
     await this.#showLinkCode(me);
     this.#stop = platform.clock.after(APPROVAL_POLL_MS, () => {
-      const next = this.#inTurn(async () =>
+      const next = this.#turns.take(async () =>
         this.session === session ? this.#resume() : undefined,
       );
       next.catch((error: unknown) => platform.reportFault(error));
@@ -232,10 +251,16 @@ export class AccountKeeper {
   }
 
   async #showLinkCode(me: Self): Promise<void> {
-    const { workspace, linkedTo } = this.record;
+    const { workspace, linkedTo, linkConfirmed: confirmed } = this.record;
     if (!workspace || !linkedTo) return this.#showSignedOut();
     if (this.state.get().status === 'awaiting_approval') return;
     const { digits, qrText } = await linkCode(this.#core.primitives, linkedTo, me.device);
-    this.state.set({ status: 'awaiting_approval', workspace, linkCode: digits, linkQr: qrText });
+    this.state.set({
+      status: 'awaiting_approval',
+      workspace,
+      linkCode: digits,
+      linkQr: qrText,
+      confirmed,
+    });
   }
 }

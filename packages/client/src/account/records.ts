@@ -14,6 +14,8 @@ export interface Keyring {
   workspaceId: string;
   userId: string;
   email: string;
+  /** The identity key that this device made, if it is the account's first. */
+  createdIdentity: Uint8Array | null;
 }
 
 export interface AccountRecord {
@@ -25,6 +27,10 @@ export interface AccountRecord {
   signedIn: { status: DeviceStatus; membership: Membership } | null;
   /** The identity key that this device's link code covered. */
   linkedTo: Uint8Array | null;
+  /** The member has seen that code on their other device, so the identity is not the server's. */
+  linkConfirmed: boolean;
+  /** The session that the server ended, kept to learn of a later removal. */
+  voided: SavedSession | null;
   reason: SignOutReason | null;
   /** Saved before erasing starts, so that a crash does not leave the job half done. */
   erasing: 'history' | 'everything' | null;
@@ -37,6 +43,8 @@ export const NO_ACCOUNT: AccountRecord = {
   unconfirmed: null,
   signedIn: null,
   linkedTo: null,
+  linkConfirmed: false,
+  voided: null,
   reason: null,
   erasing: null,
 };

@@ -18,7 +18,8 @@ import type { Core } from '../context.ts';
 import type { SignInProof } from '../engineInterface.ts';
 import type { Keyring } from './records.ts';
 
-export type SignInReply = EndpointOutput<typeof accounts.signIn> & { device: DeviceKeys };
+export type HeldKeys = Pick<Keyring, 'device' | 'createdIdentity'>;
+export type SignInReply = EndpointOutput<typeof accounts.signIn> & HeldKeys;
 
 export async function lookUpWorkspace(
   code: string,
@@ -65,14 +66,15 @@ export async function signInWithInvite(
           registration: passkeyRegistration.parse(await proof.passkeys.create(passkeyOptions)),
         };
   const device = await generateDeviceKeys(primitives);
-  const { entry: genesis } = await createChain(primitives, { workspaceId, userId }, device);
-  await remember({ device, workspaceId, userId, email });
+  const { entry: genesis, state } = await createChain(primitives, { workspaceId, userId }, device);
+  const createdIdentity = state.identityKey;
+  await remember({ device, createdIdentity, workspaceId, userId, email });
   try {
     const introduction = await introduce(core, device, challenge);
     const reply = await api.call(accounts.signIn, {
       body: { with: 'invite', ...body, challenge, genesis, proof: shown, device: introduction },
     });
-    return { ...reply, device };
+    return { ...reply, device, createdIdentity };
   } catch (error) {
     if (isRefusal(error)) await remember(null);
     throw error;
@@ -84,7 +86,7 @@ export async function signInWithEmail(
   workspace: string,
   email: string,
   proof: SignInProof,
-  device: DeviceKeys,
+  { device, createdIdentity }: HeldKeys,
 ): Promise<SignInReply> {
   const { api } = core;
   const { challenge, passkeyOptions } = await api.call(accounts.startSignIn, {
@@ -101,5 +103,5 @@ export async function signInWithEmail(
   const reply = await api.call(accounts.signIn, {
     body: { with: 'email', workspace, email, challenge, proof: shown, device: introduction },
   });
-  return { ...reply, device };
+  return { ...reply, device, createdIdentity };
 }

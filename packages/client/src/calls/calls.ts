@@ -8,6 +8,7 @@ import { UntrustedKeys } from '../errors.ts';
 import { Signal, type Observable } from '../observable.ts';
 import { CallDriver } from './driver.ts';
 import { reportUnlessExpected } from './failures.ts';
+import { KeyWatch } from './keyWatch.ts';
 import { CallHistory } from './history.ts';
 import type { EndReason, MachineState } from './machine/state.ts';
 import type { AudioRoute, CallMedia, DeviceEvent, DevicePhase } from './media/index.ts';
@@ -48,6 +49,8 @@ export class Calls {
   readonly #media: CallMedia;
   readonly #history: CallHistory;
   readonly #driver: CallDriver;
+  readonly #keys: KeyWatch;
+  #machineView: CallView | null = null;
   readonly #subscriptions: (() => void)[];
   /** Pressed on the notification while the app was starting, before the call showed here. */
   #earlyAction: { event: DeviceEvent & { kind: 'action' }; until: number } | null = null;
@@ -55,6 +58,7 @@ export class Calls {
   constructor(host: CallHost, media: CallMedia) {
     this.#host = host;
     this.#media = media;
+    this.#keys = new KeyWatch(host, () => this.#showCurrent());
     this.#history = new CallHistory(host);
     this.history = this.#history.entries;
     this.#driver = new CallDriver(host, media, this.#history, {
@@ -64,6 +68,7 @@ export class Calls {
     const followConnection = (): void =>
       this.#driver.dispatch({ type: 'connection', online: this.#isOnline() });
     this.#subscriptions = [
+      () => this.#keys.follow([]),
       host.onFrame(this.#driver.hearFrame),
       host.connection.subscribe(followConnection),
       media.device.subscribe((event) => this.#hearDevice(event)),
@@ -187,13 +192,23 @@ export class Calls {
     const call = callViewOf(state, me.userId, clock.monotonic());
     if (call) this.#ended.set(null);
     else this.#routes.set(null);
-    setIfChanged(this.#current, call);
+    this.#keys.follow(call?.participants.map(({ userId }) => userId) ?? []);
+    this.#machineView = call;
+    this.#showCurrent();
     setIfChanged(this.#ongoing, ongoingCallsOf(state, me.userId));
     setIfChanged(this.#phase, this.#phaseOf(call));
     const early = this.#earlyAction;
     if (!early || early.event.callId !== call?.callId) return;
     this.#earlyAction = null;
     if (clock.monotonic() < early.until) this.#hearDevice(early.event);
+  }
+
+  /** A link to a swapped key checks out just as well, so a key change withholds the badge. */
+  #showCurrent(): void {
+    const call = this.#machineView;
+    const keyChangedIds = this.#keys.changedIds();
+    const verified = call?.verified === true && keyChangedIds.length === 0;
+    setIfChanged(this.#current, call && { ...call, keyChangedIds, verified });
   }
 
   #phaseOf(call: CallView | null): DevicePhase {

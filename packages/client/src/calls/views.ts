@@ -42,8 +42,10 @@ export interface CallView {
   participants: ParticipantView[];
   /** By the server's clock. Null until somebody answers. */
   talkingSince: number | null;
-  /** Each link's live certificate matches the fingerprint from the pairwise session. */
+  /** Each link's live certificate matches its pairwise session's fingerprint, and no key is in doubt. */
   verified: boolean;
+  /** Participants whose identity key changed without my acknowledging it. */
+  keyChangedIds: string[];
   muted: boolean;
   held: boolean;
 }
@@ -133,6 +135,7 @@ export function callViewOf(state: MachineState, myId: string, now: number): Call
     participants,
     talkingSince: call && mySeat ? talkingSince(call, mySeat) : null,
     verified: status === 'connected' && seats.filter(isJoined).every(isVerified),
+    keyChangedIds: [],
     muted: session.muted,
     held: session.held,
   };

@@ -22,6 +22,8 @@ export interface ChatRow {
   settingsOrder: number;
   left: boolean;
   rosterRefused: boolean;
+  /** I was added back by someone who was no manager when I left. The server could stage that. */
+  unvouched: boolean;
   /** Null keeps the chat out of the list. */
   activeAt: number | null;
   lastOrder: number;
@@ -64,6 +66,7 @@ export async function ensureChat(
     settingsOrder: 0,
     left: false,
     rosterRefused: false,
+    unvouched: false,
     activeAt: null,
     lastOrder: 0,
     readOrder: 0,

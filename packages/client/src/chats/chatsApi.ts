@@ -67,6 +67,10 @@ export function createChatsApi(
     removeMember: (chatId, userId) => groups.remove(chatId, userId),
     makeManager: (chatId, userId) => groups.makeManager(chatId, userId),
     leave: (chatId) => groups.leave(chatId),
+    acceptRejoin: (chatId) =>
+      store.transact((transaction) =>
+        updateChat(transaction, chatId, () => ({ unvouched: false })),
+      ),
     rename: (chatId, title) => groups.rename(chatId, title),
     async setRetention(chatId, retentionSeconds) {
       const { settingsOrder } = chatRows.rows.get(chatId) ?? {};

@@ -10,7 +10,13 @@ import { leaveTombstone, withdraw } from '../history/deletion.ts';
 import { findMessage, markReadUpTo } from '../history/history.ts';
 import { localPosition } from '../history/notices.ts';
 import { referenceOf } from '../history/rows.ts';
-import { enqueue, enqueueMessage, findMessageJob, type MessageJob } from '../outbox/jobs.ts';
+import {
+  enqueue,
+  enqueueDeletion,
+  enqueueMessage,
+  findMessageJob,
+  type MessageJob,
+} from '../outbox/jobs.ts';
 import type { Transaction } from '../store/transaction.ts';
 import { people } from '../trust/personRow.ts';
 import { chats, drafts, updateChat } from './chatRow.ts';
@@ -74,7 +80,7 @@ async function deleteEverywhere(
     ...reference,
     deletedBy: context.me.userId,
   });
-  await enqueue(transaction, { type: 'delete', chatId, ...reference });
+  await enqueueDeletion(transaction, chatId, key);
 }
 
 /** A message whose bytes have left may have arrived, so taking it back is a deletion for everyone. */

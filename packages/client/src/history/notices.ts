@@ -13,15 +13,24 @@ export interface Position {
   at: number;
 }
 
-/** A notice at a place that the server gave. Adding it again changes nothing. */
+interface NoticeOptions {
+  key?: string;
+  unread?: boolean;
+}
+
+/**
+ * Never above the chat's latest message, whatever place the server names, or it could bury a
+ * notice in old history. A second notice with the same `key` is not added.
+ */
 export async function addNotice(
   context: Context,
   transaction: Transaction,
-  { chatId, order, at }: Position,
+  { chatId, order: named, at }: Position,
   notice: NoticeOf<string>,
-  { key = `n.${chatId}.${order}.${notice.type}`, unread = false } = {},
+  { key = `n.${randomId(context.primitives)}`, unread = false }: NoticeOptions = {},
 ): Promise<void> {
   if (await transaction.get(places, key)) return;
+  const order = Math.max(named, (await localPosition(context, transaction, chatId)).order);
   const content = { type: 'notice', notice } as const;
   const row = { key, chatId, order, senderId: null, sentAt: at, expiresAt: null, content };
   await addMessage(context, transaction, row, { unread });
@@ -42,10 +51,10 @@ export async function addLocalNotice(
   transaction: Transaction,
   chatId: string,
   notice: NoticeOf<string>,
-  { key = `n.${randomId(context.primitives)}`, unread = false } = {},
+  options?: NoticeOptions,
 ): Promise<void> {
   const position = await localPosition(context, transaction, chatId);
-  await addNotice(context, transaction, position, notice, { key, unread });
+  await addNotice(context, transaction, position, notice, options);
 }
 
 /** Takes a manager's title unless a later one is known, and shows a rename as a notice. */

@@ -42,7 +42,7 @@ async function applySettings(
   const chat = isMyDirectChat
     ? await ensureChat(transaction, chatId, userId)
     : await transaction.get(chats, chatId);
-  if (!chat || order < chat.settingsOrder) return;
+  if (!chat || order <= chat.settingsOrder) return;
   if (item.event === 'chat.standing') {
     return transaction.put(chats, chatId, { ...chat, frozen: item.frozen, settingsOrder: order });
   }
@@ -81,7 +81,7 @@ export async function applyMail(
       return enqueue(transaction, { type: 'resend', ...resend });
     }
     case 'chat.roster':
-      return applyRoster(context, transaction, item, batch.mailTime);
+      return applyRoster(context, transaction, item, batch);
     case 'chat.retention':
     case 'chat.standing':
       return applySettings(context, transaction, item);

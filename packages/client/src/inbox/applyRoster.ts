@@ -17,7 +17,7 @@ import { addNotice } from '../history/notices.ts';
 import { enqueueTitle } from '../outbox/jobs.ts';
 import { logRoster } from '../restore/rosterLog.ts';
 import type { Transaction } from '../store/transaction.ts';
-import { chainsOf, people, STRANGER, wasRevokedBefore } from '../trust/personRow.ts';
+import { chainsOf, people, STRANGER, isSilenced, type MailMoment } from '../trust/personRow.ts';
 import type { NoticeOf } from '../views.ts';
 
 type Item = Mail<'chat.roster'>;
@@ -28,11 +28,11 @@ async function signerChain(
   transaction: Transaction,
   { author }: Roster,
   item: Item,
-  mailTime: number,
+  moment: MailMoment,
 ): Promise<ChainState | null> {
   if (author.kind === 'server') return null;
   const person = (await transaction.get(people, author.userId)) ?? STRANGER;
-  if (wasRevokedBefore(person, author.deviceId, mailTime)) return null;
+  if (isSilenced(person, author.deviceId, moment)) return null;
   const known = chainsOf(person);
   const holding = known.find(({ devices }) => devices.some(({ id }) => id === author.deviceId));
   if (holding) return holding;
@@ -43,6 +43,25 @@ async function signerChain(
   const pinned = known.find(({ identityKey }) => equalBytes(identityKey, offered.identityKey));
   return pinned ? verifyChain(primitives, owner, item.authorChain, { pinned, revoked }) : offered;
 }
+
+/** Whether the author was a manager, under the same key, in the last roster that I held. */
+function isVouchedBy(previous: Roster, chain: ChainState | null): boolean {
+  const seat = previous.members.find(({ userId }) => userId === chain?.userId);
+  return (
+    chain !== null && seat?.manager === true && equalBytes(seat.identityKey, chain.identityKey)
+  );
+}
+
+/** Everyone in `next` who was not in `previous` under the same key. */
+const strangersTo = (previous: Roster, next: Roster): string[] =>
+  next.members
+    .filter(
+      ({ userId, identityKey }) =>
+        !previous.members.some(
+          (seat) => seat.userId === userId && equalBytes(seat.identityKey, identityKey),
+        ),
+    )
+    .map(({ userId }) => userId);
 
 function noticesOf({ author, index }: Roster, change: RosterChange): NoticeOf<string>[] {
   const by = author.kind === 'manager' ? author.userId : null;
@@ -59,7 +78,7 @@ async function accept(
   context: Context,
   transaction: Transaction,
   item: Item,
-  mailTime: number,
+  moment: MailMoment,
 ): Promise<void> {
   const { primitives, me } = context;
   const { chatId } = item;
@@ -70,13 +89,14 @@ async function accept(
   const chat = await ensureChat(transaction, chatId, me.userId);
   const joining = !previous || (chat.left && next.index > previous.index);
 
-  const chain = await signerChain(context, transaction, next, item, mailTime);
+  const chain = await signerChain(context, transaction, next, item, moment);
   const myKey = (await transaction.get(people, me.userId))?.chain?.identityKey ?? new Uint8Array();
   const myself = { userId: me.userId, identityKey: myKey };
   const change = joining
     ? await judgeFirstRoster(primitives, { ...me, chatId }, next, myself, chain)
     : await judgeNextRoster(primitives, previous, next, chain);
 
+  const rejoining = joining && previous !== undefined;
   const { author } = next;
   const memberIds = next.members.map(({ userId }) => userId);
   const reset = author.kind === 'server' && author.reason === 'identity_reset';
@@ -91,9 +111,13 @@ async function accept(
     ),
     left: !memberIds.includes(me.userId),
     rosterRefused: false,
+    unvouched: chat.unvouched || (rejoining && !isVouchedBy(previous, chain)),
   });
 
-  const notices = noticesOf(next, change);
+  const notices = noticesOf(
+    next,
+    rejoining ? { ...change, added: strangersTo(previous, next) } : change,
+  );
   const pinnedKey = chain && (await transaction.get(people, chain.userId))?.chain?.identityKey;
   if (joining && chain && pinnedKey && !equalBytes(pinnedKey, chain.identityKey)) {
     notices.push({ type: 'key_changed', people: [chain.userId] });
@@ -108,10 +132,10 @@ export async function applyRoster(
   context: Context,
   transaction: Transaction,
   item: Item,
-  mailTime: number,
+  moment: MailMoment,
 ): Promise<void> {
   try {
-    await transaction.nested((inner) => accept(context, inner, item, mailTime));
+    await transaction.nested((inner) => accept(context, inner, item, moment));
   } catch (error) {
     if (!isCryptoError(error)) throw error;
     if (!(await transaction.get(rosters, item.chatId))) return;

@@ -14,6 +14,7 @@ import { enqueue } from '../outbox/jobs.ts';
 import { table } from '../store/table.ts';
 import type { Transaction } from '../store/transaction.ts';
 import type { Directory } from '../trust/directory.ts';
+import { checksSoFar, countCheck } from '../trust/mailChecks.ts';
 import { applyMail } from './applyMail.ts';
 import type { Batch } from './openEnvelope.ts';
 import { peopleToLookUp } from './peopleToLookUp.ts';
@@ -23,6 +24,8 @@ const BATCH_ITEMS = 250;
 /** Nobody waits for a receipt's acknowledgement, so a few ride along with the next one. */
 const LAZY_RECEIPTS = 20;
 const LAZY_ACK_MS = 1000;
+/** A connection that has stayed up this long has brought whatever was waiting. */
+const CHECK_INTERVAL_MS = 120_000;
 
 const isReceipt = ({ event }: Frame): boolean => event === 'message.ack';
 
@@ -118,10 +121,17 @@ export class Inbox {
     if (latest > time.now()) time.set(latest);
     this.#state = await store.transact(async (transaction) => {
       if (lifetime.ended) return before;
-      const batch: Batch = { mailTime: before.mailTime, failed: [], replyDue: [], broken: [] };
+      const batch: Batch = {
+        mailTime: before.mailTime,
+        checks: await checksSoFar(transaction),
+        failed: [],
+        replyDue: [],
+        broken: [],
+      };
       for (const item of items) await this.#apply(transaction, item, batch);
       await queueReplies(transaction, batch.replyDue, false);
       await queueReplies(transaction, batch.broken, true);
+      if (drained) await countCheck(transaction);
       const mailTime = drained ? Math.max(batch.mailTime, serverTime) : batch.mailTime;
       const state = { epoch, cursor, mailTime, failed: [...before.failed, ...batch.failed] };
       transaction.put(mailboxState, 'state', state);
@@ -133,7 +143,18 @@ export class Inbox {
     if (this.#state.failed.length > 0) await this.#reportFailures();
     else if (onlyReceipts) this.#cancelLazyAck ??= lifetime.after(LAZY_ACK_MS, this.#acknowledge);
     else if (frames.length > Number(drained)) this.#acknowledge();
-    if (drained && stream === this.#stream) this.caughtUp.set(true);
+    if (!drained || stream !== this.#stream) return;
+    this.caughtUp.set(true);
+    this.#checkLater(stream);
+  }
+
+  #checkLater(stream: Stream): void {
+    const { store, lifetime } = this.#context;
+    lifetime.after(CHECK_INTERVAL_MS, () => {
+      if (stream !== this.#stream) return;
+      this.#checkLater(stream);
+      lifetime.background(store.transact(countCheck));
+    });
   }
 
   async #apply(transaction: Transaction, item: MailItem, batch: Batch): Promise<void> {

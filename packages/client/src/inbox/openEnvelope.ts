@@ -26,14 +26,13 @@ import {
   findDevice,
   people,
   STRANGER,
-  wasRevokedBefore,
+  isSilenced,
+  type MailMoment,
   type VouchedDevice,
 } from '../trust/personRow.ts';
 
 /** What one batch of mail has learnt about itself. */
-export interface Batch {
-  /** The latest time that this mailbox has shown. A revoked device speaks only before its own. */
-  mailTime: number;
+export interface Batch extends MailMoment {
   /** The `seq` of each envelope that did not decrypt. */
   failed: number[];
   replyDue: ChainDevice[];
@@ -146,7 +145,7 @@ export async function openMessage(
     placeholder.content.deviceId === senderDeviceId;
   const admitted =
     sender !== undefined &&
-    !wasRevokedBefore(person, senderDeviceId, batch.mailTime) &&
+    !isSilenced(person, senderDeviceId, { ...batch, mailTime: Math.max(batch.mailTime, sentAt) }) &&
     (isRepair || (await belongsInChat(context, transaction, item, sender)));
   const position = { chatId, order, at: sentAt };
   if (!admitted) {
@@ -193,13 +192,15 @@ export async function openControl(
 ): Promise<void> {
   const person = (await transaction.get(people, senderId)) ?? STRANGER;
   const device = findDevice(person, senderDeviceId)?.device;
-  if (!device || wasRevokedBefore(person, senderDeviceId, batch.mailTime)) return;
+  if (!device || isSilenced(person, senderDeviceId, batch)) return;
   const bound = associatedData(originOf(context, device), 'control');
   const opened = await openFrom(context, transaction, device, ciphertext, bound);
   if (!opened) return void batch.broken.push(device);
 
   if (opened.replyDue) batch.replyDue.push(device);
-  const payload = senderId === context.me.userId ? parsed(controlPayload, opened.plaintext) : null;
+  const isRevoked = person.revoked.some(({ deviceId }) => deviceId === senderDeviceId);
+  const payload =
+    senderId === context.me.userId && !isRevoked ? parsed(controlPayload, opened.plaintext) : null;
   if (payload?.type === 'trust') await applyTrust(transaction, payload);
   if (payload?.type === 'read') {
     await markReadUpTo(context, transaction, payload.chatId, payload.order);

@@ -6,7 +6,7 @@ import type { RetentionSeconds } from '@bulkhead/protocol/retention';
 import type { DeviceAddress } from '../callHost.ts';
 import { ensureChat } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
-import { messageKeyOf, type TextContent } from '../history/rows.ts';
+import { messageKeyOf, referenceOf, type TextContent } from '../history/rows.ts';
 import { table, type Reader } from '../store/table.ts';
 import type { Transaction } from '../store/transaction.ts';
 import type { SendFailure } from '../views.ts';
@@ -23,6 +23,8 @@ export interface MessageJob {
   retention: RetentionSeconds;
   /** Its bytes have left at least once, so the server may have it. */
   dispatched: boolean;
+  /** The timer that it left with. A retry keeps it, because the first try may be the one that counted. */
+  leftWith?: RetentionSeconds;
   failure: SendFailure | null;
   broadcast?: { groupIds: string[]; done: number; total: number; audienceIds: string[] };
 }
@@ -62,6 +64,16 @@ export async function enqueue(transaction: Transaction, job: Job, id?: string): 
   const queued = { ...job, id: id ?? `job.${position}`, position };
   transaction.put(jobs, queued.id, queued);
 }
+
+/** The store keys of queued deletions start with this. */
+export const DELETION_JOBS = `${jobs.prefix}delete.`;
+
+export const enqueueDeletion = (
+  transaction: Transaction,
+  chatId: string,
+  key: string,
+): Promise<void> =>
+  enqueue(transaction, { type: 'delete', chatId, ...referenceOf(key) }, `delete.${key}`);
 
 /** Resolves with the message's key. */
 export async function enqueueMessage(

@@ -9,8 +9,14 @@ import {
   type DatedTitle,
   type MessagePayload,
 } from '@bulkhead/protocol/payloads';
-import { expiryOf, retentionAtSend, retentionSeconds } from '@bulkhead/protocol/retention';
+import {
+  expiryOf,
+  retentionAtSend,
+  retentionSeconds,
+  shorterRetention,
+} from '@bulkhead/protocol/retention';
 import { chats, isManager, rosters, type ChatRow } from '../chats/chatRow.ts';
+import { isPassing } from '../connection/refusals.ts';
 import type { Context } from '../context.ts';
 import { UntrustedKeys } from '../errors.ts';
 import { addMessage } from '../history/history.ts';
@@ -109,12 +115,13 @@ export async function sendToChat(
     Promise.all([transaction.get(chats, chatId), transaction.get(rosters, chatId)]),
   );
   if (!chat) throw new Refusal('forbidden');
-  if (chat.rosterRefused) throw new UntrustedKeys(me.userId, 'refused');
+  if (chat.rosterRefused || chat.unvouched) throw new UntrustedKeys(me.userId, 'refused');
 
   const isTitle = content.type === 'title';
   const title = isManager(roster, me.userId) ? (chat.title ?? undefined) : undefined;
   const { policy } = membership.get();
-  const retention = isTitle ? null : retentionAtSend(job.retention, chat.retention, policy);
+  const present = isTitle ? null : retentionAtSend(job.retention, chat.retention, policy);
+  const retention = job.leftWith === undefined ? present : job.leftWith;
   const storageKey = content.type === 'text' ? content.attachment?.storageKey : undefined;
   const attachmentIds = storageKey === undefined ? [] : [storageKey];
 
@@ -132,7 +139,7 @@ export async function sendToChat(
       },
       plaintext: pack(payloadOf(content, title)),
       onDispatch: (transaction) =>
-        updateMessageJob(transaction, job.id, () => ({ dispatched: true })),
+        updateMessageJob(transaction, job.id, () => ({ dispatched: true, leftWith: retention })),
       commit: (header, envelopes) =>
         connection.request(sendMessage, { header, envelopes, attachmentIds }),
     });
@@ -141,12 +148,13 @@ export async function sendToChat(
     const recipients = others.size;
     await settle(context, job.id, { ...result, header, recipients, audienceIds: [audienceId] });
   } catch (error) {
-    const present = isRefusal(error, 'stale_retention') && error.details?.retentionSeconds;
-    const timer = retentionSeconds.safeParse(present).data;
-    if (timer) {
+    // The server recognises a retry before it refuses anything, so no earlier try counted.
+    if (isRefusal(error) && !isPassing(error)) {
+      const timer = retentionSeconds.safeParse(error.details?.retentionSeconds).data ?? null;
       await store.transact((transaction) =>
         updateMessageJob(transaction, job.id, () => ({
-          retention: retentionAtSend(job.retention, timer, policy),
+          retention: shorterRetention(job.retention, timer),
+          leftWith: undefined,
         })),
       );
     }

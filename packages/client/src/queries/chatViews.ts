@@ -12,6 +12,7 @@ import type { QuerySource } from './query.ts';
 function readOnlyReason(chat: ChatRow): ChatSummary['readOnly'] {
   if (addressOf(chat.id).type === 'broadcast') return 'broadcast';
   if (chat.left) return 'left';
+  if (chat.unvouched) return 'rejoined';
   return chat.rosterRefused ? 'roster_refused' : chat.frozen;
 }
 

@@ -16,6 +16,7 @@ import {
   type Table,
 } from './table.ts';
 import { Transaction } from './transaction.ts';
+import { Turns } from '../turns.ts';
 
 export { table, type Table } from './table.ts';
 
@@ -29,7 +30,7 @@ export class Store implements Reader {
   readonly #key: Uint8Array | null;
   readonly #caches = new Map<Table<unknown>, Map<string, unknown>>();
   readonly #commits = new Emitter<ReadonlyMap<Table<unknown>, Changes<unknown>>>();
-  #lastTurn: Promise<unknown> = Promise.resolve();
+  readonly #turns = new Turns();
   /** Counts finished writes, so that a read which one overtook is not cached. */
   #generation = 0;
 
@@ -84,7 +85,7 @@ export class Store implements Reader {
   }
 
   transact<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
-    return this.#inTurn(async () => {
+    return this.#turns.take(async () => {
       const transaction = new Transaction(this);
       const result = await work(transaction);
       if (transaction.changes.size > 0) await this.#commit(transaction.changes);
@@ -100,15 +101,11 @@ export class Store implements Reader {
     });
   }
 
-  /** Deletes every row under a key prefix, without telling `onChange`. Safe to repeat. */
-  erase(prefix: string): Promise<void> {
-    return this.#inTurn(async () => {
-      const range = { from: prefix, to: prefix + KEY_END, limit: ERASE_PAGE_ROWS };
-      for (;;) {
-        const page = await guarded(this.#backing.range(range));
-        if (page.length === 0) break;
-        await guarded(this.#backing.write(page.map(([key]) => [key, null])));
-      }
+  /** Deletes the rows under a key prefix, but for those under `spared`, without telling `onChange`. */
+  erase(prefix: string, spared?: string): Promise<void> {
+    return this.#turns.take(async () => {
+      if (spared) await this.#eraseBetween(prefix, spared);
+      await this.#eraseBetween(spared ? spared + KEY_END : prefix, prefix + KEY_END);
       this.#caches.clear();
       this.#generation++;
       await guarded(this.#backing.scrub());
@@ -116,17 +113,19 @@ export class Store implements Reader {
   }
 
   scrub(): Promise<void> {
-    return this.#inTurn(() => guarded(this.#backing.scrub()));
+    return this.#turns.take(() => guarded(this.#backing.scrub()));
   }
 
   close(): Promise<void> {
-    return this.#inTurn(() => this.#backing.close());
+    return this.#turns.take(() => this.#backing.close());
   }
 
-  #inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = this.#lastTurn.then(work);
-    this.#lastTurn = turn.catch(() => undefined);
-    return turn;
+  async #eraseBetween(from: string, to: string): Promise<void> {
+    for (;;) {
+      const page = await guarded(this.#backing.range({ from, to, limit: ERASE_PAGE_ROWS }));
+      if (page.length === 0) return;
+      await guarded(this.#backing.write(page.map(([key]) => [key, null])));
+    }
   }
 
   async #commit(changes: Map<Table<unknown>, Map<string, unknown>>): Promise<void> {

@@ -1,5 +1,5 @@
 /** Fetches people's names and device chains, and pins what checks out. */
-import type { ChainDevice } from '@bulkhead/crypto';
+import { liveDevices, type ChainDevice, type ChainStep } from '@bulkhead/crypto';
 import { broadcastChatIdOf, directChatIdOf } from '@bulkhead/protocol/chatId';
 import { MAX_CHAT_MEMBERS } from '@bulkhead/protocol/limits/messages';
 import { lookUpPeople, type PersonKeys } from '@bulkhead/protocol/people';
@@ -11,6 +11,8 @@ import { addLocalNotice } from '../history/notices.ts';
 import { table } from '../store/table.ts';
 import type { Transaction } from '../store/transaction.ts';
 import { areSendsHeld, people, receivingDevices, STRANGER, type PersonRow } from './personRow.ts';
+import { Turns } from '../turns.ts';
+import { checksSoFar } from './mailChecks.ts';
 import { pinned } from './pinning.ts';
 
 /** This device's own chain as it was signed, to upload again after the server is restored. */
@@ -20,7 +22,7 @@ export class Directory {
   readonly #context: Context;
   /** Looked up since the server last said that the directory changed. */
   readonly #fresh = new Set<string>();
-  #lastLookup: Promise<unknown> = Promise.resolve();
+  readonly #lookups = new Turns();
 
   constructor(context: Context) {
     this.#context = context;
@@ -30,11 +32,28 @@ export class Directory {
   refresh(userIds: Iterable<string>): Promise<void> {
     const wanted = unique(userIds);
     if (wanted.length === 0) return Promise.resolve();
-    const lookup = this.#lastLookup.then(async () => {
+    return this.#lookups.take(async () => {
       for (const batch of chunksOf(wanted, MAX_CHAT_MEMBERS)) await this.#lookUp(batch);
     });
-    this.#lastLookup = lookup.catch(() => undefined);
-    return lookup;
+  }
+
+  /** Pins an entry that this device signed, so that the server cannot pretend never to have had it. */
+  pinOwnEntry({ entry, state }: ChainStep): Promise<void> {
+    const { store, me, membership, lifetime } = this.#context;
+    return this.#lookups.take(() =>
+      store.transact(async (transaction) => {
+        const known = (await transaction.get(people, me.userId)) ?? STRANGER;
+        const entries = (await transaction.get(ownChainEntries, 'entries')) ?? [];
+        if (lifetime.ended || entries.length >= state.hashes.length) return;
+        await this.#pin(transaction, known, {
+          userId: me.userId,
+          displayName: membership.get().me.displayName,
+          chain: [...entries, entry],
+          revoked: [],
+          deviceIds: liveDevices(state, known.revoked).map(({ id }) => id),
+        });
+      }),
+    );
   }
 
   /** Brings names on screen up to date, in the background. */
@@ -94,9 +113,16 @@ export class Directory {
     const context = this.#context;
     const { primitives, me, time } = context;
     const { userId } = offer;
-    const { person, identityChanged } = await pinned(primitives, me, known, offer, time.now());
+    const { person, identityChanged } = await pinned(primitives, me, known, offer, {
+      now: time.now(),
+      pinnedAtCheck: await checksSoFar(transaction),
+    });
     transaction.put(people, userId, person);
-    if (userId === me.userId && !person.devicesRefused) {
+    if (
+      userId === me.userId &&
+      offer.chain.length === person.chain?.hashes.length &&
+      !person.devicesRefused
+    ) {
       transaction.put(ownChainEntries, 'entries', offer.chain);
     }
 

@@ -9,9 +9,12 @@ import {
 } from '@bulkhead/crypto';
 import { table } from '../store/table.ts';
 import type { PersonView } from '../views.ts';
+import { CHECKS_OF_GRACE } from './mailChecks.ts';
 
 export interface Revocation extends ReportedRevocation {
   at: number;
+  /** The count of mail checks when this device learnt of it. */
+  pinnedAtCheck: number;
 }
 
 export interface PersonRow {
@@ -55,8 +58,23 @@ export const chainsOf = (person: PersonRow): ChainState[] =>
 export const receivingDevices = ({ chain, revoked, deviceIds }: PersonRow): ChainDevice[] =>
   chain ? liveDevices(chain, revoked).filter(({ id }) => deviceIds.includes(id)) : [];
 
-export const wasRevokedBefore = (person: PersonRow, deviceId: string, time: number): boolean =>
-  person.revoked.some((revocation) => revocation.deviceId === deviceId && revocation.at < time);
+export interface MailMoment {
+  /** The latest time that this mailbox has shown. */
+  mailTime: number;
+  checks: number;
+}
+
+/** A revoked device is heard only for what it sent before, and only while that could still be on its way. */
+export const isSilenced = (
+  person: PersonRow,
+  deviceId: string,
+  { mailTime, checks }: MailMoment,
+): boolean =>
+  person.revoked.some(
+    (revocation) =>
+      revocation.deviceId === deviceId &&
+      (revocation.at < mailTime || checks >= revocation.pinnedAtCheck + CHECKS_OF_GRACE),
+  );
 
 export interface VouchedDevice {
   device: ChainDevice;

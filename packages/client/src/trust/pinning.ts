@@ -45,11 +45,15 @@ export async function pinned(
   me: Self,
   known: PersonRow,
   offer: PersonKeys,
-  now: number,
+  { now, pinnedAtCheck }: { now: number; pinnedAtCheck: number },
 ): Promise<{ person: PersonRow; identityChanged: boolean }> {
   const reported = withRevocations(
     known.revoked,
-    offer.revoked.map((each) => ({ ...each, at: Math.min(each.at, now + CLOCK_SLACK_MS) })),
+    offer.revoked.map((each) => ({
+      ...each,
+      pinnedAtCheck,
+      at: Math.min(each.at, now + CLOCK_SLACK_MS),
+    })),
   );
   const accepted = await acceptableChain(primitives, me, known.chain, offer, reported);
   const person = { ...known, name: offer.displayName, deviceIds: offer.deviceIds };
@@ -69,6 +73,7 @@ export async function pinned(
     ended.map(({ id, revokedAt }) => ({
       deviceId: id,
       at: now,
+      pinnedAtCheck,
       chainLength: revokedAt === null ? (replaced?.hashes.length ?? 0) : revokedAt + 1,
     })),
   );

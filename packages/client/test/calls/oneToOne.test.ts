@@ -2,6 +2,7 @@ import { directChatIdOf } from '@bulkhead/protocol/chatId';
 import { RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import { expect, test, vi } from 'vitest';
 import { when } from '../support/device.ts';
+import { reinvited } from '../support/invites.ts';
 import { setUp } from '../support/setUp.ts';
 import {
   answer,
@@ -223,4 +224,17 @@ test('altered and replayed signals get no link, and the call connects once they 
   bob.wire.inbound = null;
   await answer(bob);
   await together(ann, bob);
+});
+
+test('a call to someone whose key has changed gets no badge until I accept the change', async () => {
+  const { world, server, workspace, ann, bob } = await setUp(PAIR);
+  await ann.say(await ann.directWith(bob), 'before');
+  const newBob = await world.join(workspace, await reinvited(server, workspace.people.bob));
+  await dial(ann, [newBob]);
+  await answer(newBob);
+  await reaches(ann, 'connected');
+  const warned = await when(ann.engine.calls.current, (call) => call?.keyChangedIds.length);
+  expect(warned).toMatchObject({ verified: false, keyChangedIds: [newBob.userId] });
+  await ann.engine.people.acknowledgeKeyChange(newBob.userId);
+  await together(ann, newBob);
 });

@@ -48,11 +48,12 @@ export class World<Server extends TestTarget = TestTarget> {
     return Object.fromEntries(await Promise.all(joined)) as Record<Name, TestDevice>;
   }
 
-  /** A further device of the same person, which waits for approval. */
+  /** A further device of the same person, whose member has confirmed its code. It waits for approval. */
   async knock(existing: TestDevice) {
     const { workspace, me } = existing.active;
     const device = await this.newDevice(workspace);
     await this.signIn(device, { email: me.email }, me.email);
+    await device.engine.account.confirmLink();
     return device;
   }
 
