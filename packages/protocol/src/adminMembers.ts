@@ -29,6 +29,8 @@ export const searchMembers = endpoint({
     groupId: id.optional(),
     /** For choosing whom to assign to a group. */
     notInGroupId: id.optional(),
+    /** Only people who hold a grant to broadcast. */
+    broadcastersOnly: z.boolean().optional(),
     /** For the audit log and past dates, which also concern people who have left. */
     includeRemoved: z.boolean().optional(),
   }),

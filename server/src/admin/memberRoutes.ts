@@ -33,6 +33,7 @@ export const memberRoutes: Route[] = [
       (person) =>
         person.status === (body.status ?? person.status) &&
         person.role === (body.role ?? person.role) &&
+        (!body.broadcastersOnly || person.grantIds.size > 0) &&
         !outside?.memberIds.has(person.id) &&
         (person.status !== 'removed' || (showsRemoved && !isErased(person))),
       (person) => memberView(organisation, person),

@@ -7,6 +7,7 @@ import Blend from 'lucide-react-native/icons/blend';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderSync from 'lucide-react-native/icons/folder-sync';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Palette from 'lucide-react-native/icons/palette';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -68,6 +69,7 @@ export function AdminScreen(): ReactElement {
       </Section>
       <Section title={t('admin.home.walls')}>
         <Row {...link('AdminGroups', BrickWall)} value={groups.data?.total.toLocaleString()} />
+        <Row {...link('AdminBroadcasters', Megaphone)} />
         <Row {...link('AdminReach', ArrowLeftRight)} />
         <Row {...link('AdminOverlaps', Blend)} />
         <Row {...link('AdminAudit', ScrollText)} />

@@ -5,6 +5,7 @@ import type { ScreenList, ScreenProps } from '../../navigation/screenList';
 import { AssignScreen } from './AssignScreen';
 import { AuditScreen } from './AuditScreen';
 import { BrandingScreen } from './BrandingScreen';
+import { BroadcastersScreen } from './BroadcastersScreen';
 import { DeletionQueueScreen } from './DeletionQueueScreen';
 import { GroupScreen } from './GroupScreen';
 import { GroupsScreen } from './GroupsScreen';
@@ -25,6 +26,7 @@ export type AdminRoutes = {
   AdminGroups: undefined;
   AdminGroup: { groupId: string };
   AdminAssign: { group: NamedGroup; kind: 'assign' | 'unassign' };
+  AdminBroadcasters: undefined;
   AdminReach: { first: PersonLabel } | undefined;
   AdminOverlaps: { around: NamedGroup } | undefined;
   AdminAudit: AuditChoices | undefined;
@@ -43,6 +45,7 @@ export const ADMIN_SCREENS: ScreenList<AdminRoutes> = {
   AdminGroups: { component: GroupsScreen },
   AdminGroup: { component: GroupScreen },
   AdminAssign: { component: AssignScreen },
+  AdminBroadcasters: { component: BroadcastersScreen },
   AdminReach: { component: ReachScreen },
   AdminOverlaps: { component: OverlapsScreen },
   AdminAudit: { component: AuditScreen },

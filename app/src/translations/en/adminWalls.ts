@@ -47,6 +47,14 @@ export const adminWalls = {
     endGrant: 'Stop {{name}} broadcasting',
     delete: 'Delete group',
   },
+  broadcasters: {
+    add: 'Add',
+    to: 'Broadcasts to {{groups}}',
+    rightsOf: '{{name}} may broadcast to',
+    needsGroup: 'People broadcast only to groups that they belong to. Add them to one first.',
+    none: 'No broadcasters yet',
+    noneHint: 'Admins can always broadcast to their own groups. Anyone else needs the right.',
+  },
   assign: {
     assign: 'Add to {{name}}',
     unassign: 'Take out of {{name}}',
