@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -8,9 +8,8 @@ import { files } from '../src/services/files/files';
 import { outlets } from '../src/services/files/outlets';
 import { pickers } from '../src/services/files/pickers';
 import { PhotoAccessDenied, UnreadablePhoto } from '../src/services/files/types';
-import { appFolder, CachesDirectoryPath, TemporaryDirectoryPath } from './standIns/fileSystem';
+import { CachesDirectoryPath, filesHolding, TemporaryDirectoryPath } from './standIns/fileSystem';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 const { launchImageLibrary } = jest.requireMock('react-native-image-picker');
 
@@ -25,12 +24,6 @@ function leave(path: string, bytes: Buffer): string {
   writeFileSync(path, bytes);
   return pathToFileURL(path).href;
 }
-
-const filesHolding = (bytes: Buffer) =>
-  readdirSync(appFolder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => join(parentPath, name))
-    .filter((path) => readFileSync(path).includes(bytes));
 
 test("the phone's folder gives back what was written", async () => {
   const pieces = [randomBytes(5), randomBytes(600_000), randomBytes(16_400)];

@@ -10,12 +10,15 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { AppState, Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
+import Share from 'react-native-share';
 import brand from '../brand/brand.json';
 import { App } from '../src/App';
 import { queryClient } from '../src/bootstrap/queryClient';
 import { runningEngine } from '../src/services/platform/engine';
+import { filesHolding } from './standIns/fileSystem';
 import { phone } from './standIns/phone';
 import { openOffice, type Office } from './support/office';
 
@@ -114,6 +117,31 @@ test('messages go both ways, and none is readable in the phone’s files', async
   expect(tray()).toEqual([]);
 });
 
+test('acceptance 12: a 120 MB file from the system’s picker is refused unread', async () => {
+  const size = 120 * 2 ** 20;
+  const picked = { uri: `file://${phone.folder()}/Disclosure.zip`, name: 'Disclosure.zip', size };
+  jest.mocked(pick).mockResolvedValueOnce([picked]);
+  await press('Attach');
+  await press(/^File/);
+  await screen.findByText('File exceeds 100 MB');
+  expect(keepLocalCopy).not.toHaveBeenCalled();
+});
+
+test('a PDF that is being viewed and shared leaves no readable copy once it is deleted', async () => {
+  const marker = 'privileged-and-confidential';
+  await office.ask('setPolicy', { allowExport: true });
+  const key = await office.ask('bobSendsPdf', marker);
+  await press('Open Exhibit.pdf');
+  await press('Share');
+  await waitFor(() => expect(Share.open).toHaveBeenCalled());
+  await waitFor(() => expect(filesHolding(marker)).toHaveLength(2));
+
+  await office.ask('bobDeletes', key);
+  await screen.findByText('This file is no longer here');
+  await waitFor(() => expect(filesHolding(marker)).toEqual([]));
+  await press('Close');
+});
+
 test('acceptance 7: the native module is told to block while a conversation is open', async () => {
   expect(phone.capture).toEqual({ block: false, hideInSwitcher: false });
   await office.ask('setPolicy', { screenshotBlock: true });
@@ -125,6 +153,40 @@ test('acceptance 7: the native module is told to block while a conversation is o
   await office.ask('setPolicy', { screenshotBlock: false });
   await waitFor(() => expect(phone.capture.block).toBe(false));
   await press('Back');
+});
+
+describe('a screen draws its content', () => {
+  beforeAll(() => office.ask('promoteAlice'));
+  afterAll(() => press('Chats', 'tab'));
+
+  test.each([
+    ['Chats', ['New chat', 'New group'], 'Bob'],
+    ['Chats', ['New broadcast'], 'Litigation'],
+    ['Contacts', ['Bob', 'Safety number'], 'Mark as verified'],
+    ['Settings', ['Alice'], 'Add a passkey'],
+    ['Settings', ['Linked devices'], /This device/],
+    ['Settings', ['Notifications'], 'Show sender and text'],
+    ['Settings', ['Active policies'], 'Longest timer'],
+    ['Settings', ['Delete my data'], 'Request deletion'],
+    ['Admin', ['Members', 'Bob'], 'Remove from the workspace'],
+    ['Admin', ['Members', 'Invite'], 'Send invite'],
+    ['Admin', ['Import a roster'], 'Choose a file'],
+    ['Admin', ['Deletion requests'], 'No requests are waiting'],
+    ['Admin', ['Groups', 'Litigation'], 'Separate from a group'],
+    ['Admin', ['Groups', 'Litigation', 'Take people out'], 'Bob'],
+    ['Admin', ['Broadcaster rights'], 'No broadcasters yet'],
+    ['Admin', ['Check reach'], 'First person'],
+    ['Admin', ['Overlaps'], 'No overlaps'],
+    ['Admin', ['Audit log'], 'Workspace created'],
+    ['Admin', ['Policies'], 'Block screenshots'],
+    ['Admin', ['Branding'], 'Save for everyone'],
+    ['Admin', ['Document system'], 'Test connection'],
+  ])('%s, %j', async (tab, path, content) => {
+    await press(tab, 'tab');
+    for (const label of path) await press(new RegExp(`^(. ?)?${label}`));
+    await screen.findByText(content);
+    for (let depth = path.length; depth > 0; depth--) await press('Back');
+  });
 });
 
 test('deleted text leaves the notification tray', async () => {

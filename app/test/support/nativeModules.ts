@@ -63,7 +63,8 @@ jest.mock('react-native-quick-base64', () => ({
 // These fail on import without their native side, and the screens under test never call them.
 jest.mock('react-native-webrtc', () => ({}));
 jest.mock('react-native-incall-manager', () => ({}));
-jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-image-picker', () => ({}));
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRenderer');
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn(), keepLocalCopy: jest.fn() }));

@@ -1,4 +1,5 @@
 /** The rest of the world, in a Node process of its own: a real server, and Bob on a real engine. */
+import { Readable } from 'node:stream';
 import { seedWorkspace } from '@bulkhead/server/testing/seed';
 import { startTestServer } from '@bulkhead/server/testing/server';
 import { when } from '../../../packages/client/test/support/device.ts';
@@ -19,7 +20,20 @@ export const commands = {
   async setPolicy(changes: object) {
     await workspace.change({ type: 'policy.set', policy: { ...bob.active.policy, ...changes } });
   },
+  async promoteAlice() {
+    await workspace.change({ type: 'person.update', id: alice.id, role: 'admin' });
+  },
   bobSays: async (text: string) => (await bob.say(await chat(), text)).key,
+  async bobSendsPdf(text: string) {
+    const bytes = Buffer.from(`%PDF-1.7\n${text}`);
+    const attachment = await bob.engine.attachments.import({
+      name: 'Exhibit.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: bytes.length,
+      read: () => Readable.from([bytes]),
+    });
+    return bob.chats.send(await chat(), { text: '', attachment });
+  },
   bobSees: async (text: string) => void (await bob.sees(await chat(), text)),
   bobDeletes: (key: string) => bob.chats.deleteForEveryone(key),
   async bobSetsTimer(seconds: 300 | null) {
