@@ -5,7 +5,6 @@ import type { Frame } from '@bulkhead/protocol/framing';
 import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { describe, expect, it } from 'vitest';
 import { rosters } from '../../src/chats/chatRow.ts';
-import { people } from '../../src/trust/personRow.ts';
 import { type TestDevice, when } from '../support/device.ts';
 import { setUpDishonestly } from '../support/dishonestServer.ts';
 import { isNotice, storeHolds } from '../support/inspect.ts';

@@ -16,7 +16,6 @@ import { toBase64Url } from '@bulkhead/protocol/values';
 import { seedWorkspace } from '@bulkhead/server/testing/seed';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { people } from '../../src/trust/personRow.ts';
 import { setUpDishonestly } from '../support/dishonestServer.ts';
 import { isNotice, storeHolds } from '../support/inspect.ts';
 import {
