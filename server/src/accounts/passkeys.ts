@@ -149,6 +149,15 @@ export async function usePasskey(
   return true;
 }
 
+export async function hasPasskey({ db, workspaceId }: Write, userId: string): Promise<boolean> {
+  const passkey = await db
+    .selectFrom('passkeys')
+    .select('credentialId')
+    .where((row) => row.and({ workspaceId, userId }))
+    .executeTakeFirst();
+  return passkey !== undefined;
+}
+
 export async function deletePasskeys({ db, workspaceId }: Write, userId: string): Promise<void> {
   await db
     .deleteFrom('passkeys')

@@ -19,6 +19,7 @@ import { spendPasscode } from './passcodes.ts';
 import {
   type Ceremony,
   deletePasskeys,
+  hasPasskey,
   passkeyNotValid,
   registerPasskey,
   usePasskey,
@@ -77,7 +78,12 @@ async function signInByEmail(
       : await usePasskey(write, ceremony, person.id, proof.assertion);
   if (!isProved) return wrongProof;
   requireGoodStanding(person.status);
-  return { userId: person.id, status: await admitDevice(services, write, person, device) };
+  const status = await admitDevice(services, write, person, device);
+  // No device approves an admin-only browser, so a mailbox must not be all that it takes.
+  if (status === 'console' && proof.method === 'passcode' && (await hasPasskey(write, person.id))) {
+    throw new Refusal('passkey_required', 'Sign in with your passkey');
+  }
+  return { userId: person.id, status };
 }
 
 export async function signIn(

@@ -104,6 +104,17 @@ export async function addSeats(
     .execute();
 }
 
+/** The people who are not told of changes to this chat. */
+export async function unheardIn({ db, workspaceId }: Write, chatId: string): Promise<Set<string>> {
+  if (addressOf(chatId).type !== 'group') return new Set();
+  const seats = await db
+    .selectFrom('chatSeats')
+    .select('userId')
+    .where((row) => row.and({ workspaceId, chatId, unheard: 1 }))
+    .execute();
+  return new Set(seats.map(({ userId }) => userId));
+}
+
 export async function createChat(write: Write, routing: Routing, chat: Chat): Promise<void> {
   await write.db
     .insertInto('chats')

@@ -5,7 +5,7 @@ import { firstConflict } from '@bulkhead/protocol/reach';
 import { isOneOf } from '../database/bulk.ts';
 import { nextPlace, post } from '../mailbox/post.ts';
 import { forbidden } from '../walls/gate.ts';
-import { addSeats, type Chat, type ChatContext, chatFrom, updateChat } from './chat.ts';
+import { addSeats, type Chat, type ChatContext, chatFrom, unheardIn, updateChat } from './chat.ts';
 import { setStanding } from './standing.ts';
 
 export function latestRoster({ rosterEntry }: Chat): Promise<Roster> {
@@ -13,7 +13,7 @@ export function latestRoster({ rosterEntry }: Chat): Promise<Roster> {
   return readRoster(nodePrimitives, rosterEntry);
 }
 
-/** Returns the chat as it then is. It is sent to everyone concerned but `unheardIds`. */
+/** Returns the chat as it then is. `unheardIds` are told neither of this entry nor of later ones. */
 export async function appendRoster(
   context: ChatContext,
   chat: Chat,
@@ -25,6 +25,7 @@ export async function appendRoster(
   const { id: chatId, retentionSeconds } = chat;
   const latest = { rosterEntry: roster.bytes, rosterHash: roster.hash };
   const next = chatFrom({ ...chat, ...latest });
+  const unheard = (await unheardIn(write, chatId)).union(new Set(unheardIds));
   await updateChat(context, chatId, latest);
   await write.db
     .deleteFrom('chatSeats')
@@ -43,9 +44,17 @@ export async function appendRoster(
     chatId,
     [...next.memberIds].filter((id) => !chat.memberIds.has(id)),
   );
+  if (unheardIds.length > 0) {
+    await write.db
+      .updateTable('chatSeats')
+      .set({ unheard: 1 })
+      .where((row) => row.and({ workspaceId: write.workspaceId, chatId }))
+      .where(isOneOf(write, 'userId', unheardIds))
+      .execute();
+  }
   const deviceIds = await routing.mailboxesOf(
     write,
-    new Set([...chat.memberIds, ...next.memberIds]).difference(new Set(unheardIds)),
+    new Set([...chat.memberIds, ...next.memberIds]).difference(unheard),
   );
   const order = nextPlace(write);
   post(write, deviceIds, {

@@ -1,6 +1,6 @@
 import type { FrozenReason } from '@bulkhead/protocol/mail';
 import { nextPlace, post } from '../mailbox/post.ts';
-import { type Chat, type ChatContext, updateChat } from './chat.ts';
+import { type Chat, type ChatContext, unheardIn, updateChat } from './chat.ts';
 
 /** Freezes or thaws a chat and tells its members, unless it already stands so. */
 export async function setStanding(
@@ -11,7 +11,10 @@ export async function setStanding(
   if (chat.frozen === frozen) return;
   const { write, routing } = context;
   await updateChat(context, chat.id, { frozen });
-  const deviceIds = await routing.mailboxesOf(write, chat.memberIds);
+  const deviceIds = await routing.mailboxesOf(
+    write,
+    chat.memberIds.difference(await unheardIn(write, chat.id)),
+  );
   post(write, deviceIds, {
     event: 'chat.standing',
     chatId: chat.id,

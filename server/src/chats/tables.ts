@@ -1,6 +1,7 @@
 import type { FrozenReason } from '@bulkhead/protocol/mail';
 import type { RetentionSeconds } from '@bulkhead/protocol/retention';
-import { required, type SchemaTools } from '../database/columns.ts';
+import type { Generated } from 'kysely';
+import { type Flag, required, type SchemaTools } from '../database/columns.ts';
 
 export interface ChatRow {
   workspaceId: string;
@@ -15,7 +16,13 @@ export interface ChatRow {
 export interface ChatTables {
   chats: ChatRow;
   /** Both people of a direct chat, and everyone in a group's latest roster entry. */
-  chatSeats: { workspaceId: string; chatId: string; userId: string };
+  chatSeats: {
+    workspaceId: string;
+    chatId: string;
+    userId: string;
+    /** A wall kept an entry from them after a restore, so they are told nothing more of the group. */
+    unheard: Generated<Flag>;
+  };
 }
 
 export async function createChatTables({ schema, bytes }: SchemaTools): Promise<void> {
@@ -34,6 +41,7 @@ export async function createChatTables({ schema, bytes }: SchemaTools): Promise<
     .addColumn('workspaceId', 'text', required)
     .addColumn('chatId', 'text', required)
     .addColumn('userId', 'text', required)
+    .addColumn('unheard', 'smallint', (column) => column.notNull().defaultTo(0))
     .addPrimaryKeyConstraint('chatSeatsKey', ['workspaceId', 'chatId', 'userId'])
     .execute();
   await schema

@@ -11,13 +11,27 @@ import { isOneOf } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
 
 const ROW_OVERHEAD_BYTES = 400;
-const TRACKED_STREAMS = 100_000;
+const TRACKED_MAILBOXES = 500_000;
+
+/** What one stream has sent since its mailboxes were last measured. */
+interface Tally {
+  bytes: number;
+  deviceIds: Set<string>;
+  /** Those that were full then. */
+  fullIds: ReadonlySet<string>;
+}
+
+const tallyAfter = (fullIds: string[]): Tally => ({
+  bytes: 0,
+  deviceIds: new Set(fullIds),
+  fullIds: new Set(fullIds),
+});
 
 /** Measuring a mailbox means reading it, so that is done only after a sender has sent a lot. */
 export class MailboxQuota {
-  readonly #unmeasured = new LRUCache<string, number>({
-    maxSize: TRACKED_STREAMS,
-    sizeCalculation: () => 1,
+  readonly #unmeasured = new LRUCache<string, Tally>({
+    maxSize: TRACKED_MAILBOXES,
+    sizeCalculation: ({ deviceIds }) => deviceIds.size + 1,
   });
 
   /** `stream` tells apart a sender's chats, so that a full one does not hold up the others. */
@@ -45,19 +59,25 @@ export class MailboxQuota {
     bytesEach: number,
   ): Promise<void> {
     const key = senderId + stream;
-    const bytes = (this.#unmeasured.get(key) ?? 0) + bytesEach + ROW_OVERHEAD_BYTES;
-    this.#unmeasured.set(key, bytes);
-    if (bytes < MAILBOX_AUDIT_BYTES) return;
+    const tally = this.#unmeasured.get(key) ?? tallyAfter([]);
+    for (const deviceId of deviceIds) tally.deviceIds.add(deviceId);
+    const bytes = tally.bytes + bytesEach + ROW_OVERHEAD_BYTES;
+    this.#unmeasured.set(key, { ...tally, bytes });
+    const meetsFull = ({ fullIds }: Tally): boolean =>
+      fullIds.size > 0 && deviceIds.some((deviceId) => fullIds.has(deviceId));
+    if (bytes < MAILBOX_AUDIT_BYTES && !meetsFull(tally)) return;
     const full = await write.db
       .selectFrom('mail')
       .select('deviceId')
-      .where(isOneOf(write, 'deviceId', deviceIds))
+      .where(isOneOf(write, 'deviceId', tally.deviceIds))
       .where('senderId', '=', senderId)
       .groupBy('deviceId')
       .having(sql`sum(length(frame))`, '>', MAX_WAITING_BYTES_PER_SENDER)
-      .limit(1)
-      .executeTakeFirst();
-    if (full) throw new Refusal('mailbox_full', 'Too much from you is waiting to be fetched.');
-    this.#unmeasured.delete(key);
+      .execute();
+    const measured = tallyAfter(full.map(({ deviceId }) => deviceId));
+    this.#unmeasured.set(key, measured);
+    if (meetsFull(measured)) {
+      throw new Refusal('mailbox_full', 'Too much from you is waiting to be fetched.');
+    }
   }
 }

@@ -29,8 +29,10 @@ export function recordFaults(
     state,
     forgetAt: write.now + ENVELOPE_LIFETIME_MS,
   };
+  // PostgreSQL refuses a statement that would update one row twice.
+  const distinct = new Map(faults.map((fault) => [fault.messageKey + fault.deviceId, fault]));
   return saveFaults(
     write,
-    faults.map((fault) => ({ ...fault, ...shared })),
+    [...distinct.values()].map((fault) => ({ ...fault, ...shared })),
   );
 }

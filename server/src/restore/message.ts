@@ -2,8 +2,9 @@
 import { equalBytes } from '@bulkhead/crypto';
 import type { RequestFields } from '@bulkhead/protocol/frames';
 import type { restoreMessage } from '@bulkhead/protocol/restore';
-import { expiryOf } from '@bulkhead/protocol/retention';
+import { effectiveRetention, expiryOf, shorterRetention } from '@bulkhead/protocol/retention';
 import { createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
+import { isOneOf } from '../database/bulk.ts';
 import type { Caller } from '../http/access.ts';
 import { postEnvelopes } from '../mailbox/post.ts';
 import { storeAudienceOf } from '../messages/audiences.ts';
@@ -51,7 +52,9 @@ export async function adoptMessage(
   };
   const { sentAt, order } = message;
   const dropAt = dropTimeOf(message, 'message') ?? 0;
+  const longest = effectiveRetention(null, organisation.policy);
   const fits =
+    (recorded !== undefined || shorterRetention(retentionSeconds, longest) === retentionSeconds) &&
     isLive(message, write.now) &&
     dropAt > write.now &&
     Math.max(sentAt, order / 1000) < restoredAt &&
@@ -61,6 +64,13 @@ export async function adoptMessage(
     message.retentionSeconds === retentionSeconds;
   if (!fits) throw forbidden();
   const deliverable = new Map(envelopes.filter(([deviceId]) => route.owners.has(deviceId)));
+  const waiting = await write.db
+    .selectFrom('mail')
+    .select('deviceId')
+    .where(isOneOf(write, 'deviceId', deliverable.keys()))
+    .where((row) => row.and({ senderId, messageId: header.messageId }))
+    .execute();
+  for (const { deviceId } of waiting) deliverable.delete(deviceId);
   await quota.require(write, senderId, chatId, [...deliverable]);
 
   if (!recorded) {

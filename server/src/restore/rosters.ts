@@ -69,12 +69,25 @@ function isBuiltOn({ managerIds }: Chat, offers: Offer[]): boolean {
   return false;
 }
 
-/** Today's walls decide who may hear that they were added. */
-function walledNewcomers(organisation: Organisation, roster: Roster, added: string[]): string[] {
-  const seated = roster.members
-    .map(({ userId }) => userId)
-    .filter((id) => maySitTogether(organisation, id, id));
-  return added.filter((id) => !seated.every((other) => maySitTogether(organisation, id, other)));
+/**
+ * An entry that adds someone carries bytes of its author's choosing, so today's walls decide who
+ * hears it. A member must reach its author or its bearer, and a newcomer must reach everyone.
+ */
+function walledFrom(
+  organisation: Organisation,
+  { memberIds }: Chat,
+  { author, members }: Roster,
+  { callerId, added }: { callerId: string; added: string[] },
+): string[] {
+  if (author.kind === 'server' || added.length === 0) return [];
+  const sitsWith = (id: string) => (other: string) => maySitTogether(organisation, id, other);
+  const isPresent = (id: string): boolean => sitsWith(id)(id);
+  const seated = members.map(({ userId }) => userId).filter(isPresent);
+  const walledMembers = [...memberIds]
+    .filter(isPresent)
+    .filter((id) => ![callerId, author.userId].some(sitsWith(id)));
+  const walledNewcomers = added.filter((id) => id !== author.userId && !seated.every(sitsWith(id)));
+  return [...walledMembers, ...walledNewcomers];
 }
 
 /** A group whose every manager was removed during the hold has nobody who could thaw it. */
@@ -102,6 +115,7 @@ export async function adoptRosters(
     offers.push({ roster: await orInvalid(readRoster(nodePrimitives, entry)), authorChain });
   }
   const found = (await routing.chat(write, chatId)) ?? blankChat(write.workspaceId, chatId);
+  const staysToTheEnd = offers.at(-1)?.roster.members.some(({ userId }) => userId === callerId);
   let chat = found;
   for (const [place, offer] of offers.entries()) {
     const { roster, authorChain } = offer;
@@ -115,8 +129,10 @@ export async function adoptRosters(
       mayVouchFor(organisation, chat, callerId, removed) ||
       isBuiltOn(chat, offers.slice(place));
     if (!isVouchedFor) break;
+    const unheard = walledFrom(organisation, chat, roster, { callerId, added });
+    // A member who stays can bring it without cutting the others off.
+    if (!staysToTheEnd && unheard.length > 0) break;
     if (!chat.isStored) await createChat(write, routing, chat);
-    const unheard = walledNewcomers(organisation, roster, added);
     chat = await appendRoster(context, chat, roster, authorChain, unheard);
   }
   if (chat === found) return;

@@ -132,6 +132,16 @@ describe('when browsers are kept to the Admin tab', () => {
     }
   });
 
+  test('an admin who has a passkey must use it there', async () => {
+    const { code, people } = await seedFirm(server, { browsersAdminOnly: true });
+    const authenticator = new Authenticator(server.url);
+    await signInWithInvite(server, code, people.alice.invite, { authenticator });
+    const attempt = (proof = {}) =>
+      outcomeOf(signInByEmail(server, code, people.alice.email, { ...browser, ...proof }));
+    expect(await attempt()).toBe('passkey_required');
+    expect(await attempt({ authenticator })).toBe('accepted');
+  });
+
   test("a member's browser is refused, and a browser does not use up an invite", async () => {
     const { code } = await lockedFirm();
     const member = signInByEmail(server, code, 'bob@example.com', browser);

@@ -8,9 +8,9 @@ import { chats, rosters } from '../chats/chatRow.ts';
 import { chunksOf } from '../collections.ts';
 import type { Context } from '../context.ts';
 import { receipts } from '../history/receipts.ts';
-import { messages, referenceOf, type MessageRow } from '../history/rows.ts';
+import { messages, type MessageRow } from '../history/rows.ts';
 import { ownChainHead, wasInAudience } from '../outbox/fanOut.ts';
-import { enqueue } from '../outbox/jobs.ts';
+import { enqueueDeletion } from '../outbox/jobs.ts';
 import { payloadOf } from '../outbox/sendMessage.ts';
 import { sealFor } from '../sessions/sessions.ts';
 import { table } from '../store/table.ts';
@@ -32,11 +32,7 @@ export async function reviewHistory({ store, time, me }: Context, chatId: string
       const page = await transaction.range(messages, range);
       for (const [place, { key, content, origin, delivery, sentAt }] of page) {
         if (content.type === 'deleted' && content.deletedBy === me.userId) {
-          await enqueue(
-            transaction,
-            { type: 'delete', chatId, ...referenceOf(key) },
-            `redo.${key}`,
-          );
+          await enqueueDeletion(transaction, chatId, key);
         }
         const isOwed = origin && delivery?.state === 'sent' && sentAt > oldest;
         if (isOwed && !chatId.startsWith('b.')) transaction.put(owedMessages, place, true);

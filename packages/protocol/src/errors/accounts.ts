@@ -4,6 +4,8 @@ export const ACCOUNT_ERRORS = {
   /** Wrong, used or expired, or the email has no account: the reply does not say which. */
   passcode_not_valid: 400,
   passkey_not_valid: 400,
+  /** An admin-only browser, for an admin who has a passkey. */
+  passkey_required: 403,
   /** The server cannot send mail, so only passkeys work. */
   passcode_unavailable: 400,
   /** The challenge is spent or expired, or the device's signature does not cover it. */
