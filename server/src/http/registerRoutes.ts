@@ -1,22 +1,16 @@
 /** Puts the table of routes on Fastify: rate, then access, then the body, then the handler. */
 import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
-import ipaddr from 'ipaddr.js';
 import { authenticate } from '../devices/tokens.ts';
 import { requireNotHeld } from '../restore/hold.ts';
 import type { Services } from '../services.ts';
+import { networkOf } from '../socket/network.ts';
 import { type Caller, requireAccess } from './access.ts';
 import { nulRefusal } from './jsonBody.ts';
 import type { Route } from './route.ts';
 import { PROBE_PATHS } from './serviceRoutes.ts';
 
 const MINUTE_MS = 60_000;
-
-/** One IPv6 subscriber holds a whole /64, so that is what counts as an address. */
-function networkOf({ ip }: FastifyRequest): string {
-  if (!ipaddr.isValid(ip)) return 'unknown';
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
-}
 
 function countRequest(services: Services, kind: 'public' | 'device', key: string): void {
   const count = services.config.requestsPerMinute[kind];
