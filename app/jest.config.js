@@ -5,7 +5,6 @@ const NEEDS_BABEL = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@shopify',
   '@expo',
   '@dr.pogodin',
   'image-dimensions',
