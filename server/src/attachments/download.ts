@@ -1,7 +1,7 @@
 import { pipeline, Transform, type Readable } from 'node:stream';
 import { countGarbage } from '@bulkhead/crypto/adapters/nodeGarbage';
 import { DOWNLOAD_RECHECK_BYTES } from '@bulkhead/protocol/limits/files';
-import { requireGoodStanding } from '../devices/tokens.ts';
+import { callerOf, requireGoodStanding } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
 import type { CoreServices } from '../services.ts';
 import { forbidden, known, requireSharedSeat } from '../walls/gate.ts';
@@ -28,7 +28,7 @@ async function requireReader(
   return sizeBytes;
 }
 
-/** A long download is cut off by a wall, a deletion or an expiry that comes in the middle of it. */
+/** A long download is cut off by a wall, a deletion, an expiry or the end of the device's session. */
 export async function openDownload(
   services: CoreServices,
   caller: Caller,
@@ -43,7 +43,9 @@ export async function openDownload(
       countGarbage(piece.length);
       if ((unchecked += piece.length) < DOWNLOAD_RECHECK_BYTES) return pass(null, piece);
       unchecked = 0;
-      requireReader(services, caller, id).then(() => pass(null, piece), pass);
+      callerOf(services, caller.tokenHash)
+        .then(() => requireReader(services, caller, id))
+        .then(() => pass(null, piece), pass);
     },
   });
   // Fastify hears of a failure from the stream itself.

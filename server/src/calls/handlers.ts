@@ -17,10 +17,12 @@ import { directPeerOf } from '@bulkhead/protocol/chatId';
 import { CALL_INVITE_RATE } from '@bulkhead/protocol/limits/calls';
 import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
+import { spendRate } from '../http/limiter.ts';
 import type { Services } from '../services.ts';
 import { frameHandler, writeAs, type FrameHandler } from '../socket/handler.ts';
 import { sendLive } from '../socket/live.ts';
-import { forbidden } from '../walls/gate.ts';
+import { forbidden, requireSharedSeat } from '../walls/gate.ts';
+import type { Organisation } from '../walls/organisation.ts';
 import { arbitrate } from './arbitrate.ts';
 import { eraseHistoryOf, readHistory } from './history.ts';
 import { maySignal } from './liveCall.ts';
@@ -44,13 +46,17 @@ function admit(
   request: Request,
   callId: string,
   inviteeIds: readonly string[],
-  decide: (switchboard: Switchboard, write: Write) => string | Promise<string>,
+  decide: (
+    switchboard: Switchboard,
+    write: Write,
+    organisation: Organisation,
+  ) => string | Promise<string>,
 ): Promise<CallAdmission> {
   const { userId } = request.caller;
   return writeAs(request, async (write, organisation) => {
     const scope = { callId, userIds: [userId, ...inviteeIds] };
     const { result, switchboard } = await arbitrate(write, organisation, scope, (board) =>
-      decide(board, write),
+      decide(board, write, organisation),
     );
     const call = switchboard.statesFor(userId).find((state) => state.callId === result);
     if (!call) throw forbidden();
@@ -79,17 +85,18 @@ async function groupMemberIds(
   return [...((await services.messaging.routing.chat(write, chatId))?.memberIds ?? [])];
 }
 
-/** Counted in memory, since a stored count would say who has been calling. */
-const spendInvitation = ({ caller, services }: Request): void =>
-  services.limiter.consumeLocally(CALL_INVITE_RATE, caller.userId);
+/** The stored count names nobody, and is swept once its window has ended. */
+const spendInvitation = ({ caller, services }: Request, write: Write): Promise<void> =>
+  spendRate(write, services.vault, CALL_INVITE_RATE, caller.userId);
 
 export const callHandlers: FrameHandler[] = [
   frameHandler(inviteToCall, 'reach', (request) => {
     const { caller, fields } = request;
     const { callId, chatId, userIds } = fields;
-    spendInvitation(request);
-    return admit(request, callId, userIds, async (switchboard, write) => {
+    return admit(request, callId, userIds, async (switchboard, write, organisation) => {
+      await spendInvitation(request, write);
       const peerId = chatId && directPeerOf(chatId, caller.userId);
+      if (peerId) requireSharedSeat(organisation, caller.userId, peerId);
       const chatMemberIds = peerId
         ? [caller.userId, peerId]
         : await groupMemberIds(request, write, chatId);
@@ -101,8 +108,8 @@ export const callHandlers: FrameHandler[] = [
   frameHandler(addToCall, 'call', async (request) => {
     const { caller, fields } = request;
     const { callId, userIds } = fields;
-    spendInvitation(request);
     await admit(request, callId, userIds, async (switchboard, write) => {
+      await spendInvitation(request, write);
       const chatMemberIds = await groupMemberIds(request, write, switchboard.chatIdOf(callId));
       switchboard.add(caller, callId, { userIds, chatMemberIds });
       return callId;

@@ -9,6 +9,7 @@ import {
   type SeatState,
 } from '@bulkhead/protocol/calls';
 import { MAX_CALL_GUESTS, RING_TIMEOUT_MS, SEAT_LEASE_MS } from '@bulkhead/protocol/limits/calls';
+import { type ReachFacts, reaches } from '@bulkhead/protocol/reach';
 
 export interface Participant {
   userId: string;
@@ -23,7 +24,7 @@ export interface LiveSeat extends Seat {
   /** Someone added from outside the chat is not told which chat it is. */
   inChat: boolean;
   isStarter: boolean;
-  /** Everyone who has had a seat at the same time, and so was within their reach. */
+  /** Everyone who has had a seat at the same time while within their reach. */
   metIds: string[];
 }
 
@@ -106,9 +107,13 @@ export function vacate(call: LiveCall, seat: LiveSeat, state: SeatState, now: nu
   seat.joinedAt = null;
 }
 
-export function introduceSeats(call: LiveCall): void {
-  const userIds = call.seats.map(({ userId }) => userId);
+/** Every seat reaches those who are present, but two who are not may have a wall between them. */
+const seatsSeenBy = (call: LiveCall, viewer: LiveSeat, facts: ReachFacts): LiveSeat[] =>
+  call.seats.filter((seat) => seat === viewer || reaches(facts, viewer.userId, seat.userId));
+
+export function introduceSeats(call: LiveCall, facts: ReachFacts): void {
   for (const seat of call.seats) {
+    const userIds = seatsSeenBy(call, seat, facts).map(({ userId }) => userId);
     const met = new Set([...seat.metIds, ...userIds]);
     met.delete(seat.userId);
     seat.metIds = [...met].slice(0, MAX_CALL_GUESTS);
@@ -141,9 +146,14 @@ function recordOf(call: LiveCall, seat: LiveSeat, now: number): CallRecord {
 }
 
 /** Once the call has ended or they have lost their seat, a person sees no seat but their own. */
-export function stateFor(call: LiveCall, viewer: LiveSeat, now: number): CallState {
+export function stateFor(
+  call: LiveCall,
+  viewer: LiveSeat,
+  facts: ReachFacts,
+  now: number,
+): CallState {
   const open = call.seats.includes(viewer) && call.seats.some(isJoined);
-  const seats = open ? call.seats : [viewer];
+  const seats = open ? seatsSeenBy(call, viewer, facts) : [viewer];
   return {
     callId: call.id,
     version: call.version,

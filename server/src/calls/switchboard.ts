@@ -5,7 +5,7 @@
 import { isJoined, isPresent, isRung, type CallState } from '@bulkhead/protocol/calls';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { MAX_CALL_GUESTS, MAX_CALL_PEOPLE, SEAT_LEASE_MS } from '@bulkhead/protocol/limits/calls';
-import { reaches } from '@bulkhead/protocol/reach';
+import { maySitTogether, reaches } from '@bulkhead/protocol/reach';
 import { forbidden, requireEveryPair } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
 import {
@@ -71,6 +71,7 @@ export class Switchboard {
     const userIds = invited.userIds.filter(
       (userId) =>
         !invited.chatMemberIds.includes(userId) ||
+        !maySitTogether(this.#organisation, caller.userId, userId) ||
         this.#organisation.people.get(userId)?.status !== 'suspended',
     );
     if (userIds.length === 0) throw forbidden();
@@ -205,7 +206,9 @@ export class Switchboard {
 
   /** A person's view of each call in which they have a seat. Read it after `finish`. */
   statesFor(userId: string): CallState[] {
-    return this.#placesOf(userId).map(([call, seat]) => stateFor(call, seat, this.#now));
+    return this.#placesOf(userId).map(([call, seat]) =>
+      stateFor(call, seat, this.#organisation, this.#now),
+    );
   }
 
   finish(): Changes {
@@ -213,9 +216,9 @@ export class Switchboard {
     for (const [call, wasRung] of this.#changed) {
       const viewers = call.seats;
       const present = presentIds(call);
-      // Whoever could not join any more loses the seat, so that all who keep one may see the rest.
+      // Whoever could not join any more loses the seat.
       call.seats = viewers.filter(({ userId }) => this.#reachesAll(userId, present));
-      introduceSeats(call);
+      introduceSeats(call, this.#organisation);
       const continues = this.#canContinue(call);
       if (!continues) {
         for (const seat of call.seats.filter(isPresent)) {
@@ -227,7 +230,7 @@ export class Switchboard {
         const ringChanged = isRung(seat) !== wasRung.has(seat.userId);
         changes.announcements.push({
           userId: seat.userId,
-          state: stateFor(call, seat, this.#now),
+          state: stateFor(call, seat, this.#organisation, this.#now),
           ringing: ringChanged ? (isRung(seat) ? 'started' : 'stopped') : null,
         });
       }

@@ -16,7 +16,7 @@ export class CallWatch {
   readonly #services: Needs;
   /** No device could renew its lease before this node started, or while the database was away. */
   #leasesFrom: number;
-  #timer: NodeJS.Timeout | undefined;
+  #cancelNext: (() => void) | undefined;
   #round: Promise<void> = Promise.resolve();
 
   /** The operator's CLI makes one too, so that its changes to walls end calls. */
@@ -34,19 +34,21 @@ export class CallWatch {
   }
 
   start(): void {
-    this.#timer = setTimeout(() => {
+    this.#cancelNext = this.#services.clock.after(SWEEP_MS, () => {
       this.#round = this.#sweep()
         .catch((err: unknown) => {
           this.#leasesFrom = this.#services.clock.now();
           this.#services.log.error({ err }, 'Calls could not be swept');
         })
-        .then(() => void this.#timer?.refresh());
-    }, SWEEP_MS).unref();
+        .then(() => {
+          if (this.#cancelNext) this.start();
+        });
+    });
   }
 
   async stop(): Promise<void> {
-    clearTimeout(this.#timer);
-    this.#timer = undefined;
+    this.#cancelNext?.();
+    this.#cancelNext = undefined;
     await this.#round;
   }
 

@@ -4,6 +4,7 @@ import type { ImportError } from '@bulkhead/protocol/adminImport';
 import {
   MAX_IMPORT_BYTES,
   MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROW_BYTES,
   MAX_IMPORT_ROWS,
   MAX_ROWS_ABOVE_HEADINGS,
 } from '@bulkhead/protocol/limits/admin';
@@ -13,6 +14,11 @@ import { findColumns, type Columns } from './columns.ts';
 
 /** Excel separates with semicolons wherever the decimal mark is a comma. */
 const DELIMITERS = [',', ';', '\t', '|'];
+
+const NO_HEADINGS: ImportError = {
+  row: 1,
+  message: 'No column is headed "email". Start with the headings: email, name, groups, role',
+};
 
 export interface Sheet {
   headings: string[];
@@ -35,8 +41,13 @@ const tidy = (cell: string): string =>
     .replace(/[^\S\r\n]+/g, ' ')
     .trim();
 
+const explain = ({ code }: CsvError): string =>
+  code === 'CSV_MAX_RECORD_SIZE'
+    ? `A row can have ${MAX_IMPORT_ROW_BYTES / 1024} KB. Look for a stray quotation mark (")`
+    : 'A quotation mark (") is never closed';
+
 /** A fault in the CSV itself ends the reading, and comes with the rows before it. */
-function readRecords(text: string, delimiter: string, most: number): [string[][], CsvError?] {
+function readRecords(text: string, delimiter: string, most: number): [string[][], ImportError?] {
   const records: string[][] = [];
   try {
     parse(text, {
@@ -46,28 +57,37 @@ function readRecords(text: string, delimiter: string, most: number): [string[][]
       relax_quotes: true,
       ltrim: true,
       to: most,
+      max_record_size: MAX_IMPORT_ROW_BYTES,
+      // That size leaves separators out, so all that follows the last column is read as one cell.
+      ignore_last_delimiters: MAX_IMPORT_COLUMNS + 1,
       on_record: (cells: string[]) => {
-        records.push(cells.map(tidy));
+        records.push(cells.map((cell) => cell && tidy(cell)));
         return cells;
       },
     });
   } catch (error) {
-    if (error instanceof CsvError) return [records, error];
-    throw error;
+    if (!(error instanceof CsvError)) throw error;
+    return [records, { row: records.length + 1, message: explain(error) }];
   }
   return [records];
 }
 
 /** The delimiter and row under which the most headings make sense. Titles may stand above it. */
-function findLayout(text: string): Layout | undefined {
+function findLayout(text: string): Layout | ImportError {
   const recognised = ({ columns }: Layout): number => Object.values(columns).flat().length;
-  return DELIMITERS.flatMap((delimiter) =>
-    readRecords(text, delimiter, MAX_ROWS_ABOVE_HEADINGS + 1)[0].map((headings, index) => {
-      return { delimiter, row: index + 1, headings, columns: findColumns(headings) };
-    }),
-  )
+  const readings = DELIMITERS.map((delimiter) => {
+    const [records, fault] = readRecords(text, delimiter, MAX_ROWS_ABOVE_HEADINGS + 1);
+    return { delimiter, records, fault };
+  });
+  const [best] = readings
+    .flatMap(({ delimiter, records }) =>
+      records.map((headings, index) => {
+        return { delimiter, row: index + 1, headings, columns: findColumns(headings) };
+      }),
+    )
     .filter(({ columns }) => columns.email.length > 0)
-    .sort((a, b) => recognised(b) - recognised(a) || b.headings.length - a.headings.length)[0];
+    .sort((a, b) => recognised(b) - recognised(a) || b.headings.length - a.headings.length);
+  return best ?? readings.find(({ fault }) => fault)?.fault ?? NO_HEADINGS;
 }
 
 export function readSheet(file: Uint8Array): Sheet | ImportError {
@@ -79,12 +99,7 @@ export function readSheet(file: Uint8Array): Sheet | ImportError {
     return { row: 1, message: 'This is not a CSV file. In Excel, use Save As and "CSV UTF-8"' };
   }
   const layout = findLayout(text);
-  if (!layout) {
-    return {
-      row: 1,
-      message: 'No column is headed "email". Start with the headings: email, name, groups, role',
-    };
-  }
+  if ('message' in layout) return layout;
   const { headings, columns } = layout;
   if (headings.length > MAX_IMPORT_COLUMNS) {
     return { row: layout.row, message: `A file can have ${MAX_IMPORT_COLUMNS} columns` };
@@ -97,7 +112,7 @@ export function readSheet(file: Uint8Array): Sheet | ImportError {
 
   const lastRow = layout.row + MAX_IMPORT_ROWS;
   const [records, fault] = readRecords(text, layout.delimiter, lastRow + 1);
-  if (fault) return { row: records.length + 1, message: 'A quotation mark (") is never closed' };
+  if (fault) return fault;
   if (records.length > lastRow) {
     return { row: lastRow + 1, message: `A file can have ${MAX_IMPORT_ROWS} rows. Split this one` };
   }

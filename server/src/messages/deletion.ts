@@ -34,11 +34,13 @@ async function presentDevicesOf(
   chatId: string,
 ): Promise<string[]> {
   const address = addressOf(chatId);
-  const isOwnChannel = address.type === 'broadcast' && address.broadcasterId === callerId;
-  const userIds = isOwnChannel
-    ? [callerId]
-    : (await requireOpenChat(context, callerId, chatId)).memberIds;
-  return context.routing.mailboxesOf(context.write, userIds);
+  const { write, routing } = context;
+  if (address.type === 'broadcast' && address.broadcasterId === callerId) {
+    return routing.mailboxesOf(write, [callerId]);
+  }
+  // A restore may have lost a direct chat, and then only reach shows that it could have existed.
+  const requireChat = (await routing.chat(write, chatId)) ? requireSeat : requireOpenChat;
+  return routing.mailboxesOf(write, (await requireChat(context, callerId, chatId)).memberIds);
 }
 
 async function requireAdminDeletion(

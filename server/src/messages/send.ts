@@ -2,7 +2,6 @@
 import { equalBytes } from '@bulkhead/crypto';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { RequestFields, RequestResult, sendMessage } from '@bulkhead/protocol/frames';
-import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { expiryOf, retentionAtSend } from '@bulkhead/protocol/retention';
 import { type Chat, createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
 import type { Write } from '../database/write.ts';
@@ -87,7 +86,7 @@ async function accept(context: SendContext, send: Send, key: string): Promise<Me
     if (!(await routing.mailboxesOf(write, [senderId])).includes(senderDeviceId))
       throw refusalForRevoked('active');
   }
-  requireFittingHeader(header, chat, senderId, organisation);
+  requireFittingHeader(send, chat, organisation);
   requireRecipient(chat, route, senderId);
   const { memberIds } = chat;
   await requireExactDevices(write, envelopes, { owners: route.owners, senderDeviceId, memberIds });
@@ -125,9 +124,8 @@ async function accept(context: SendContext, send: Send, key: string): Promise<Me
 }
 
 function requireFittingHeader(
-  header: MessageHeader,
+  { caller, header, attachmentIds }: Send,
   chat: Chat,
-  senderId: string,
   { policy }: Organisation,
 ): void {
   const { rosterHash, retentionSeconds } = header;
@@ -138,8 +136,9 @@ function requireFittingHeader(
     throw staleRefusal('stale_roster', chat);
   }
   if (header.kind === 'title') {
-    if (!chat.managerIds.has(senderId)) throw forbidden();
+    if (!chat.managerIds.has(caller.userId)) throw forbidden();
     if (retentionSeconds !== null) throw new Refusal('invalid_request', 'A title has no timer.');
+    if (attachmentIds.length > 0) throw new Refusal('invalid_request', 'A title has no file.');
   } else if (
     retentionAtSend(retentionSeconds, chat.retentionSeconds, policy) !== retentionSeconds
   ) {

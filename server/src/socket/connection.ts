@@ -12,12 +12,14 @@ import { FrameBudget } from './frameBudget.ts';
 import type { FrameHandler } from './handler.ts';
 import { greet } from './hello.ts';
 import { Link } from './link.ts';
+import type { Lobby } from './lobby.ts';
 import type { Session } from './session.ts';
 
 export interface SocketContext {
   services: Services;
   handlers: ReadonlyMap<string, FrameHandler>;
   inTurn: LimitFunction;
+  lobby: Lobby;
 }
 
 interface Request {
@@ -129,12 +131,16 @@ export class Connection {
   async #greet(frame: Frame, ref: number): Promise<void> {
     if (frame.event !== hello.event) throw new Refusal('unauthenticated', 'Say hello first.');
     const fields = fieldsOf(hello, frame);
-    const { services, inTurn } = this.#context;
+    const { services, inTurn, lobby } = this.#context;
     const { link } = this;
     this.hasSpoken = true;
+    const onAdmitted = (session: Session): void => {
+      this.session = session;
+      lobby.leave(this.#socket);
+    };
     await inTurn(async () => {
       if (!link.isOpen) return;
-      await greet(services, { link, ref, fields, onAdmitted: (made) => (this.session = made) });
+      await greet(services, { link, ref, fields, onAdmitted });
     });
   }
 

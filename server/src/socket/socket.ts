@@ -11,9 +11,9 @@ import {
   HELLO_TIMEOUT_MS,
   MAX_CONCURRENT_HELLOS,
   MAX_UNGREETED_BYTES,
-  MAX_UNGREETED_SOCKETS,
   MAX_UNREAD_BYTES,
 } from '@bulkhead/protocol/limits/traffic';
+import proxyAddress from '@fastify/proxy-addr';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { type WebSocket, WebSocketServer } from 'ws';
@@ -21,6 +21,8 @@ import type { Services } from '../services.ts';
 import { announceChange } from './announcements.ts';
 import { Connection, type SocketContext } from './connection.ts';
 import { FRAME_HANDLERS } from './frameTable.ts';
+import { Lobby } from './lobby.ts';
+import { networkOf } from './network.ts';
 
 const WATCH_INTERVAL_MS = 5000;
 /** A browser slows a hidden tab's timers, but still answers the protocol's own ping. */
@@ -42,10 +44,13 @@ function limitUntilAdmitted(stream: Duplex, connection: Connection): void {
 /** Upgrades bypass Fastify, whose request and reply would live as long as each connection. */
 export function registerSocket(app: FastifyInstance, services: Services): void {
   const { sessions, presence } = services.messaging;
+  const lobby = new Lobby();
+  const isTrusted = proxyAddress.compile(services.config.trustedProxies);
   const context: SocketContext = {
     services,
     handlers: new Map(FRAME_HANDLERS.map((handler) => [handler.request.event, handler])),
     inTurn: pLimit(MAX_CONCURRENT_HELLOS),
+    lobby,
   };
   services.walls.subscribe((change) => announceChange(services, change));
   const connections = new Map<WebSocket, Connection>();
@@ -69,14 +74,17 @@ export function registerSocket(app: FastifyInstance, services: Services): void {
   function onClose(this: WebSocket): void {
     const session = connections.get(this)?.session;
     connections.delete(this);
+    lobby.leave(this);
     if (session) sessions.remove(session);
   }
 
   app.server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
-    if (connections.size - sessions.count >= MAX_UNGREETED_SOCKETS) return void stream.destroy();
+    const network = networkOf({ ip: proxyAddress(request, isTrusted) });
+    if (!lobby.hasRoomFor(network)) return void stream.destroy();
     server.handleUpgrade(request, stream, head, (socket) => {
       const connection = new Connection(socket, context);
       connections.set(socket, connection);
+      lobby.enter(socket, network);
       limitUntilAdmitted(stream, connection);
       // After an error, such as an oversized message, the library closes the socket with its code.
       socket.on('message', onMessage).on('pong', onPong).on('close', onClose).on('error', ignore);

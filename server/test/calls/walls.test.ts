@@ -1,8 +1,9 @@
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
-import { CALL_HISTORY_LIFETIME_MS } from '@bulkhead/protocol/limits/calls';
+import { CALL_HISTORY_LIFETIME_MS, CALL_INVITE_RATE } from '@bulkhead/protocol/limits/calls';
 import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { newId } from '../../src/secrets.ts';
+import { HOUR_MS, setMembers } from '../messaging/office.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { conference, refusalOf, seatStates, seedCallers } from './callers.ts';
 
@@ -68,6 +69,45 @@ describe('walls', () => {
     expect(JSON.stringify(dan.socket.frames)).not.toContain(cat.userId);
   });
 
+  test('someone who has left and someone who was busy are not shown to each other across a wall', async () => {
+    const { ann, bob, cat, dan, fay } = await seedCallers(server, {
+      groups: { buyers: ['ann', 'bob', 'cat'], sellers: ['ann', 'bob', 'dan', 'fay'] },
+    });
+    await conference(dan, [fay]);
+    const callId = await conference(ann, [bob, cat]);
+    await cat.end(callId);
+    await ann.add(callId, [dan]);
+    expect(await seatStates(ann, callId)).toEqual(['joined', 'joined', 'left', 'busy']);
+    expect(await seatStates(cat, callId)).toEqual(['joined', 'joined', 'left']);
+    expect(await seatStates(dan, callId)).toEqual(['joined', 'joined', 'busy']);
+    await ann.end(callId);
+    expect(await cat.history()).toMatchObject([{ peerIds: [ann.userId, bob.userId] }]);
+    expect(await dan.history()).toMatchObject([{ peerIds: [ann.userId, bob.userId] }]);
+    expect(JSON.stringify(cat.socket.frames)).not.toContain(dan.userId);
+    expect(JSON.stringify(dan.socket.frames)).not.toContain(cat.userId);
+  });
+
+  test('naming a direct chat does not reveal that someone out of reach is suspended', async () => {
+    const { ann, bob, eve, workspace } = await firm();
+    await workspace.change({ type: 'person.update', id: eve.userId, status: 'suspended' });
+    for (const person of [eve, { userId: newId() }]) {
+      const chatId = directChatIdOf(ann.userId, person.userId);
+      for (const people of [[person, bob], [bob]]) {
+        expect(await refusalOf(ann.invite(people, chatId))).toMatchObject({ code: 'forbidden' });
+      }
+    }
+  });
+
+  test('a suspended member of a group chat is passed over only by those on their side of a wall', async () => {
+    const { ann, bob, cat, workspace } = await firm();
+    const members = [ann, bob, cat].map(({ device }) => device);
+    const { chatId } = await setMembers({ ...ann.device, socket: ann.socket }, members);
+    await workspace.change({ type: 'person.update', id: cat.userId, status: 'suspended' });
+    await ann.end(await ann.invite([bob, cat], chatId));
+    await workspace.change({ type: 'group.delete', groupId: workspace.groupIds.buyers });
+    expect(await refusalOf(ann.invite([bob, cat], chatId))).toMatchObject({ code: 'forbidden' });
+  });
+
   test('someone added to a call is not told its chat', async () => {
     const { ann, bob, cat } = await firm();
     const chatId = directChatIdOf(ann.userId, bob.userId);
@@ -99,6 +139,8 @@ describe('history', () => {
     expect(await rowsOf(workspace, 'liveCalls', 'liveCallSeats', 'callHistory')).toEqual([]);
     expect(JSON.stringify(await rowsOf(workspace, 'allowances'))).not.toContain(ann.userId);
     expect(server.logs.join()).not.toContain(callId);
+    await server.advance(CALL_INVITE_RATE.perMs + HOUR_MS);
+    expect(await rowsOf(workspace, 'allowances')).toEqual([]);
   });
 
   test('tightening to none erases it, and so does removing a person', async () => {

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { encryptedFileSize } from '@bulkhead/crypto';
+import { signOut } from '@bulkhead/protocol/accounts';
 import { downloadAttachment } from '@bulkhead/protocol/attachments';
 import { deleteMessage } from '@bulkhead/protocol/frames';
 import { MAX_FILE_BYTES } from '@bulkhead/protocol/limits/files';
@@ -151,11 +152,29 @@ describe('access to an attachment', () => {
     const underWay = await bob.fetch(downloadAttachment, { params: { id } });
     const seat = { groupId: workspace.groupIds.Team, userIds: [bob.userId] };
     await workspace.change({ type: 'group.unassign', ...seat });
-    await expect(underWay.arrayBuffer()).rejects.toThrow();
+    await expect(underWay.arrayBuffer().then(({ byteLength }) => byteLength)).rejects.toThrow();
     expect((await download(bob, id)).status).toBe(403);
     await workspace.change({ type: 'group.assign', ...seat });
     expect((await download(bob, id)).status).toBe(403);
     expect((await download(alice, id)).status).toBe(200);
+  });
+
+  it('ends in the middle of a download when the device is signed out', async () => {
+    const { bob, sendFile } = await team();
+    const { id } = await sendFile(randomBytes(60 * MIB));
+    const underWay = await bob.fetch(downloadAttachment, { params: { id } });
+    await bob.call(signOut);
+    await expect(underWay.arrayBuffer().then(({ byteLength }) => byteLength)).rejects.toThrow();
+  });
+
+  it('cannot be given with a title, which would outlast the timer', async () => {
+    const { alice, bob } = await team();
+    const roster = await setMembers(alice, [alice, bob]);
+    const id = (await upload(server.url, alice)).storageKey!;
+    expect(await outcomeOf(attach(alice, roster, [bob], id, { kind: 'title' }))).toBe(
+      'invalid_request',
+    );
+    expect((await download(bob, id)).status).toBe(403);
   });
 
   it('stays with a sender who is left in no group', async () => {

@@ -102,7 +102,11 @@ test.each([
   ['a workbook', 'PK\x03\x04\x14\0\0\0', /not a CSV file/],
   ['too many columns', `email${',x'.repeat(300)}\na@example.com`, /300 columns/],
   ['too many memberships', `email,groups\na@example.com,${'g;'.repeat(100_001)}`, /memberships/],
-  ['an endless cell', `email,name\na@example.com,"${'x\n'.repeat(500_000)}"`, /up to 100/],
+  ['an endless cell', `email,name\na@example.com,"${'x\n'.repeat(500_000)}"`, /A row can have/],
+  ['a long name', `email,name\na@example.com,${'x'.repeat(101)}`, /up to 100/],
+  ['endless headings', `email${','.repeat(4_000_000)}`, /A row can have/],
+  ['an endless row', `email\na@example.com${','.repeat(4_000_000)}`, /A row can have/],
+  ['a row with too many columns', `email\na@example.com${','.repeat(400)}`, /more cells/],
   ['too many rows', `email${'\na@example.com'.repeat(MAX_IMPORT_ROWS + 1)}`, /Split this one/],
 ])('refuses %s', (_, file, message) => {
   expect(read(file)).toMatchObject({

@@ -2,7 +2,17 @@ import { deleteMessage, markRead, watchPresence } from '@bulkhead/protocol/frame
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { Policy } from '@bulkhead/protocol/workspace';
 import { expect, test } from 'vitest';
-import { connect, DAY_MS, openOffice, sendDirect, useServer } from './office.ts';
+import {
+  connect,
+  DAY_MS,
+  openOffice,
+  refusalOf,
+  send,
+  sendDirect,
+  setMembers,
+  useServer,
+  between,
+} from './office.ts';
 
 const server = useServer();
 
@@ -63,6 +73,25 @@ test('none also forgets who wrote to whom after 30 days, and can still deliver a
   await alice.socket.request(deleteMessage, sent.name);
   await connect(server(), bob);
   expect(bob.socket.mail).toMatchObject([{ event: 'message.delete', ...sent.name, order: 0 }]);
+});
+
+test('a forgotten message can be deleted across a wall, in a chat that its sender is in', async () => {
+  const { alice, bob, carol, workspace, rows } = await openOffice(server(), {
+    groups: { legal: ['alice', 'bob', 'carol'], tax: ['bob', 'carol'] },
+    policy: { metadataMode: 'none' },
+  });
+  const roster = await setMembers(alice, [alice, bob]);
+  const names = [(await sendDirect(alice, bob)).name, (await send(alice, roster, [bob])).name];
+  await server().advance(ENVELOPE_LIFETIME_MS + DAY_MS);
+  expect(await rows('messages')).toEqual([]);
+  await workspace.change({ type: 'group.delete', groupId: workspace.groupIds.legal });
+
+  for (const name of names) await alice.socket.request(deleteMessage, name);
+  expect(await bob.socket.waitForMail('message.delete', 2)).toMatchObject(names);
+  const unused = { ...names[0]!, chatId: between(alice, carol) };
+  expect(await refusalOf(alice.socket.request(deleteMessage, unused))).toMatchObject({
+    code: 'forbidden',
+  });
 });
 
 test('tightening the mode erases what it no longer allows, and loosening it starts afresh', async () => {

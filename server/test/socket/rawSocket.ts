@@ -45,8 +45,10 @@ export class RawSocket {
   }
 
   /** Connects without saying hello. `origin` is the server's HTTP address. */
-  static async open(origin: string): Promise<RawSocket> {
-    const raw = new RawSocket(new WebSocket(origin.replace(/^http/, 'ws') + SOCKET_PATH));
+  static async open(origin: string, headers: Record<string, string> = {}): Promise<RawSocket> {
+    const raw = new RawSocket(
+      new WebSocket(origin.replace(/^http/, 'ws') + SOCKET_PATH, { headers }),
+    );
     await once(raw.socket, 'open');
     return raw;
   }

@@ -28,6 +28,7 @@ export const MAX_IMPORT_BYTES = 4 * 1024 * 1024;
 export const MAX_IMPORT_ROWS = 20_000;
 /** Outlook's export has about 90. */
 export const MAX_IMPORT_COLUMNS = 300;
+export const MAX_IMPORT_ROW_BYTES = 256 * 1024;
 /** Groups listed, over all rows. */
 export const MAX_IMPORT_MEMBERSHIPS = 100_000;
 /** Reports put a title and a date above their headings. */

@@ -9,6 +9,8 @@ export const MAX_QUEUED_WRITES = 20_000;
 /** Sockets on one node that have not yet been admitted, and how long each has to say `hello`. */
 export const MAX_UNGREETED_SOCKETS = 20_000;
 export const HELLO_TIMEOUT_MS = 10_000;
+/** Of those, from one network address. An office of 5,000 can reconnect at once. */
+export const MAX_UNGREETED_SOCKETS_PER_ADDRESS = 6000;
 /** What a socket may send before it has been admitted. */
 export const MAX_UNGREETED_BYTES = 16 * KIB;
 /** The rest wait their turn, so that a wave of reconnections does not hold up messages. */
