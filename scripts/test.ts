@@ -13,6 +13,8 @@ const STEPS: [title: string, command: string, ...args: string[]][] = [
     'vitest',
     'run',
     'server/test',
+    // It starts a PostgreSQL of its own in the pass above.
+    '--exclude=server/test/care/backup.test.ts',
   ],
   ['Phone projects', 'npm', 'run', '-s', 'check', '--workspace', 'app'],
   ['Phone screens', 'npm', 'test', '-s', '--workspace', 'app'],
