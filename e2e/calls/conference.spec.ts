@@ -6,6 +6,7 @@ import {
   add,
   callScreen,
   connect,
+  describeCall,
   dial,
   expectConversation,
   expectNothingOpen,
@@ -79,8 +80,16 @@ async function goRound(people: Caller[]): Promise<number> {
   for (const speaker of people) {
     await toggleMute(speaker);
     const listeners = people.filter((person) => person !== speaker);
-    pairs += (await Promise.all(listeners.map((listener) => expectToHear(listener, [speaker]))))
-      .length;
+    const missed: string[] = [];
+    const hear = (listener: Caller) =>
+      expectToHear(listener, [speaker]).then(
+        () => (pairs += 1),
+        async () => missed.push(await describeCall(listener)),
+      );
+    await Promise.all(listeners.map(hear));
+    if (missed.length > 0) {
+      throw new Error(`Not heard: ${await describeCall(speaker)}\nBy: ${missed.join('\nBy: ')}`);
+    }
     await toggleMute(speaker);
   }
   return pairs;

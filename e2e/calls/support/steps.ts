@@ -35,8 +35,9 @@ export async function add(host: Caller, ...guests: Caller[]): Promise<void> {
 
 export const accept = (callee: Caller) => button(ringScreen(callee), 'Accept').click();
 export const hangUp = (caller: Caller) => button(callScreen(caller), 'End call').click();
+/** A pointer's click waits for frames to be drawn, which is slow with twelve pages on two cores. */
 export const toggleMute = (caller: Caller) =>
-  callScreen(caller).getByRole('switch', { name: 'Mute' }).click();
+  callScreen(caller).getByRole('switch', { name: 'Mute' }).dispatchEvent('click');
 
 export async function connect(caller: Caller, callee: Caller): Promise<void> {
   await dial(caller, callee);
@@ -121,4 +122,21 @@ export async function timeAddressChange(
   network.changeAddress();
   await Promise.all([expectToHear(one, []), expectToHear(other, [])]);
   return (await bothHeard(one, other)) - start;
+}
+
+/** For a failure's message: the screen, and how far each link has come. */
+export async function describeCall({ name, page }: Caller): Promise<string> {
+  const screen = await page.getByRole('dialog').allInnerTexts();
+  const links = await page.evaluate(() =>
+    Promise.all(
+      probe.openConnections().map(async (connection) => {
+        const stats = [...(await connection.getStats()).values()];
+        const audio = stats.find(({ type }) => type === 'inbound-rtp');
+        const { connectionState, signalingState, remoteDescription } = connection;
+        const peer = remoteDescription ? `${audio?.packetsReceived ?? 0} in` : 'no signal';
+        return `${connectionState} ${signalingState} ${peer}`;
+      }),
+    ),
+  );
+  return `${name}: ${screen.join().replace(/\s+/g, ' ')} [${links.join(', ')}]`;
 }
