@@ -20,7 +20,7 @@ export const MAX_LINK_GENERATION = 100_000;
 /** A link that is not up by then restarts. The pause doubles, so that a slow device catches up. */
 export const LINK_RETRY_MS = 4000;
 export const MAX_LINK_RETRY_MS = 16_000;
-/** The pause after finding no network at all. */
+/** The first pause after finding no network at all. It doubles too. */
 export const LINK_REGATHER_MS = 300;
 
 /** A device that sends no audio says so this often, so that silence means a broken path. */

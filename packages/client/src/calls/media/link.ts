@@ -53,6 +53,7 @@ export class Link {
   #closed = false;
   #triedAt = performance.now();
   #retryMs = LINK_RETRY_MS;
+  #regatherMs = LINK_REGATHER_MS;
 
   constructor(options: LinkOptions) {
     this.#options = options;
@@ -153,10 +154,16 @@ export class Link {
     const up = this.state === 'connected';
     if (up && negotiation.heard) {
       this.#retryMs = LINK_RETRY_MS;
+      this.#regatherMs = LINK_REGATHER_MS;
       return;
     }
     const waited = performance.now() - this.#triedAt;
-    if (negotiation.foundNoNetwork && waited >= LINK_REGATHER_MS) return this.restart();
+    // The end of an abandoned round can look like the end of this one. Without the doubling, a
+    // device that is slow to reach the relay would abandon every round in turn.
+    if (this.state === 'reconnecting' && negotiation.foundNoNetwork && waited >= this.#regatherMs) {
+      this.#regatherMs = Math.min(2 * this.#regatherMs, MAX_LINK_RETRY_MS);
+      return this.restart();
+    }
     if (waited < this.#retryMs || this.untreatedSince !== null) return;
     // Only a signal is missing, and a restart would take another address from the relay.
     if (negotiation.hasAddress && (up || negotiation.peerFingerprint === null)) {
