@@ -37,12 +37,6 @@ const tray = () =>
   [...phone.tray.values()].map(({ title, body }) => (body ? `${title}: ${body}` : title));
 const trayShows = (...alerts: string[]) => waitFor(() => expect(tray()).toEqual(alerts));
 
-/** Gifted Chat shows its list only once it has been given a size. */
-async function layOutThread() {
-  const list = await screen.findByTestId('GC_WRAPPER', EVEN_IF_HIDDEN);
-  await fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
-}
-
 const inThread = (text: string) =>
   within(screen.getByTestId('thread', EVEN_IF_HIDDEN)).findByText(text, EVEN_IF_HIDDEN);
 
@@ -108,7 +102,7 @@ test('every tab draws', async () => {
 test('messages go both ways, and none is readable in the phone’s files', async () => {
   await office.ask('bobSays', 'the tender closes on Friday');
   await fireEvent.press(await screen.findByTestId('chat-row'));
-  await layOutThread();
+  await screen.findByTestId('thread', EVEN_IF_HIDDEN);
   await type('Message', 'understood, thank you');
   await press('Send');
   await office.ask('bobSees', 'understood, thank you');
@@ -234,7 +228,7 @@ test('with the app lock on, a tapped notification shows nothing until biometrics
   await trayShows('New message');
   await tapNotification();
   await moveApp('active');
-  await layOutThread();
+  await screen.findByTestId('thread', EVEN_IF_HIDDEN);
   await inThread('counter-offer 5m');
   expect(screen.queryByText(/Bob|offer/)).toBeNull();
   expect(tray()).toEqual(['New message']);

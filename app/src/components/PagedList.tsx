@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { Loadable } from './Loaded';
@@ -20,11 +20,14 @@ interface ListProps<Item> {
  */
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { tw } = useTheme();
+  const { renderItem } = props;
+  const renderCell = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
   return (
     <FlatList
+      strictMode
       data={props.items}
       keyExtractor={props.keyOf}
-      renderItem={({ item }) => props.renderItem(item)}
+      renderItem={renderCell}
       ListEmptyComponent={props.empty}
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}

@@ -37,7 +37,7 @@ export const retentionLabel = (seconds: RetentionSeconds): string =>
   t(seconds === null ? 'common.retention.off' : `common.retention.${seconds}s`);
 
 export const isSameDay = (first: number, second: number): boolean =>
-  moment(first).isSame(second, 'day');
+  new Date(first).setHours(0, 0, 0, 0) === new Date(second).setHours(0, 0, 0, 0);
 
 /** "4:59" in the last hour, and before that whole hours or days. */
 export function countdownText(msLeft: number): string {

@@ -1,8 +1,9 @@
+import type { ChatSummary } from '@bulkhead/client';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
@@ -55,6 +56,12 @@ export function ChatList({ selectedId }: { selectedId?: string }): ReactElement 
     () => (wanted ? chats.filter((chat) => folded(titleOf(chat, me.id)).includes(wanted)) : chats),
     [chats, wanted, me.id],
   );
+  const renderChat = useCallback(
+    (chat: ChatSummary) => (
+      <ChatRow chat={chat} selected={chat.id === selectedId} onOpen={openChat} />
+    ),
+    [selectedId, openChat],
+  );
   const newChat = { label: t('chats.newChat'), onPress: () => navigation.navigate('NewChat') };
 
   return (
@@ -81,9 +88,7 @@ export function ChatList({ selectedId }: { selectedId?: string }): ReactElement 
       <List
         items={shown}
         keyOf={({ id }) => id}
-        renderItem={(chat) => (
-          <ChatRow chat={chat} selected={chat.id === selectedId} onOpen={openChat} />
-        )}
+        renderItem={renderChat}
         empty={
           wanted ? (
             <NoMatches />

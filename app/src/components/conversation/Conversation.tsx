@@ -1,4 +1,4 @@
-import type { ChatDetail } from '@bulkhead/client';
+import type { ChatDetail, Thread as ThreadState } from '@bulkhead/client';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -32,12 +32,15 @@ function useMarkRead({ id, unread }: ChatDetail): void {
   }, [engine, toast, id, unread, onScreen]);
 }
 
-function OpenConversation({ chat, onBack }: Props & { chat: ChatDetail }): ReactElement {
+interface OpenProps extends Props {
+  chat: ChatDetail;
+  thread: ThreadState;
+  onLoadEarlier: () => void;
+}
+
+function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): ReactElement {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const engine = useEngine();
-  const view = useMemo(() => engine.chats.thread(chat.id), [engine, chat.id]);
-  const thread = useObservable(view);
   // Keys rather than messages, so that text which expires or is deleted leaves these too.
   const [replyKey, setReplyKey] = useState<string | null>(null);
   const [pressedKey, setPressedKey] = useState<string | null>(null);
@@ -63,7 +66,7 @@ function OpenConversation({ chat, onBack }: Props & { chat: ChatDetail }): React
       <Thread
         thread={thread}
         showsSenders={chat.type === 'group'}
-        onLoadEarlier={() => view.loadEarlier()}
+        onLoadEarlier={onLoadEarlier}
         onReply={onReply}
         onOptions={setPressedKey}
       />
@@ -83,6 +86,21 @@ function OpenConversation({ chat, onBack }: Props & { chat: ChatDetail }): React
   );
 }
 
-export const Conversation = ({ chatId, onBack }: Props & { chatId: string }): ReactElement => (
-  <WithChat chatId={chatId}>{(chat) => <OpenConversation chat={chat} onBack={onBack} />}</WithChat>
-);
+export function Conversation({ chatId, onBack }: Props & { chatId: string }): ReactElement {
+  const engine = useEngine();
+  // Watched out here, so that the messages are read while the chat's details are.
+  const view = useMemo(() => engine.chats.thread(chatId), [engine, chatId]);
+  const thread = useObservable(view);
+  return (
+    <WithChat chatId={chatId}>
+      {(chat) => (
+        <OpenConversation
+          chat={chat}
+          thread={thread}
+          onLoadEarlier={() => view.loadEarlier()}
+          onBack={onBack}
+        />
+      )}
+    </WithChat>
+  );
+}

@@ -1,17 +1,9 @@
 import type { MessageView, Thread as ThreadState } from '@bulkhead/client';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { GiftedChat, type IMessage } from 'react-native-gifted-chat';
+import { FlatList, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -22,15 +14,14 @@ import { SwipeArea } from './SwipeToReply';
 
 /** Scrolled further back than this, the way down is offered. */
 const FAR_FROM_LATEST = 400;
+const SCROLL_REPORT_MS = 50;
 
-interface Entry extends IMessage {
+interface Entry {
   view: MessageView;
   earlier: MessageView | undefined;
 }
 
-type ShellProps = ComponentProps<typeof GiftedChat<Entry>>;
-
-const nothing = (): null => null;
+const keyOf = ({ view }: Entry): string => view.key;
 
 interface Props extends RowActions {
   thread: ThreadState;
@@ -38,25 +29,32 @@ interface Props extends RowActions {
   onLoadEarlier: () => void;
 }
 
-/** Gifted Chat is only the list. The rows, the composer and the keyboard are handled outside it. */
-export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): ReactElement {
+export function Thread(props: Props): ReactElement {
+  const { thread, showsSenders, onLoadEarlier, onReply, onOptions } = props;
   const { tw } = useTheme();
   const { t } = useTranslation();
-  const list: NonNullable<ShellProps['messagesContainerRef']> = useRef(null as never);
+  const list = useRef<FlatList<Entry>>(null);
   const offset = useRef(0);
   const [farBack, setFarBack] = useState(false);
   const { messages, hasEarlier, status } = thread;
   const entries = useMemo(
     () =>
       messages.map((view, index): Entry => ({
-        _id: view.key,
-        text: '',
-        createdAt: 0,
-        user: { _id: view.sender?.id ?? '' },
         view,
         earlier: messages[index + 1],
       })),
     [messages],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Entry }) => (
+      <MessageRow
+        message={item.view}
+        earlier={item.earlier}
+        showsSenders={showsSenders}
+        onOptions={onOptions}
+      />
+    ),
+    [showsSenders, onOptions],
   );
 
   const justWritten = messages[0]?.state === 'sending' ? messages[0].key : null;
@@ -79,29 +77,29 @@ export function Thread({ thread, onLoadEarlier, onReply, ...row }: Props): React
 
   return (
     <SwipeArea onReply={onReply}>
-      <GiftedChat<Entry>
-        messages={entries}
-        messagesContainerRef={list}
-        renderInputToolbar={nothing}
-        renderFooter={nothing}
-        isDayAnimationEnabled={false}
-        keyboardAvoidingViewProps={{ enabled: false }}
-        listProps={{
-          contentContainerStyle: tw`w-full max-w-thread self-center py-2`,
-          renderItem: ({ item }) => (
-            <MessageRow {...row} message={item.view} earlier={item.earlier} />
-          ),
-          ListFooterComponent: top,
-          initialNumToRender: 10,
-          maxToRenderPerBatch: 3,
-          windowSize: 4,
-          onEndReached: hasEarlier ? onLoadEarlier : undefined,
-          onEndReachedThreshold: 2,
-          onScroll: (event: unknown) => {
-            offset.current = (event as { contentOffset: { y: number } }).contentOffset.y;
-            setFarBack(offset.current > FAR_FROM_LATEST);
-          },
+      <FlatList
+        ref={list}
+        inverted
+        strictMode
+        data={entries}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListFooterComponent={top}
+        initialNumToRender={10}
+        maxToRenderPerBatch={3}
+        windowSize={4}
+        onEndReached={hasEarlier ? onLoadEarlier : undefined}
+        onEndReachedThreshold={2}
+        onScroll={({ nativeEvent }) => {
+          offset.current = nativeEvent.contentOffset.y;
+          setFarBack(offset.current > FAR_FROM_LATEST);
         }}
+        scrollEventThrottle={SCROLL_REPORT_MS}
+        automaticallyAdjustContentInsets={false}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        style={tw`flex-1`}
+        contentContainerStyle={tw`w-full max-w-thread self-center py-2`}
       />
       {farBack && (
         <View style={tw`absolute bottom-3 right-3`}>
