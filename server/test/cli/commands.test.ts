@@ -46,7 +46,7 @@ async function launch(args: string[], env: Environment) {
     return find(output)!;
   }
   return {
-    url: await printed((text) => text.match(/listening at (\S+)\n/)?.[1]),
+    url: await printed((text) => text.match(/Bulkhead is listening at (\S+)\n/)?.[1]),
     printed,
     mail: { passcode: () => printed(passcodeIn) },
     async stop() {

@@ -29,6 +29,8 @@ export async function createPlace(
   const name = `bulkhead_${randomBytes(8).toString('hex')}`;
   const env: Environment = {
     BULKHEAD_DATA: dataDirectory,
+    // Not the checkout's own build, which may or may not be there.
+    APP_DIRECTORY: join(dataDirectory, 'no-app'),
     PORT: '0',
     RELAY_PORT: '0',
     PUBLIC_REQUESTS_PER_MINUTE: '1000000000',
