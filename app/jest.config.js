@@ -5,7 +5,6 @@ const NEEDS_BABEL = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@expo',
   '@dr.pogodin',
   'image-dimensions',
   '@reduxjs',

@@ -3,7 +3,7 @@ import { MAX_MESSAGE_CHARACTERS } from '@bulkhead/protocol/limits/messages';
 import { characterCount } from '@bulkhead/protocol/payloads';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
@@ -36,7 +36,8 @@ interface Props {
   onReplyDone: () => void;
 }
 
-export function Composer({ chatId, replyTo, onReplyDone }: Props): ReactElement {
+export const Composer = memo(function Composer(props: Props): ReactElement {
+  const { chatId, replyTo, onReplyDone } = props;
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const engine = useEngine();
@@ -134,4 +135,4 @@ export function Composer({ chatId, replyTo, onReplyDone }: Props): ReactElement 
       )}
     </View>
   );
-}
+});

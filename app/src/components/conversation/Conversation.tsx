@@ -1,5 +1,5 @@
 import type { ChatDetail, Thread as ThreadState } from '@bulkhead/client';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -51,6 +51,7 @@ function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): R
   );
   const writable = chat.readOnly === null && chat.type !== 'broadcast';
   const onReply = writable ? setReplyKey : undefined;
+  const endReply = useCallback(() => setReplyKey(null), []);
   useMarkRead(chat);
   useCaptureReports(chat.id);
 
@@ -73,7 +74,7 @@ function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): R
       <View style={[tw`border-t border-divider bg-page`, { paddingBottom: bottom }]}>
         <View style={tw`w-full max-w-thread self-center`}>
           {writable ? (
-            <Composer chatId={chat.id} replyTo={replyTo} onReplyDone={() => setReplyKey(null)} />
+            <Composer chatId={chat.id} replyTo={replyTo} onReplyDone={endReply} />
           ) : (
             <ReadOnlyBar chat={chat} />
           )}
