@@ -20,8 +20,10 @@ export const MAX_LINK_GENERATION = 100_000;
 /** A link that is not up by then restarts. The pause doubles, so that a slow device catches up. */
 export const LINK_RETRY_MS = 4000;
 export const MAX_LINK_RETRY_MS = 16_000;
-/** The first pause after finding no network at all. It doubles too. */
+/** The pause after finding no network at all. */
 export const LINK_REGATHER_MS = 300;
+/** WebRTC can take two seconds to see a new network. Only after these tries does the pause double. */
+export const LINK_QUICK_REGATHERS = 5;
 
 /** A device that sends no audio says so this often, so that silence means a broken path. */
 export const LINK_HEARTBEAT_MS = 1000;

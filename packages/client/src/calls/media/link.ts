@@ -1,5 +1,6 @@
 /** One DTLS-SRTP connection to one device: its verification, its audio and its repair. */
 import {
+  LINK_QUICK_REGATHERS,
   LINK_REGATHER_MS,
   LINK_RETRY_MS,
   MAX_LINK_RETRY_MS,
@@ -53,7 +54,7 @@ export class Link {
   #closed = false;
   #triedAt = performance.now();
   #retryMs = LINK_RETRY_MS;
-  #regatherMs = LINK_REGATHER_MS;
+  #regathers = 0;
 
   constructor(options: LinkOptions) {
     this.#options = options;
@@ -154,14 +155,16 @@ export class Link {
     const up = this.state === 'connected';
     if (up && negotiation.heard) {
       this.#retryMs = LINK_RETRY_MS;
-      this.#regatherMs = LINK_REGATHER_MS;
+      this.#regathers = 0;
       return;
     }
     const waited = performance.now() - this.#triedAt;
     // The end of an abandoned round can look like the end of this one. Without the doubling, a
     // device that is slow to reach the relay would abandon every round in turn.
-    if (this.state === 'reconnecting' && negotiation.foundNoNetwork && waited >= this.#regatherMs) {
-      this.#regatherMs = Math.min(2 * this.#regatherMs, MAX_LINK_RETRY_MS);
+    const doublings = Math.max(0, this.#regathers - LINK_QUICK_REGATHERS);
+    const pause = Math.min(LINK_REGATHER_MS * 2 ** doublings, MAX_LINK_RETRY_MS);
+    if (this.state === 'reconnecting' && negotiation.foundNoNetwork && waited >= pause) {
+      this.#regathers += 1;
       return this.restart();
     }
     if (waited < this.#retryMs || this.untreatedSince !== null) return;
