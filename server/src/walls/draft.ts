@@ -32,8 +32,7 @@ export class Draft {
   }
 
   hasEmail(email: string): boolean {
-    const ids = this.#idsByEmail.has(email) ? this.#idsByEmail : this.#base.idsByEmail;
-    return ids.get(email) !== undefined;
+    return this.#idByEmail(email) !== undefined;
   }
 
   group(id: string): Group | undefined {
@@ -49,7 +48,8 @@ export class Draft {
       if (!old?.groupIds.has(groupId)) this.#ownGroup(groupId)?.memberIds.add(id);
     }
     if (old?.email !== email) {
-      if (old) this.#idsByEmail.set(old.email, undefined);
+      // When catching up, the address's next owner may already have been read.
+      if (old && this.#idByEmail(old.email) === id) this.#idsByEmail.set(old.email, undefined);
       this.#idsByEmail.set(email, id);
     }
     const searchText =
@@ -94,6 +94,10 @@ export class Draft {
       policy: this.policy,
       settingsVersion: this.settingsVersion,
     };
+  }
+
+  #idByEmail(email: string): string | undefined {
+    return (this.#idsByEmail.has(email) ? this.#idsByEmail : this.#base.idsByEmail).get(email);
   }
 
   #ownGroup(id: string): DraftGroup | undefined {

@@ -4,9 +4,10 @@ import { reaches } from '@bulkhead/protocol/reach';
 import { readConfig } from '../../src/config/config.ts';
 import { newId } from '../../src/secrets.ts';
 import { closeServices, openServices, type CoreServices } from '../../src/services.ts';
+import { Draft } from '../../src/walls/draft.ts';
 import type { Edit } from '../../src/walls/edits.ts';
 import { loadOrganisation } from '../../src/walls/load.ts';
-import type { Organisation } from '../../src/walls/organisation.ts';
+import { emptyOrganisation, NO_IDS, type Organisation } from '../../src/walls/organisation.ts';
 import { outcomeOf } from '../support/api.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { seedFirm } from './firm.ts';
@@ -59,6 +60,22 @@ test("another process's wall binds the very next write here, and reaches subscri
   const seen = await database.write(workspace.id, (write) => walls.inWrite(write));
   expect(reaches(seen, ana.userId, ben.userId)).toBe(false);
   await socket.waitForLive('directory.changed');
+});
+
+test('an address that passed to someone else is theirs, in whichever order the two are read', () => {
+  const person = {
+    displayName: 'Ana',
+    role: 'member',
+    status: 'active',
+    groupIds: NO_IDS,
+    grantIds: NO_IDS,
+  } as const;
+  const earlier = new Draft(emptyOrganisation('workspace'));
+  earlier.putPerson({ ...person, id: 'former', email: 'ana@example.com' });
+  const later = new Draft(earlier.finish(1));
+  later.putPerson({ ...person, id: 'next', email: 'ana@example.com' });
+  later.putPerson({ ...person, id: 'former', email: 'erased' });
+  expect(later.finish(2).idsByEmail.get('ana@example.com')).toBe('next');
 });
 
 test('catching up gives what a full read gives, however far behind a process is', async () => {
