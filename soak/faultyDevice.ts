@@ -2,7 +2,7 @@
 import type { OrderedStore } from '@bulkhead/client';
 import type { TestDevice } from '@bulkhead/client/testing/device';
 import type { Frame } from '@bulkhead/protocol/framing';
-import type { Random } from '../server/test/walls/random.ts';
+import type { Random } from '../server/test/support/random.ts';
 
 /** Per frame or socket message, while faults are on. */
 const CHANCES = { duplicate: 0.01, drop: 0.001, damage: 0.001, delay: 0.02 };

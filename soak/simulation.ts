@@ -9,7 +9,7 @@ import { type TestDevice, when } from '@bulkhead/client/testing/device';
 import { World } from '@bulkhead/client/testing/world';
 import { type SeededWorkspace, seedWorkspace } from '@bulkhead/server/testing/seed';
 import { type ServerProcess, startServerProcess } from '@bulkhead/server/testing/serverProcess';
-import { type Random, seededRandom } from '../server/test/walls/random.ts';
+import { type Random, seededRandom } from '../server/test/support/random.ts';
 import { count, type Faults, FaultyDevice } from './faultyDevice.ts';
 import { holdsExpired, judgeDevice, type Round, type Written } from './judge.ts';
 

@@ -11,7 +11,7 @@ import { emptyOrganisation, NO_IDS, type Organisation } from '../../src/walls/or
 import { outcomeOf } from '../support/api.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
 import { seedFirm } from './firm.ts';
-import { seededRandom } from './random.ts';
+import { seededRandom } from '../support/random.ts';
 
 let server: TestServer;
 /** As the CLI opens them: it hears no announcements, so only the version can keep it right. */

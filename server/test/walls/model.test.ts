@@ -8,7 +8,7 @@ import { startTestServer, type TestServer } from '../support/server.ts';
 import * as admin from './model/adminSteps.ts';
 import * as member from './model/memberSteps.ts';
 import { World } from './model/world.ts';
-import { seededRandom } from './random.ts';
+import { seededRandom } from '../support/random.ts';
 
 const STEPS = Number(process.env.WALLS_STEPS ?? 10_000);
 const SEED = Number(process.env.WALLS_SEED ?? randomInt(2 ** 30));

@@ -12,7 +12,7 @@ import {
   type SeededDevice,
 } from '../../support/seed.ts';
 import type { TestServer } from '../../support/server.ts';
-import type { Random } from '../random.ts';
+import type { Random } from '../../support/random.ts';
 import { canSit, inAudience, isActive, personIn, type Firm } from './oracle.ts';
 
 const ARRIVAL_TIMEOUT_MS = 60_000;
