@@ -1,4 +1,5 @@
-import { MAX_COUNTED_CLIENTS, type Rate } from '@bulkhead/protocol/limits/accounts';
+import { MAX_COUNTED_CLIENTS } from '@bulkhead/protocol/limits/accounts';
+import type { Rate } from '@bulkhead/protocol/limits/units';
 import { LRUCache } from 'lru-cache';
 import { rateLimited, spendAllowance } from '../database/allowances.ts';
 import { WHOLE_SERVER } from '../database/database.ts';

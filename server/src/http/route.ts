@@ -1,6 +1,6 @@
 /** A route is plain data, so that the app can register the whole table and a test can walk it. */
 import type { Endpoint, EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint';
-import type { Rate } from '@bulkhead/protocol/limits/accounts';
+import type { Rate } from '@bulkhead/protocol/limits/units';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services.ts';
 import type { AccessRule, Caller } from './access.ts';

@@ -9,6 +9,8 @@ export const ADMIN_ERRORS = {
   /** `details` is a `SeparationConflict`. */
   in_separated_groups: 409,
   too_many_groups: 409,
+  /** It holds as many people, groups, memberships or separations as a workspace may. */
+  workspace_full: 409,
   /** A grant for someone outside the group. */
   not_in_group: 409,
   forced_exceeds_maximum: 400,

@@ -1,16 +1,29 @@
-const KIB = 1024;
-const MIB = 1024 * KIB;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, KIB, MIB, MINUTE_MS, type Rate } from './units.ts';
 
 export const MAX_NAME_CHARACTERS = 100;
 export const MAX_EMAIL_CHARACTERS = 254;
 export const MAX_TRIAL_NOTE_CHARACTERS = 1000;
 export const MAX_PUSH_TOKEN_CHARACTERS = 2048;
+export const MAX_WORKSPACE_CODE_CHARACTERS = 40;
+/** An invite code or a session token, as it is presented. Real ones are far shorter. */
+export const MAX_SECRET_CHARACTERS = 256;
+/** Each base64url part of a passkey's answer. */
+export const MAX_PASSKEY_PART_CHARACTERS = 16_384;
+/** WebAuthn allows 1,023 bytes. */
+export const MAX_PASSKEY_ID_CHARACTERS = 1400;
 
 /** JSON bodies, unless a route declares its own limit. */
 export const MAX_BODY_BYTES = 256 * KIB;
+/** Two bytes of JSON can make an object of fifty, so a body's size alone does not bound its cost. */
+export const MAX_JSON_VALUES = 25_000;
+/** The request line and all the headers. */
+export const MAX_HEADER_BYTES = 16 * KIB;
+/** A refusal names this many invalid fields. */
+export const MAX_FIELDS_NAMED = 10;
+/** Per device, or per address before sign-in. A rate alone lets slow requests pile up. */
+export const MAX_REQUESTS_IN_PROGRESS = 256;
+/** The JSON bodies of those requests. The largest handover fits. */
+export const MAX_BODY_BYTES_IN_PROGRESS = 24 * MIB;
 export const MAX_CHAIN_ENTRY_BYTES = KIB;
 /** Each added or revoked device takes one entry. */
 export const MAX_CHAIN_ENTRIES = 1000;
@@ -32,12 +45,6 @@ export const PASSCODE_DIGITS = 8;
 export const PASSCODE_LIFETIME_MS = 10 * MINUTE_MS;
 /** Wrong guesses that void one passcode. */
 export const MAX_PASSCODE_ATTEMPTS = 5;
-
-export interface Rate {
-  name: string;
-  count: number;
-  perMs: number;
-}
 
 /** Defaults for each node's flood limits. An address gets plenty, because an office shares one. */
 export const PUBLIC_REQUESTS_PER_MINUTE = 1200;

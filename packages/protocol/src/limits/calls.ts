@@ -1,5 +1,4 @@
-const SECOND_MS = 1000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, type Rate, SECOND_MS } from './units.ts';
 
 /** Everyone sends audio to everyone, so a speaker's uplink grows with each further person. */
 export const MAX_CALL_PEOPLE = 12;
@@ -12,11 +11,11 @@ export const MAX_SEALED_SIGNAL_BYTES = 20 * 1024;
 /** Each repair of a pairwise session spends a prekey, and any garbage frame asks for one. */
 export const MAX_SESSION_REPAIRS_PER_CALL = 2;
 /** Invitations that one member may send, so that nobody can keep colleagues' phones ringing. */
-export const CALL_INVITE_RATE = {
+export const CALL_INVITE_RATE: Rate = {
   name: 'call.invite',
   count: 240,
   perMs: 300 * SECOND_MS,
-} as const;
+};
 
 export const RING_TIMEOUT_MS = 60 * SECOND_MS;
 /** How long a call may go without any working link before it is given up. */

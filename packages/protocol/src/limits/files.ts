@@ -1,12 +1,12 @@
-const KIB = 1024;
-const MIB = 1024 * KIB;
-const SECOND_MS = 1000;
-const HOUR_MS = 3600 * SECOND_MS;
+import { HOUR_MS, KIB, MIB, type Rate, SECOND_MS } from './units.ts';
 
 /** Before encryption. Counted in binary, so that nothing a file manager calls 100 MB is refused. */
 export const MAX_FILE_BYTES = 100 * MIB;
 /** In UTF-8. File systems stop at 255, and a copy's number has to fit too. */
 export const MAX_FILE_NAME_BYTES = 200;
+/** A file's name, its type and its chat's name as they travel, before any is made safe. */
+export const MAX_FILE_LABEL_CHARACTERS = 255;
+export const MAX_FILES_PER_MESSAGE = 1;
 /** What a device holds in memory at a time while it encrypts or decrypts a file. */
 export const FILE_PIECE_BYTES = 256 * KIB;
 /** A transfer that moves no byte for this long has failed. */
@@ -32,9 +32,13 @@ export const DOWNLOAD_RECHECK_BYTES = 2 * MIB;
 export const BLOB_STORE_TIMEOUT_MS = 60 * SECOND_MS;
 
 /** Per device. */
-export const UPLOAD_RATE = { name: 'upload', count: 1000, perMs: HOUR_MS };
-export const EXPORT_RATE = { name: 'export', count: 300, perMs: HOUR_MS };
-export const CONNECTION_TEST_RATE = { name: 'document system test', count: 60, perMs: HOUR_MS };
+export const UPLOAD_RATE: Rate = { name: 'upload', count: 1000, perMs: HOUR_MS };
+export const EXPORT_RATE: Rate = { name: 'export', count: 300, perMs: HOUR_MS };
+export const CONNECTION_TEST_RATE: Rate = {
+  name: 'document system test',
+  count: 60,
+  perMs: HOUR_MS,
+};
 
 export const DOCUMENT_SYSTEM_TIMEOUT_MS = 20 * SECOND_MS;
 export const MAX_DOCUMENT_SYSTEM_REPLY_BYTES = 64 * KIB;

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from './units.ts';
+
 /** Credentials open new allocations for this long. An open allocation outlives them. */
-export const RELAY_ACCESS_LIFETIME_MS = 10 * 60_000;
+export const RELAY_ACCESS_LIFETIME_MS = 10 * MINUTE_MS;
 
 /** One per link, network and restart: those of a lost network linger until they go idle. */
 export const MAX_ALLOCATIONS_PER_PERSON = 256;

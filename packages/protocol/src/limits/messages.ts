@@ -1,6 +1,4 @@
-const KIB = 1024;
-const MIB = 1024 * KIB;
-const DAY_MS = 86_400_000;
+import { DAY_MS, KIB, MIB } from './units.ts';
 
 /** In Unicode code points, so an emoji counts once. */
 export const MAX_MESSAGE_CHARACTERS = 4000;

@@ -1,7 +1,4 @@
-const KIB = 1024;
-const MIB = 1024 * KIB;
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
+import { HOUR_MS, KIB, MIB, MINUTE_MS } from './units.ts';
 
 /** Writes waiting in one workspace on one node, past which the server answers `unavailable`. */
 export const MAX_QUEUED_WRITES = 20_000;
