@@ -1,6 +1,7 @@
 /** The real server in a child process, for measuring it alone or killing it. */
 import { type ChildProcess, fork } from 'node:child_process';
 import { on, once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { readConfig } from '../../src/config/config.ts';
 import { createLog } from '../../src/log.ts';
@@ -11,12 +12,21 @@ import { Inbox } from './mail.ts';
 import { createPlace } from './place.ts';
 import { keepLog, type TestServerOptions, type TestTarget } from './server.ts';
 
+const RESET_PEAK = '5';
+
 export type ChildReport = { port: number } | { mail: Mail } | { advanced: true };
 
 export interface ServerProcess extends TestTarget {
   child: ChildProcess;
   /** SIGKILL. `restart` brings it back. */
   kill(): Promise<void>;
+  /** The most resident memory that it has had since the last call, from Linux's /proc. */
+  takePeakMb(): number;
+}
+
+export interface ServerProcessOptions extends TestServerOptions {
+  /** The process dies if its heap needs more. */
+  heapMb?: number;
 }
 
 async function nextReport<Key extends string>(
@@ -34,7 +44,9 @@ async function end(child: ChildProcess, signal: NodeJS.Signals): Promise<void> {
 }
 
 /** Its `services` are the test's own, on the same database, as an operator's command has them. */
-export async function startServerProcess(options: TestServerOptions = {}): Promise<ServerProcess> {
+export async function startServerProcess(
+  options: ServerProcessOptions = {},
+): Promise<ServerProcess> {
   const place = options.place ?? (await createPlace());
   const clock = options.clock ?? new TestClock();
   const mail = options.mail instanceof Inbox ? options.mail : new Inbox();
@@ -45,7 +57,7 @@ export async function startServerProcess(options: TestServerOptions = {}): Promi
     const mailMode = options.mail === 'configured' ? 'configured' : 'captured';
     const child = fork(new URL('serverMain.ts', import.meta.url), [`${clock.offsetMs}`, mailMode], {
       env: { PATH: process.env.PATH, ...env },
-      execArgv: [],
+      execArgv: options.heapMb ? [`--max-old-space-size=${options.heapMb}`] : [],
       serialization: 'advanced',
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     });
@@ -76,6 +88,12 @@ export async function startServerProcess(options: TestServerOptions = {}): Promi
     },
     stop: () => end(server.child, 'SIGTERM'),
     kill: () => end(server.child, 'SIGKILL'),
+    takePeakMb() {
+      const folder = `/proc/${server.child.pid}`;
+      const [, kib] = /VmHWM:\s+(\d+)/.exec(readFileSync(`${folder}/status`, 'utf8'))!;
+      writeFileSync(`${folder}/clear_refs`, RESET_PEAK);
+      return Number(kib) / 1024;
+    },
     async restart() {
       await server.stop();
       server.child = await start();
