@@ -1,14 +1,25 @@
 /** What people type about accounts. Each schema also normalises, so equal inputs compare equal. */
 import { z } from 'zod';
-import { MAX_EMAIL_CHARACTERS, MAX_NAME_CHARACTERS, PASSCODE_DIGITS } from './limits/accounts.ts';
+import {
+  MAX_EMAIL_CHARACTERS,
+  MAX_NAME_CHARACTERS,
+  MAX_SECRET_CHARACTERS,
+  MAX_WORKSPACE_CODE_CHARACTERS,
+  PASSCODE_DIGITS,
+} from './limits/accounts.ts';
 
-export const WORKSPACE_CODE_PATTERN = /^[a-z\d][a-z\d-]{1,39}$/;
+export const WORKSPACE_CODE_PATTERN = new RegExp(
+  `^[a-z\\d][a-z\\d-]{1,${MAX_WORKSPACE_CODE_CHARACTERS - 1}}$`,
+);
 
 export const workspaceCode = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(WORKSPACE_CODE_PATTERN, 'Use 2 to 40 letters, digits or hyphens');
+  .regex(
+    WORKSPACE_CODE_PATTERN,
+    `Use 2 to ${MAX_WORKSPACE_CODE_CHARACTERS} letters, digits or hyphens`,
+  );
 
 export const emailAddress = z
   .string()
@@ -31,7 +42,7 @@ export const passcode = z
   .regex(new RegExp(`^\\d{${PASSCODE_DIGITS}}$`), `Enter the ${PASSCODE_DIGITS} digits`);
 
 /** Any text is accepted, so that a mistyped code gets "Invite not valid" like an unknown one. */
-export const inviteCode = z.string().min(1).max(200);
+export const inviteCode = z.string().min(1).max(MAX_SECRET_CHARACTERS);
 
 export const devicePlatform = z.enum(['android', 'ios', 'web', 'node']);
 export type DevicePlatform = z.output<typeof devicePlatform>;

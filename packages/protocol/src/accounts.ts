@@ -14,20 +14,18 @@ import {
   signInMethod,
   workspaceCode,
 } from './accountValues.ts';
-import { endpoint } from './endpoint.ts';
+import { emptyReply, endpoint } from './endpoint.ts';
 import {
-  MAX_CHAIN_ENTRY_BYTES,
   MAX_HANDOVER_BYTES,
   MAX_PUSH_TOKEN_CHARACTERS,
   MAX_TRIAL_NOTE_CHARACTERS,
 } from './limits/accounts.ts';
 import { passkeyAssertion, passkeyOptions, passkeyRegistration } from './passkeys.ts';
+import { jsonChain, jsonChainEntry, revocation } from './people.ts';
 import { id, instant, jsonBytes } from './values.ts';
 import { membership, profile, workspace } from './workspace.ts';
 
-const nothing = z.object({});
 const publicKey = jsonBytes(32);
-const chainEntry = jsonBytes(1, MAX_CHAIN_ENTRY_BYTES);
 const challenge = jsonBytes(1, 128);
 const handover = jsonBytes(1, MAX_HANDOVER_BYTES);
 const cursor = z.int().nonnegative();
@@ -68,7 +66,7 @@ export const requestTrial = endpoint({
     email: emailAddress,
     note: z.string().trim().max(MAX_TRIAL_NOTE_CHARACTERS).optional(),
   }),
-  response: nothing,
+  response: emptyReply,
 });
 
 export const inspectInvite = endpoint({
@@ -95,7 +93,7 @@ export const requestPasscode = endpoint({
     z.object({ workspace: workspaceCode, invite: inviteCode }),
     z.object({ workspace: workspaceCode, email: emailAddress }),
   ]),
-  response: nothing,
+  response: emptyReply,
 });
 
 export const startSignIn = endpoint({
@@ -128,7 +126,7 @@ export const signIn = endpoint({
       with: z.literal('invite'),
       ...signInFields,
       invite: inviteCode,
-      genesis: chainEntry,
+      genesis: jsonChainEntry,
       proof: z.discriminatedUnion('method', [
         passcodeProof,
         z.object({ method: z.literal('passkey'), registration: passkeyRegistration }),
@@ -151,7 +149,7 @@ export const signOut = endpoint({
   method: 'POST',
   path: '/sign-out',
   summary: 'Void this token. A waiting device or an admin-only browser is also forgotten',
-  response: nothing,
+  response: emptyReply,
 });
 
 export const getMembership = endpoint({
@@ -181,7 +179,7 @@ export const addPasskey = endpoint({
   path: '/account/passkeys',
   summary: 'Add a passkey to my account',
   body: z.object({ challenge, registration: passkeyRegistration }),
-  response: nothing,
+  response: emptyReply,
 });
 
 export const getDeviceStatus = endpoint({
@@ -193,7 +191,7 @@ export const getDeviceStatus = endpoint({
     /** For the link code. Null only for an admin-only browser. */
     identityKey: publicKey.nullable(),
     /** Empty until the device is active. */
-    chain: z.array(chainEntry),
+    chain: jsonChain,
     hasHandover: z.boolean(),
   }),
 });
@@ -209,7 +207,7 @@ export const deleteHandover = endpoint({
   method: 'DELETE',
   path: '/device/handover',
   summary: 'Delete the handover once it is stored',
-  response: nothing,
+  response: emptyReply,
 });
 
 export const setPushToken = endpoint({
@@ -217,7 +215,7 @@ export const setPushToken = endpoint({
   path: '/device/push-token',
   summary: 'Register this device for wake-ups, or unregister it with null',
   body: z.object({ pushToken: z.string().min(1).max(MAX_PUSH_TOKEN_CHARACTERS).nullable() }),
-  response: nothing,
+  response: emptyReply,
 });
 
 export const linkedDevice = z.object({
@@ -237,9 +235,9 @@ export const listDevices = endpoint({
   summary: 'List my devices, waiting ones included, with my chain',
   response: z.object({
     devices: z.array(linkedDevice),
-    chain: z.array(chainEntry),
-    /** Every revoked device, whether or not the chain says so, with the chain's length then. */
-    revoked: z.array(z.object({ deviceId: id, chainLength: z.int() })),
+    chain: jsonChain,
+    /** Every revoked device, whether or not the chain says so. */
+    revoked: z.array(revocation),
   }),
 });
 
@@ -250,8 +248,8 @@ export const approveDevice = endpoint({
   path: '/devices/:deviceId/approval',
   summary: 'Add a waiting device to my chain',
   params: deviceParams,
-  body: z.object({ entry: chainEntry, handover, cursor }),
-  response: nothing,
+  body: z.object({ entry: jsonChainEntry, handover, cursor }),
+  response: emptyReply,
 });
 
 export const dismissDevice = endpoint({
@@ -259,7 +257,7 @@ export const dismissDevice = endpoint({
   path: '/devices/:deviceId',
   summary: 'Decline a waiting device, or sign out an admin-only browser',
   params: deviceParams,
-  response: nothing,
+  response: emptyReply,
 });
 
 export const revokeDevice = endpoint({
@@ -267,6 +265,6 @@ export const revokeDevice = endpoint({
   path: '/devices/:deviceId/revocation',
   summary: 'Revoke one of my devices, this one included, with a signed chain entry',
   params: deviceParams,
-  body: z.object({ entry: chainEntry }),
-  response: nothing,
+  body: z.object({ entry: jsonChainEntry }),
+  response: emptyReply,
 });

@@ -2,8 +2,8 @@
 import { z } from 'zod';
 import { displayName, emailAddress } from './accountValues.ts';
 import { linkedDevice } from './accounts.ts';
-import { emptyReply, groupWithKind, personLabel, shownInvite } from './adminValues.ts';
-import { endpoint } from './endpoint.ts';
+import { groupWithKind, personLabel, shownInvite } from './adminValues.ts';
+import { emptyReply, endpoint } from './endpoint.ts';
 import { MAX_GROUPS_PER_PERSON } from './limits/admin.ts';
 import { pageOf, searchFields } from './paging.ts';
 import { id, instant } from './values.ts';

@@ -5,8 +5,6 @@ import { groupKind, groupLabel } from './directory.ts';
 import { MAX_GROUP_NAME_CHARACTERS } from './limits/admin.ts';
 import { id, instant } from './values.ts';
 
-export const emptyReply = z.object({});
-
 export const groupName = displayName.max(MAX_GROUP_NAME_CHARACTERS);
 
 export const personLabel = z.object({ id, displayName: z.string(), email: z.string() });

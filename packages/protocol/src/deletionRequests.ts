@@ -1,7 +1,7 @@
 /** A member asks for their data to be deleted, and an admin completes the request. */
 import { z } from 'zod';
-import { emptyReply, personLabel } from './adminValues.ts';
-import { endpoint } from './endpoint.ts';
+import { personLabel } from './adminValues.ts';
+import { emptyReply, endpoint } from './endpoint.ts';
 import { pageFields, pageOf } from './paging.ts';
 import { id, instant } from './values.ts';
 

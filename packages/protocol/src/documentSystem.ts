@@ -6,6 +6,7 @@ import {
   MAX_ADDRESS_CHARACTERS,
   MAX_CREDENTIAL_CHARACTERS,
   MAX_FILE_BYTES,
+  MAX_FILE_LABEL_CHARACTERS,
   MAX_FOLDER_DEPTH,
   MAX_FOLDER_TEMPLATE_CHARACTERS,
 } from './limits/files.ts';
@@ -146,8 +147,8 @@ export const EXPORT_HEADER = 'bulkhead-export';
 export const exportOrder = z.object({
   fileKey: jsonBytes(32),
   sizeBytes: z.int().min(0).max(MAX_FILE_BYTES),
-  name: z.string().min(1).max(255),
-  chatName: z.string().max(255),
+  name: z.string().min(1).max(MAX_FILE_LABEL_CHARACTERS),
+  chatName: z.string().max(MAX_FILE_LABEL_CHARACTERS),
 });
 export type ExportOrder = z.output<typeof exportOrder>;
 

@@ -1,5 +1,5 @@
 /** One declaration per HTTP call, shared by the server's route, its OpenAPI entry and the client. */
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -13,6 +13,8 @@ export interface Endpoint {
 }
 
 export const endpoint = <const E extends Endpoint>(declaration: E): E => declaration;
+
+export const emptyReply = z.object({});
 
 type InputPart = 'params' | 'query' | 'body';
 

@@ -1,11 +1,12 @@
 /** WebAuthn's JSON forms, as far as the server reads them. Other fields are dropped. */
 import { z } from 'zod';
+import { MAX_PASSKEY_ID_CHARACTERS, MAX_PASSKEY_PART_CHARACTERS } from './limits/accounts.ts';
 
-const base64Url = z.string().max(16_384);
+const base64Url = z.string().max(MAX_PASSKEY_PART_CHARACTERS);
 
 const credential = {
-  id: z.string().max(1400),
-  rawId: z.string().max(1400),
+  id: z.string().max(MAX_PASSKEY_ID_CHARACTERS),
+  rawId: z.string().max(MAX_PASSKEY_ID_CHARACTERS),
   type: z.literal('public-key').default('public-key'),
 };
 

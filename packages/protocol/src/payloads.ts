@@ -2,9 +2,16 @@
 import { z } from 'zod';
 import { chatId } from './chatId.ts';
 import { pack } from './framing.ts';
+import { MAX_FILE_LABEL_CHARACTERS } from './limits/files.ts';
 import { MAX_MESSAGE_CHARACTERS, MAX_TITLE_CHARACTERS } from './limits/messages.ts';
 import { order, type MessageHeader } from './mail.ts';
-import { binary, HASH_BYTES, id, instant, WIRE_VERSION } from './values.ts';
+import { binary, HASH_BYTES, id, instant } from './values.ts';
+
+/**
+ * Not `WIRE_VERSION`: mail waits on the server through an upgrade, and would stop decrypting if a
+ * change to the socket changed its associated data.
+ */
+const PAYLOAD_VERSION = 1;
 
 export const characterCount = (text: string): number => Array.from(text).length;
 
@@ -21,8 +28,8 @@ export type MessageReference = z.output<typeof messageReference>;
 export const attachmentPointer = z.object({
   storageKey: id,
   fileKey: binary(32),
-  name: z.string().min(1).max(255),
-  mimeType: z.string().max(255),
+  name: z.string().min(1).max(MAX_FILE_LABEL_CHARACTERS),
+  mimeType: z.string().max(MAX_FILE_LABEL_CHARACTERS),
   sizeBytes: z.int().nonnegative(),
   sha256: binary(HASH_BYTES),
   width: z.int().positive().optional(),
@@ -74,7 +81,7 @@ export const associatedData = (
   purpose: 'message' | 'control' | 'handover' | 'call',
   ...context: unknown[]
 ): Uint8Array =>
-  pack([WIRE_VERSION, purpose, origin.workspaceId, origin.userId, origin.deviceId, ...context]);
+  pack([PAYLOAD_VERSION, purpose, origin.workspaceId, origin.userId, origin.deviceId, ...context]);
 
 export const messageAssociatedData = (origin: Origin, header: MessageHeader): Uint8Array =>
   associatedData(

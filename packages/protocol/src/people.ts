@@ -1,7 +1,11 @@
 /** People's devices and prekeys: what a device needs before it can encrypt to them. */
 import { z } from 'zod';
 import { endpoint } from './endpoint.ts';
-import { MAX_CHAIN_ENTRIES, MAX_CHAIN_ENTRY_BYTES } from './limits/accounts.ts';
+import {
+  MAX_CHAIN_ENTRIES,
+  MAX_CHAIN_ENTRY_BYTES,
+  MAX_NAME_CHARACTERS,
+} from './limits/accounts.ts';
 import {
   MAX_CHAT_MEMBERS,
   MAX_DEVICES_PER_PERSON,
@@ -12,13 +16,19 @@ import { binary, id, instant, jsonBytes } from './values.ts';
 
 export const deviceChain = z.array(binary(1, MAX_CHAIN_ENTRY_BYTES)).max(MAX_CHAIN_ENTRIES);
 
+export const jsonChainEntry = jsonBytes(1, MAX_CHAIN_ENTRY_BYTES);
+export const jsonChain = z.array(jsonChainEntry).max(MAX_CHAIN_ENTRIES);
+
+/** A revoked device, with the length of its chain when it was revoked. */
+export const revocation = z.object({ deviceId: id, chainLength: z.int() });
+
 export const personKeys = z.object({
   userId: id,
-  displayName: z.string().max(200),
+  displayName: z.string().max(MAX_NAME_CHARACTERS),
   /** The whole chain of the person's present identity. */
-  chain: z.array(jsonBytes(1, MAX_CHAIN_ENTRY_BYTES)).max(MAX_CHAIN_ENTRIES),
-  /** Every revoked device of any identity, with the length of its chain when it was revoked. */
-  revoked: z.array(z.object({ deviceId: id, at: instant, chainLength: z.int() })),
+  chain: jsonChain,
+  /** Those of earlier identities too. */
+  revoked: z.array(revocation.extend({ at: instant })),
   /** The devices that a send must cover. None while the person is suspended. */
   deviceIds: z.array(id).max(MAX_DEVICES_PER_PERSON),
 });

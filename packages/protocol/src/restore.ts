@@ -1,13 +1,13 @@
 /** How devices hand a restored server what its backup lacked. Each call is safe to repeat. */
 import { z } from 'zod';
 import { groupChatId } from './chatId.ts';
-import { endpoint } from './endpoint.ts';
+import { emptyReply, endpoint } from './endpoint.ts';
 import { envelope, nothing, socketRequest } from './frames.ts';
 import { MAX_CHAIN_ENTRIES } from './limits/accounts.ts';
 import { RESTORED_ITEMS_PER_FRAME } from './limits/restore.ts';
 import { messageHeader, order, rosterEntry } from './mail.ts';
-import { deviceChain, personKeys } from './people.ts';
-import { id, instant } from './values.ts';
+import { deviceChain, jsonChain, revocation } from './people.ts';
+import { instant } from './values.ts';
 
 export const getRecovery = endpoint({
   method: 'GET',
@@ -22,10 +22,10 @@ export const restoreChain = endpoint({
   path: '/recovery/chain',
   summary: "Bring this account's devices and revocations up to date after a restore",
   body: z.object({
-    chain: personKeys.shape.chain,
-    revoked: z.array(z.object({ deviceId: id, chainLength: z.int() })).max(MAX_CHAIN_ENTRIES),
+    chain: jsonChain,
+    revoked: z.array(revocation).max(MAX_CHAIN_ENTRIES),
   }),
-  response: z.object({}),
+  response: emptyReply,
 });
 
 export const loggedRoster = z.object({ entry: rosterEntry, authorChain: deviceChain });

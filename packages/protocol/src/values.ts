@@ -8,7 +8,7 @@ export const WIRE_VERSION = 1;
 export const ID_BYTES = 16;
 export const HASH_BYTES = 32;
 
-/** Every id is 16 random bytes in base64url, so none can be guessed or counted. */
+/** Every id is 16 bytes in base64url, random or a hash of keys, so none can be guessed or counted. */
 export const id = z.string().regex(/^[\w-]{22}$/);
 
 /** Milliseconds since 1970, by the server's clock. */
@@ -23,9 +23,16 @@ export const binary = (min: number, max: number = min): z.ZodType<Uint8Array, Ui
     (value) => value instanceof Uint8Array && value.length >= min && value.length <= max,
   );
 
+/** The metadata tells a reader of the OpenAPI description which strings are bytes. */
+const base64UrlOf = (maxBytes: number): z.ZodString =>
+  z
+    .string()
+    .max(Math.ceil((maxBytes * 4) / 3))
+    .meta({ contentEncoding: 'base64url' });
+
 /** Bytes in JSON: base64url on the wire, a `Uint8Array` in code. */
 export const jsonBytes = (min: number, max: number = min): z.ZodType<Uint8Array, string> =>
-  z.codec(z.string().max(Math.ceil((max * 4) / 3)), binary(min, max), {
+  z.codec(base64UrlOf(max), binary(min, max), {
     encode: toBase64Url,
     decode: (text, context) => {
       try {
