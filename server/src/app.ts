@@ -1,10 +1,14 @@
 /** Assembles the HTTP side: protections, the API, the socket and the browser app. */
-import { MAX_BODY_BYTES, STALLED_REQUEST_MS } from '@bulkhead/protocol/limits/accounts';
+import {
+  MAX_BODY_BYTES,
+  MAX_HEADER_BYTES,
+  STALLED_REQUEST_MS,
+} from '@bulkhead/protocol/limits/accounts';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { readCertificate } from './config/certificate.ts';
 import { registerBrowserApp } from './http/browserApp.ts';
-import { sendRefusal } from './http/errors.ts';
+import { refuseConnection, sendRefusal } from './http/errors.ts';
 import { acceptOnlyJson } from './http/jsonBody.ts';
 import { registerOpenApi } from './http/openApi.ts';
 import { registerRoutes } from './http/registerRoutes.ts';
@@ -16,8 +20,10 @@ import { registerSocket } from './socket/socket.ts';
 
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const { tls, trustedProxies, appDirectory } = services.config;
+  const http = { maxHeaderSize: MAX_HEADER_BYTES };
+  const transport = { http, https: tls && { ...http, ...readCertificate(tls) } };
   const app: FastifyInstance = Fastify({
-    https: tls && readCertificate(tls),
+    ...transport,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -25,6 +31,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: STALLED_REQUEST_MS,
     frameworkErrors: sendRefusal,
+    clientErrorHandler: refuseConnection,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -1,9 +1,10 @@
 /** The one place where a failure becomes an HTTP reply. */
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { ERROR_STATUS, Refusal, type RefusalBody } from '@bulkhead/protocol/errors';
+import { MAX_FIELDS_NAMED } from '@bulkhead/protocol/limits/accounts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { explainFailure } from '../database/failures.ts';
-
-const MAX_FIELDS_NAMED = 10;
 
 function toRefusal(error: unknown): Refusal {
   const explained = explainFailure(error);
@@ -18,7 +19,8 @@ function toRefusal(error: unknown): Refusal {
   }
   if (code === 'ENOSPC')
     return new Refusal('storage_full', 'The server has run out of disk space.');
-  if (statusCode === 413) return new Refusal('too_large', 'The request is too large');
+  if (statusCode === 413 || code === 'HPE_HEADER_OVERFLOW')
+    return new Refusal('too_large', 'The request is too large');
   if (statusCode < 500) return new Refusal('invalid_request', 'The request is malformed');
   return new Refusal('internal', 'The server could not complete the request');
 }
@@ -35,4 +37,19 @@ export function sendRefusal(error: unknown, request: FastifyRequest, reply: Fast
   }
   const body: RefusalBody = { code, message, details };
   reply.code(status).type('application/json').send(JSON.stringify(body));
+}
+
+/** For what Node's parser rejects, which never becomes a request. */
+export function refuseConnection(error: NodeJS.ErrnoException, socket: Socket): void {
+  const { code, message } = toRefusal({ code: error.code, statusCode: 400 });
+  const status = ERROR_STATUS[code];
+  const body = JSON.stringify({ code, message } satisfies RefusalBody);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@bulkhead/protocol/errors';
+import { MAX_JSON_VALUES } from '@bulkhead/protocol/limits/accounts';
 import { MAX_NESTING_DEPTH } from '@bulkhead/protocol/limits/messages';
 import type { FastifyInstance } from 'fastify';
 
@@ -9,6 +10,7 @@ export const nulRefusal = (): Refusal =>
 /** Looks at the text before it is parsed, so that a hostile shape is never built in memory. */
 function findFault(json: string): Refusal | null {
   let depth = 0;
+  let values = 1;
   let inString = false;
   for (let index = 0; index < json.length; index += 1) {
     const character = json[index];
@@ -18,7 +20,11 @@ function findFault(json: string): Refusal | null {
     } else if (character === '"') {
       inString = !inString;
     } else if (!inString) {
-      if (character === '{' || character === '[') depth += 1;
+      const opens = character === '{' || character === '[';
+      if ((opens || character === ',') && (values += 1) > MAX_JSON_VALUES) {
+        return new Refusal('too_large', 'The request holds too many values');
+      }
+      if (opens) depth += 1;
       if (character === '}' || character === ']') depth -= 1;
       if (depth > MAX_NESTING_DEPTH) {
         return new Refusal('invalid_request', 'The request is nested too deeply');

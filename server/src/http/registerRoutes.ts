@@ -1,16 +1,17 @@
 /** Puts the table of routes on Fastify: rate, then access, then the body, then the handler. */
 import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
-import type { FastifyInstance, FastifyRequest, RouteOptions } from 'fastify';
+import { MAX_BODY_BYTES } from '@bulkhead/protocol/limits/accounts';
+import { MINUTE_MS } from '@bulkhead/protocol/limits/units';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { authenticate } from '../devices/tokens.ts';
 import { requireNotHeld } from '../restore/hold.ts';
 import type { Services } from '../services.ts';
 import { networkOf } from '../socket/network.ts';
 import { type Caller, requireAccess } from './access.ts';
+import { RequestsInProgress } from './inProgress.ts';
 import { nulRefusal } from './jsonBody.ts';
 import type { Route } from './route.ts';
 import { PROBE_PATHS } from './serviceRoutes.ts';
-
-const MINUTE_MS = 60_000;
 
 function countRequest(services: Services, kind: 'public' | 'device', key: string): void {
   const count = services.config.requestsPerMinute[kind];
@@ -28,17 +29,27 @@ async function identify(services: Services, request: FastifyRequest): Promise<Ca
   }
 }
 
+function isHeavy({ options }: Route, { headers }: FastifyRequest): boolean {
+  const { heavy, bodyLimit = 0 } = options;
+  const declaredBytes = Number(headers['content-length'] ?? Infinity);
+  return heavy === true || Math.min(declaredBytes, bodyLimit) > MAX_BODY_BYTES;
+}
+
 async function admit(
   services: Services,
-  { endpoint, access, options }: Route,
-  request: FastifyRequest,
+  inProgress: RequestsInProgress,
+  route: Route,
+  reply: FastifyReply,
 ): Promise<Caller | null> {
+  const { endpoint, access, options } = route;
+  const { request } = reply;
   // A flood must not make a load balancer think that the node is down.
   if (PROBE_PATHS.includes(endpoint.path)) return null;
   const caller = access === 'public' ? null : await identify(services, request);
   const key = caller?.deviceId ?? networkOf(request);
   countRequest(services, caller ? 'device' : 'public', key);
   if (caller && access !== 'public') requireAccess(caller, access);
+  inProgress.enter(key, isHeavy(route, request), reply);
   if (caller && access === 'member') {
     await requireNotHeld({ db: services.database.read, workspaceId: caller.workspaceId });
   }
@@ -47,7 +58,11 @@ async function admit(
   return caller;
 }
 
-function toFastifyRoute(services: Services, route: Route): RouteOptions {
+function toFastifyRoute(
+  services: Services,
+  inProgress: RequestsInProgress,
+  route: Route,
+): RouteOptions {
   const { method, path, summary, params, query, body, response } = route.endpoint;
   const callers = new WeakMap<FastifyRequest, Caller | null>();
   return {
@@ -65,7 +80,7 @@ function toFastifyRoute(services: Services, route: Route): RouteOptions {
     },
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
-      callers.set(request, await admit(services, route, request));
+      callers.set(request, await admit(services, inProgress, route, reply));
     },
     async handler(request, reply) {
       const input = { params: request.params, query: request.query, body: request.body };
@@ -82,16 +97,17 @@ export async function registerRoutes(
   services: Services,
   routes: readonly Route[],
 ): Promise<void> {
+  const inProgress = new RequestsInProgress();
   await app.register(async (streaming) => {
     streaming.removeAllContentTypeParsers();
     streaming.addContentTypeParser('application/octet-stream', (_request, _stream, done) =>
       done(null),
     );
     for (const route of routes) {
-      if (route.options.streamsBody) streaming.route(toFastifyRoute(services, route));
+      if (route.options.streamsBody) streaming.route(toFastifyRoute(services, inProgress, route));
     }
   });
   for (const route of routes) {
-    if (!route.options.streamsBody) app.route(toFastifyRoute(services, route));
+    if (!route.options.streamsBody) app.route(toFastifyRoute(services, inProgress, route));
   }
 }

@@ -17,6 +17,8 @@ export interface RouteOptions {
   bodyLimit?: number;
   /** On top of the general rate: per device, or per address on a public route. */
   rate?: Rate;
+  /** It takes much memory or time whatever its body, so a caller may have only a few under way. */
+  heavy?: boolean;
   /** The body is `application/octet-stream`, left unread in `request.raw`. The handler bounds it. */
   streamsBody?: boolean;
 }

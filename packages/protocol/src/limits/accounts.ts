@@ -22,8 +22,8 @@ export const MAX_HEADER_BYTES = 16 * KIB;
 export const MAX_FIELDS_NAMED = 10;
 /** Per device, or per address before sign-in. A rate alone lets slow requests pile up. */
 export const MAX_REQUESTS_IN_PROGRESS = 256;
-/** The JSON bodies of those requests. The largest handover fits. */
-export const MAX_BODY_BYTES_IN_PROGRESS = 24 * MIB;
+/** Counted apart: those with a larger body than `MAX_BODY_BYTES`, a large reply or much to do. */
+export const MAX_HEAVY_REQUESTS_IN_PROGRESS = 2;
 export const MAX_CHAIN_ENTRY_BYTES = KIB;
 /** Each added or revoked device takes one entry. */
 export const MAX_CHAIN_ENTRIES = 1000;

@@ -10,6 +10,9 @@ export const MAX_WAITING_LINKS = 16;
 export const MAX_SEALED_SIGNAL_BYTES = 20 * 1024;
 /** Each repair of a pairwise session spends a prekey, and any garbage frame asks for one. */
 export const MAX_SESSION_REPAIRS_PER_CALL = 2;
+/** New links made for one device in one stay. Each takes a connection and a relay address. */
+export const MAX_LINK_RESTARTS_PER_STAY = 8;
+
 /** Invitations that one member may send, so that nobody can keep colleagues' phones ringing. */
 export const CALL_INVITE_RATE: Rate = {
   name: 'call.invite',

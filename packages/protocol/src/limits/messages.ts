@@ -12,6 +12,8 @@ export const MAX_ROSTER_ENTRY_BYTES = 32 * KIB;
 /** One WebSocket message. A larger fan-out travels as several `message.part` frames. */
 export const MAX_SOCKET_MESSAGE_BYTES = MIB;
 export const MAX_FRAMES_PER_SOCKET_MESSAGE = 256;
+/** One byte can make an object of a hundred, so size alone does not bound the cost of decoding. */
+export const MAX_VALUES_PER_SOCKET_MESSAGE = 131_072;
 export const MAX_NESTING_DEPTH = 12;
 /** Parts that one connection may have waiting for their `message.send`. */
 export const MAX_STAGED_BYTES = 48 * MIB;

@@ -15,10 +15,11 @@ export const MAX_CONCURRENT_HELLOS = 24;
 /** Per device, across the cluster. It also bounds how often a device gets a fresh frame budget. */
 export const HELLO_ALLOWANCE = { limit: 120, windowMs: MINUTE_MS };
 
-/** A frame costs one unit, and every `FRAME_UNIT_BYTES` of a socket message costs one more. */
+/** A frame costs one unit, as does every `FRAME_UNIT_BYTES` and every `FRAME_UNIT_VALUES`. */
 export const FRAME_BURST_UNITS = 12_000;
 export const FRAME_UNITS_PER_SECOND = 2000;
 export const FRAME_UNIT_BYTES = 8 * KIB;
+export const FRAME_UNIT_VALUES = 128;
 /** Once over its budget, a connection has every request refused for this long. */
 export const FRAME_PENALTY_MS = 1000;
 /** Past either of these, the server stops reading a socket until it has answered some. */
