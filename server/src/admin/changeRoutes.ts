@@ -55,7 +55,7 @@ export const changeRoutes: Route[] = [
       const organisation = await services.walls.current(caller.workspaceId);
       return previewOf(services, planChange(organisation, editsFor(organisation, body.changes)));
     },
-    options,
+    { ...options, heavy: true },
   ),
   route(
     applyChanges,

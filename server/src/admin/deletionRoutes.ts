@@ -9,10 +9,10 @@ import {
 } from '@bulkhead/protocol/deletionRequests';
 import { DEFAULT_PAGE_SIZE } from '@bulkhead/protocol/limits/admin';
 import { eraseFromAudit } from '../audit/log.ts';
-import { numericCursor } from '../audit/read.ts';
 import type { Queries, Tables } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
 import { confirmCaller } from '../devices/tokens.ts';
+import { numericCursor } from '../directory/listing.ts';
 import { route, type Route } from '../http/route.ts';
 import { newId } from '../secrets.ts';
 import { isErased } from '../walls/edits.ts';

@@ -57,7 +57,7 @@ export const groupRoutes: Route[] = [
       const first = known(organisation.people.get(query.firstId));
       const second = known(organisation.people.get(query.secondId));
       const history = await readPairHistory(write.db, write.workspaceId, [first.id, second.id]);
-      const now = Math.max(write.now, history.instants.at(-1) ?? 0);
+      const now = Math.max(write.now, history.lastChangedAt);
       return reachReport(history, first, second, Math.min(query.at ?? now, now));
     }),
   ),

@@ -6,6 +6,7 @@ import {
   searchMembers,
   withdrawInvite,
 } from '@bulkhead/protocol/adminMembers';
+import { INVITE_RATE } from '@bulkhead/protocol/limits/admin';
 import * as invites from '../accounts/invites.ts';
 import { revokeOrForgetDevice } from '../devices/removal.ts';
 import { pageByName } from '../directory/listing.ts';
@@ -64,37 +65,47 @@ export const memberRoutes: Route[] = [
     };
   }),
 
-  route(inviteMember, 'admin', async ({ services, caller, body }) => {
-    const { member, issued } = await asAdmin(services, caller, async (admin) => {
-      const { email, role, groupIds } = body;
-      const former = personByEmail(admin.organisation, email);
-      const id = former?.id ?? newId();
-      const displayName = body.displayName ?? former?.displayName ?? nameFromEmail(email);
-      const { after } = await admin.change([
-        former?.status === 'removed'
-          ? { type: 'person.update', id, displayName, role, status: 'invited' }
-          : { type: 'person.add', id, displayName, role, email },
-        ...groupIds.map((groupId): Edit => ({ type: 'group.assign', groupId, userIds: [id] })),
-      ]);
-      return {
-        member: memberView(after, known(after.people.get(id))),
-        issued: await invites.issueInvites(admin.write, [id]),
-      };
-    });
-    const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
-    return { member, invite };
-  }),
+  route(
+    inviteMember,
+    'admin',
+    async ({ services, caller, body }) => {
+      const { member, issued } = await asAdmin(services, caller, async (admin) => {
+        const { email, role, groupIds } = body;
+        const former = personByEmail(admin.organisation, email);
+        const id = former?.id ?? newId();
+        const displayName = body.displayName ?? former?.displayName ?? nameFromEmail(email);
+        const { after } = await admin.change([
+          former?.status === 'removed'
+            ? { type: 'person.update', id, displayName, role, status: 'invited' }
+            : { type: 'person.add', id, displayName, role, email },
+          ...groupIds.map((groupId): Edit => ({ type: 'group.assign', groupId, userIds: [id] })),
+        ]);
+        return {
+          member: memberView(after, known(after.people.get(id))),
+          issued: await invites.issueInvites(admin.write, [id]),
+        };
+      });
+      const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
+      return { member, invite };
+    },
+    { rate: INVITE_RATE },
+  ),
 
-  route(resendInvite, 'admin', async ({ services, caller, params }) => {
-    const issued = await asAdmin(services, caller, async ({ write, organisation, audit }) => {
-      const person = requireStatus(organisation.people.get(params.userId), 'invited', 'active');
-      const detail = { replacesIdentity: person.status === 'active' };
-      await audit({ action: 'invite.resend', userIds: [person.id], detail });
-      return invites.issueInvites(write, [person.id]);
-    });
-    const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
-    return { invite };
-  }),
+  route(
+    resendInvite,
+    'admin',
+    async ({ services, caller, params }) => {
+      const issued = await asAdmin(services, caller, async ({ write, organisation, audit }) => {
+        const person = requireStatus(organisation.people.get(params.userId), 'invited', 'active');
+        const detail = { replacesIdentity: person.status === 'active' };
+        await audit({ action: 'invite.resend', userIds: [person.id], detail });
+        return invites.issueInvites(write, [person.id]);
+      });
+      const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
+      return { invite };
+    },
+    { rate: INVITE_RATE },
+  ),
 
   route(withdrawInvite, 'admin', ({ services, caller, params }) =>
     asAdmin(services, caller, async ({ write, organisation, audit, change }) => {

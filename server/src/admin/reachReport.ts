@@ -9,18 +9,18 @@ import { personLabel } from './views.ts';
 
 function periods(history: PairHistory, a: Person, b: Person): ReachReport['history'] {
   const found: ReachReport['history'] = [];
-  for (const since of history.instants) {
-    const { verdict } = explainReach(history.factsAt(since), a.id, b.id);
+  history.replay(Infinity, (since, facts) => {
+    const { verdict } = explainReach(facts, a.id, b.id);
     const last = found.at(-1);
-    if (last?.verdict === verdict) continue;
+    if (last?.verdict === verdict) return;
     if (last) last.until = since;
     found.push({ since, until: null, verdict });
-  }
+  });
   return found;
 }
 
 export function reachReport(history: PairHistory, a: Person, b: Person, at: number): ReachReport {
-  const facts = history.factsAt(at);
+  const facts = history.replay(at);
   const explanation = explainReach(facts, a.id, b.id);
   const group = (id: string): GroupWithKind => known(history.groups.get(id));
   const named = (ids: Iterable<string> = []): GroupWithKind[] =>

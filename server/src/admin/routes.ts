@@ -20,6 +20,6 @@ export const adminRoutes: Route[] = [
     importRoster,
     'admin',
     ({ services, caller, body }) => importMembers(services, caller, body),
-    { bodyLimit: 2 * MAX_IMPORT_BYTES, rate: HEAVY_ADMIN_RATE },
+    { bodyLimit: 2 * MAX_IMPORT_BYTES, rate: HEAVY_ADMIN_RATE, heavy: true },
   ),
 ];

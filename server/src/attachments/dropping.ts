@@ -1,5 +1,6 @@
 /** An attachment goes in two steps: a write makes it unreadable, and then its blob is removed. */
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
+import pLimit from 'p-limit';
 import { isOneOf } from '../database/bulk.ts';
 import type { Tables } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
@@ -8,7 +9,9 @@ import type { CoreServices } from '../services.ts';
 
 /** Nothing is served after its time, so this only bounds how long a blob stays on the disk. */
 const SWEEP_EVERY_MS = 5000;
-const BLOBS_PER_SWEEP = 500;
+/** The other timed jobs wait for a sweep. */
+const BLOBS_PER_SWEEP = 5000;
+const BLOBS_AT_ONCE = 16;
 
 type Store = Pick<CoreServices, 'database' | 'blobs'>;
 type Filter = (
@@ -37,7 +40,7 @@ export async function removeBlobs(
   workspaceId: string,
   droppedIds: readonly string[],
 ): Promise<void> {
-  for (const id of droppedIds) await blobs.remove(id);
+  await pLimit(BLOBS_AT_ONCE).map(droppedIds, (id) => blobs.remove(id));
   await database.write(workspaceId, (write) =>
     write.db
       .deleteFrom('attachments')

@@ -45,15 +45,15 @@ async function attach(
 async function dropWalledReaders(write: Write, change: OrganisationChange): Promise<void> {
   const { narrowedIds, after } = change;
   if (narrowedIds.size === 0) return;
-  const pairs = await write.db
+  const readers = write.db
     .selectFrom('attachmentReaders')
     .innerJoin('attachments', 'attachments.id', 'attachmentId')
     .select(['userId', 'uploaderId'])
-    .distinct()
-    .where('attachments.workspaceId', '=', write.workspaceId)
-    .where((row) =>
-      row.or([isOneOf(write, 'userId', narrowedIds), isOneOf(write, 'uploaderId', narrowedIds)]),
-    )
+    .where('attachments.workspaceId', '=', write.workspaceId);
+  // As a union each half has an index. With an OR, every file would be read.
+  const pairs = await readers
+    .where(isOneOf(write, 'userId', narrowedIds))
+    .union(readers.where(isOneOf(write, 'uploaderId', narrowedIds)))
     .$narrowType<{ uploaderId: string }>()
     .execute();
   const walled = pairs.filter(

@@ -21,7 +21,7 @@ export const readLabel = (label: string | null): Label | undefined =>
 export function entryHash(
   previousHash: string | null,
   { workspaceId, sequence, at, action, detail }: Omit<AuditEntryRow, 'hash'>,
-  subjects: readonly AuditSubjectRow[],
+  subjects: readonly Pick<AuditSubjectRow, 'kind' | 'subjectId' | 'commitment'>[],
 ): string {
   const named = subjects.map(({ kind, subjectId, commitment }) => [kind, subjectId, commitment]);
   const fields = [previousHash, workspaceId, sequence, at, action, detail, named];

@@ -1,10 +1,12 @@
 /** The audit log for a spreadsheet: one row for each person that an entry names. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AuditFilter, AuditPerson } from '@bulkhead/protocol/adminAudit';
 import { stringify } from 'csv-stringify/sync';
 import type { Queries } from '../database/schema.ts';
 import { nameAndEmail } from '../walls/organisation.ts';
 import { entryView, readEntries } from './read.ts';
 
+const ROWS_PER_TURN = 500;
 const COLUMNS = ['entry', 'time', 'actor', 'action', 'person', 'groups', 'detail', 'hash'];
 const FORMAT = { quoted_string: true, escape_formulas: true, record_delimiter: 'windows' } as const;
 
@@ -21,11 +23,9 @@ export async function* auditCsvLines(
   filter: AuditFilter,
 ): AsyncGenerator<string> {
   yield stringify([COLUMNS], { ...FORMAT, bom: true });
+  let rows = 0;
   for await (const stored of readEntries(db, workspaceId, filter)) {
-    const { sequence, at, actor, action, people, groups, detail, hash } = entryView(
-      stored,
-      Infinity,
-    );
+    const { sequence, at, actor, action, people, groups, detail, hash } = entryView(stored);
     const start = [sequence, new Date(at).toISOString(), actor ? personCell(actor) : 'Operator'];
     const end = [
       groups.map(({ id, name }) => `${name} (${id})`).join('; '),
@@ -35,6 +35,7 @@ export async function* auditCsvLines(
       hash,
     ];
     for (const person of people.length > 0 ? people.map(personCell) : ['']) {
+      if (++rows % ROWS_PER_TURN === 0) await nextTurn();
       yield stringify([[...start, action, person, ...end]], FORMAT);
     }
   }

@@ -24,6 +24,13 @@ function standingEvents({ id, before, after }: PersonChange): Event[] {
   return events;
 }
 
+/** One event for all the people to whom the same thing happened. */
+const mergeAlike = (events: Event[]): Event[] =>
+  [...Map.groupBy(events, ({ action, detail }) => `${action} ${detail?.role}`).values()].flatMap(
+    ([first, ...rest]) =>
+      first ? { ...first, userIds: [first, ...rest].flatMap(({ userIds = [] }) => userIds) } : [],
+  );
+
 /** One event for each group, naming all of its people. */
 function linkEvents(
   action: AuditAction,
@@ -72,7 +79,7 @@ function eventsOf(change: OrganisationChange): Event[] {
       groupIds,
     })),
     ...groups.filter(({ action }) => action === 'group.delete'),
-    ...people.flatMap(standingEvents),
+    ...mergeAlike(people.flatMap(standingEvents)),
     ...change.separationsAdded.map((groupIds): Event => ({ action: 'separation.add', groupIds })),
     ...linkEvents('group.assign', people, ({ joined }) => joined),
     ...linkEvents('grant.add', people, (p) => idsMissingFrom(p.after.grantIds, p.before?.grantIds)),

@@ -1,12 +1,13 @@
 /** Appends to the audit log, in the same write as the action, so that neither exists alone. */
 import type { AuditAction, AuditDetail } from '@bulkhead/protocol/adminAudit';
+import { bulkInsert } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
 import { isErased } from '../walls/edits.ts';
 import { known } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
 import { inSlices } from '../walls/slices.ts';
-import { commitmentOf, entryHash, writeLabel, type Label } from './chain.ts';
-import type { AuditEntryRow, AuditSubjectRow } from './tables.ts';
+import { commitmentOf, entryHash, writeLabel } from './chain.ts';
+import type { AuditSubjectRow } from './tables.ts';
 
 export interface AuditEvent {
   /** Null for the operator's command line. */
@@ -22,54 +23,84 @@ export type AuditNames = {
   [Part in 'people' | 'groups']: Pick<Organisation[Part], 'get'>;
 };
 
-type Subject = Pick<AuditSubjectRow, 'kind' | 'subjectId' | 'commitment' | 'label'>;
+type Subject = Omit<AuditSubjectRow, 'label'>;
 
-function subjectsOf(names: AuditNames, event: AuditEvent): Subject[] {
-  const subject = (kind: Subject['kind'], subjectId: string, named: Label): Subject => {
-    const label = writeLabel(named);
-    return { kind, subjectId, label, commitment: commitmentOf(label) };
-  };
-  const person = (kind: Subject['kind'], id: string): Subject => {
-    const found = known(names.people.get(id));
-    const named = subject(kind, id, { name: found.displayName, email: found.email });
-    return isErased(found) ? { ...named, label: null } : named;
-  };
-  return [
-    ...(event.actorId === null ? [] : [person('actor', event.actorId)]),
-    ...(event.groupIds ?? []).map((id) => subject('group', id, known(names.groups.get(id)))),
-    ...(event.userIds ?? []).map((id) => person('person', id)),
-  ];
+const ENTRY_KEY = { workspaceId: 'text', sequence: 'bigint' } as const;
+const insertEntries = bulkInsert('auditEntries', {
+  ...ENTRY_KEY,
+  at: 'bigint',
+  action: 'text',
+  detail: 'text',
+  hash: 'text',
+});
+const insertSubjects = bulkInsert('auditSubjects', {
+  ...ENTRY_KEY,
+  position: 'bigint',
+  kind: 'text',
+  subjectId: 'text',
+  commitment: 'text',
+  label: 'text',
+});
+
+/** People come last, so that a page can read the first few and count the rest by position. */
+const subjectsOf = (workspaceId: string, sequence: number, event: AuditEvent): Subject[] =>
+  [
+    ...(event.actorId === null ? [] : [['actor', event.actorId] as const]),
+    ...(event.groupIds ?? []).map((id) => ['group', id] as const),
+    ...(event.userIds ?? []).map((id) => ['person', id] as const),
+  ].map(([kind, subjectId], position) => {
+    return { workspaceId, sequence, position, kind, subjectId, commitment: '' };
+  });
+
+/** Fills in the subject's commitment, and returns its row. */
+function labelled(names: AuditNames, subject: Subject): AuditSubjectRow {
+  const { kind, subjectId } = subject;
+  const person = kind === 'group' ? undefined : known(names.people.get(subjectId));
+  const label = writeLabel(
+    person ? { name: person.displayName, email: person.email } : known(names.groups.get(subjectId)),
+  );
+  subject.commitment = commitmentOf(label);
+  return { ...subject, label: person && isErased(person) ? null : label };
 }
 
 export async function appendAudit(
-  { db, workspaceId, now }: Write,
+  write: Write,
   names: AuditNames,
   events: AuditEvent | readonly AuditEvent[],
 ): Promise<void> {
-  let previous = await db
+  const { db, workspaceId, now } = write;
+  const last = await db
     .selectFrom('auditEntries')
     .select(['sequence', 'at', 'hash'])
     .where('workspaceId', '=', workspaceId)
     .orderBy('sequence', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const entries: AuditEntryRow[] = [];
-  const subjects: AuditSubjectRow[][] = [];
-  for (const event of [events].flat()) {
-    const sequence = (previous?.sequence ?? 0) + 1;
-    const at = Math.max(now, previous?.at ?? 0);
+  const at = Math.max(now, last?.at ?? 0);
+  const entries = [events].flat().map((event, index) => {
+    const sequence = (last?.sequence ?? 0) + 1 + index;
     const detail = JSON.stringify(event.detail ?? {});
     const fields = { workspaceId, sequence, at, action: event.action, detail };
-    const named = subjectsOf(names, event).map((subject, position) => {
-      return { ...subject, workspaceId, sequence, position };
-    });
-    const entry = { ...fields, hash: entryHash(previous?.hash ?? null, fields, named) };
-    entries.push(entry);
-    subjects.push(named);
-    previous = entry;
-  }
-  await inSlices(entries, (rows) => db.insertInto('auditEntries').values(rows).execute());
-  await inSlices(subjects.flat(), (rows) => db.insertInto('auditSubjects').values(rows).execute());
+    return { fields, subjects: subjectsOf(workspaceId, sequence, event) };
+  });
+  await inSlices(
+    entries.flatMap(({ subjects }) => subjects),
+    (slice) =>
+      insertSubjects(
+        write,
+        slice.map((subject) => labelled(names, subject)),
+      ),
+  );
+  let head = last?.hash ?? null;
+  await inSlices(entries, (slice) =>
+    insertEntries(
+      write,
+      slice.map(({ fields, subjects }) => {
+        head = entryHash(head, fields, subjects);
+        return { ...fields, hash: head };
+      }),
+    ),
+  );
 }
 
 /** The only change ever made to the log. `verifyChain` expects a `member.erase` entry for it. */

@@ -1,23 +1,31 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { AuditEntry, AuditFilter, AuditPerson } from '@bulkhead/protocol/adminAudit';
-import { Refusal } from '@bulkhead/protocol/errors';
 import { DEFAULT_PAGE_SIZE, MAX_PEOPLE_NAMED } from '@bulkhead/protocol/limits/admin';
 import type { ListQuery, Page } from '@bulkhead/protocol/paging';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Queries, Tables } from '../database/schema.ts';
+import { numericCursor } from '../directory/listing.ts';
 import { readLabel } from './chain.ts';
 import type { AuditEntryRow, AuditSubjectRow } from './tables.ts';
 
-const ENTRIES_PER_READ = 200;
+const ENTRIES_PER_READ = 500;
+const SUBJECTS_PER_READ = 2000;
+/** The actor, two groups and the people that a page names. One entry can name a whole workspace. */
+const FIRST_SUBJECTS = 3 + MAX_PEOPLE_NAMED;
 
 export type StoredEntry = AuditEntryRow & { subjects: AuditSubjectRow[] };
 
-function matching(
+/** Of the sequence numbers from `first` to `last`. */
+export function matchingEntries(
   db: Queries,
   workspaceId: string,
   { actions, actorId, userId, groupId, from, until }: AuditFilter,
+  [first, last] = [0, Number.MAX_SAFE_INTEGER],
 ): SelectQueryBuilder<Tables, 'auditEntries', object> {
-  let query = db.selectFrom('auditEntries').where('workspaceId', '=', workspaceId);
+  let query = db
+    .selectFrom('auditEntries')
+    .where('workspaceId', '=', workspaceId)
+    .where((row) => row.between('sequence', first, last));
   if (actions) query = query.where('action', 'in', actions);
   if (from !== undefined) query = query.where('at', '>=', from);
   if (until !== undefined) query = query.where('at', '<', until);
@@ -31,13 +39,14 @@ function matching(
     const naming = db
       .selectFrom('auditSubjects')
       .select('sequence')
-      .where((row) => row.and({ workspaceId, subjectId, kind }));
+      .where((row) => row.and({ workspaceId, subjectId, kind }))
+      .where((row) => row.between('sequence', first, last));
     query = query.where('sequence', 'in', naming);
   }
   return query;
 }
 
-async function withSubjects(db: Queries, entries: AuditEntryRow[]): Promise<StoredEntry[]> {
+async function withFirstSubjects(db: Queries, entries: AuditEntryRow[]): Promise<StoredEntry[]> {
   if (!entries[0]) return [];
   const sequences = entries.map(({ sequence }) => sequence);
   const rows = await db
@@ -45,6 +54,7 @@ async function withSubjects(db: Queries, entries: AuditEntryRow[]): Promise<Stor
     .selectAll()
     .where('workspaceId', '=', entries[0].workspaceId)
     .where('sequence', 'in', sequences)
+    .where('position', '<', FIRST_SUBJECTS)
     .orderBy('sequence')
     .orderBy('position')
     .execute();
@@ -52,21 +62,47 @@ async function withSubjects(db: Queries, entries: AuditEntryRow[]): Promise<Stor
   return entries.map((entry) => ({ ...entry, subjects: subjects.get(entry.sequence) ?? [] }));
 }
 
-/** Oldest first, holding only a few entries at a time. */
+const subjectsOf = (
+  db: Queries,
+  { workspaceId, sequence }: AuditEntryRow,
+): SelectQueryBuilder<Tables, 'auditSubjects', object> =>
+  db.selectFrom('auditSubjects').where((row) => row.and({ workspaceId, sequence }));
+
+async function withAllSubjects(db: Queries, entry: StoredEntry): Promise<StoredEntry> {
+  const subjects = [...entry.subjects];
+  for (let hasMore = subjects.length >= FIRST_SUBJECTS; hasMore; await nextTurn()) {
+    const more = await subjectsOf(db, entry)
+      .selectAll()
+      .where('position', '>', subjects.at(-1)?.position ?? 0)
+      .orderBy('position')
+      .limit(SUBJECTS_PER_READ)
+      .execute();
+    subjects.push(...more);
+    hasMore = more.length === SUBJECTS_PER_READ;
+  }
+  return { ...entry, subjects };
+}
+
+/** Oldest first. It takes a stretch of the log at a time, so no filter makes it read any twice. */
 export async function* readEntries(
   db: Queries,
   workspaceId: string,
   filter: AuditFilter = {},
 ): AsyncGenerator<StoredEntry> {
-  for (let last: number | undefined = 0; last !== undefined;) {
-    const entries: AuditEntryRow[] = await matching(db, workspaceId, filter)
-      .selectAll()
-      .where('sequence', '>', last)
+  for (let last = 0; ;) {
+    const next = await matchingEntries(db, workspaceId, {}, [last + 1, Number.MAX_SAFE_INTEGER])
+      .select('sequence')
       .orderBy('sequence')
       .limit(ENTRIES_PER_READ)
       .execute();
-    yield* await withSubjects(db, entries);
-    last = entries.at(-1)?.sequence;
+    const end = next.at(-1)?.sequence;
+    if (end === undefined) return;
+    const entries = await matchingEntries(db, workspaceId, filter, [last + 1, end])
+      .selectAll()
+      .orderBy('sequence')
+      .execute();
+    for (const entry of await withFirstSubjects(db, entries)) yield withAllSubjects(db, entry);
+    last = end;
     // SQLite answers without ever yielding, and a long log must not hold up messages.
     await nextTurn();
   }
@@ -77,7 +113,7 @@ function personOf({ subjectId, label }: AuditSubjectRow): AuditPerson {
   return { id: subjectId, displayName: named?.name ?? null, email: named?.email ?? null };
 }
 
-export function entryView(entry: StoredEntry, peopleLimit: number): AuditEntry {
+export function entryView(entry: StoredEntry): AuditEntry {
   const { sequence, at, action, hash } = entry;
   const {
     actor = [],
@@ -91,7 +127,7 @@ export function entryView(entry: StoredEntry, peopleLimit: number): AuditEntry {
     hash,
     detail: JSON.parse(entry.detail) as AuditEntry['detail'],
     actor: actor.map(personOf)[0] ?? null,
-    people: person.slice(0, peopleLimit).map(personOf),
+    people: person.map(personOf),
     peopleTotal: person.length,
     groups: group.map(({ subjectId, label }) => ({
       id: subjectId,
@@ -100,10 +136,15 @@ export function entryView(entry: StoredEntry, peopleLimit: number): AuditEntry {
   };
 }
 
-/** For lists whose cursor is a whole number. */
-export function numericCursor(cursor: string): number {
-  if (!/^\d{1,15}$/.test(cursor)) throw new Refusal('invalid_request', 'Not a cursor of this list');
-  return Number(cursor);
+async function shortView(db: Queries, entry: StoredEntry): Promise<AuditEntry> {
+  const view = entryView(entry);
+  if (entry.subjects.length >= FIRST_SUBJECTS) {
+    const { last } = await subjectsOf(db, entry)
+      .select((row) => row.fn.max('position').as('last'))
+      .executeTakeFirstOrThrow();
+    view.peopleTotal += last + 1 - FIRST_SUBJECTS;
+  }
+  return { ...view, people: view.people.slice(0, MAX_PEOPLE_NAMED) };
 }
 
 export async function auditPage(
@@ -111,19 +152,20 @@ export async function auditPage(
   workspaceId: string,
   { cursor, limit = DEFAULT_PAGE_SIZE, ...filter }: AuditFilter & ListQuery,
 ): Promise<Page<AuditEntry>> {
-  const all = matching(db, workspaceId, filter);
-  const { total } = await all
-    .select((row) => row.fn.countAll<number>().as('total'))
+  // Entries are numbered from 1 without gaps, so the whole log needs no counting.
+  const isFiltered = Object.keys(filter).length > 0;
+  const { total } = await matchingEntries(db, workspaceId, filter)
+    .select(({ fn }) => (isFiltered ? fn.countAll<number>() : fn.max('sequence')).as('total'))
     .executeTakeFirstOrThrow();
-  const ahead = cursor === undefined ? all : all.where('sequence', '<', numericCursor(cursor));
-  const rows = await ahead
+  const last = cursor === undefined ? Number.MAX_SAFE_INTEGER : numericCursor(cursor) - 1;
+  const rows = await matchingEntries(db, workspaceId, filter, [0, last])
     .selectAll()
     .orderBy('sequence', 'desc')
     .limit(limit + 1)
     .execute();
-  const entries = await withSubjects(db, rows.slice(0, limit));
+  const entries = await withFirstSubjects(db, rows.slice(0, limit));
   return {
-    items: entries.map((entry) => entryView(entry, MAX_PEOPLE_NAMED)),
+    items: await Promise.all(entries.map((entry) => shortView(db, entry))),
     total,
     next: rows.length > limit ? String(entries.at(-1)?.sequence) : null,
   };

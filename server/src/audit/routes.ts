@@ -27,12 +27,12 @@ export const auditRoutes: Route[] = [
       const day = new Date(services.clock.now()).toISOString().slice(0, 10);
       return { fileName: `audit-${day}.csv`, csv: lines.join('') };
     },
-    { rate: HEAVY_ADMIN_RATE },
+    { rate: HEAVY_ADMIN_RATE, heavy: true },
   ),
   route(
     verifyAudit,
     'admin',
     ({ services, caller }) => verifyChain(services.database.read, caller.workspaceId),
-    { rate: HEAVY_ADMIN_RATE },
+    { rate: HEAVY_ADMIN_RATE, heavy: true },
   ),
 ];

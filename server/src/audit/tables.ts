@@ -54,6 +54,6 @@ export async function createAuditTables({ schema }: SchemaTools): Promise<void> 
   await schema
     .createIndex('auditSubjectsById')
     .on('auditSubjects')
-    .columns(['workspaceId', 'subjectId'])
+    .columns(['workspaceId', 'subjectId', 'kind', 'sequence'])
     .execute();
 }

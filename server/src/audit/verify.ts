@@ -1,12 +1,14 @@
 import type { AuditVerdict } from '@bulkhead/protocol/adminAudit';
 import type { Queries } from '../database/schema.ts';
 import { commitmentOf, entryHash } from './chain.ts';
-import { readEntries, type StoredEntry } from './read.ts';
+import { matchingEntries, readEntries, type StoredEntry } from './read.ts';
 
 /** Asked at the moment of need, since a person may be erased while the log is being read. */
 async function erasureIsLogged(db: Queries, workspaceId: string, userId: string): Promise<boolean> {
-  const { done } = await readEntries(db, workspaceId, { userId, actions: ['member.erase'] }).next();
-  return !done;
+  const erasure = await matchingEntries(db, workspaceId, { userId, actions: ['member.erase'] })
+    .select('sequence')
+    .executeTakeFirst();
+  return erasure !== undefined;
 }
 
 /**

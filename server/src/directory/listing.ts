@@ -1,4 +1,5 @@
-/** Searching, ordering and paging people or groups that are already in memory. */
+/** Cursors, and searching, ordering and paging people or groups that are already in memory. */
+import { Refusal } from '@bulkhead/protocol/errors';
 import { DEFAULT_PAGE_SIZE } from '@bulkhead/protocol/limits/admin';
 import type { ListQuery, Page } from '@bulkhead/protocol/paging';
 import { foldForSearch, type Named } from '../walls/organisation.ts';
@@ -26,6 +27,12 @@ const cursorOf = ({ id, searchText }: Named): string => `${id}:${searchText}`;
 function placeOf(cursor: string): Named {
   const [id = ''] = cursor.split(':', 1);
   return { id, searchText: cursor.slice(id.length + 1) };
+}
+
+/** For lists whose cursor is a whole number. */
+export function numericCursor(cursor: string): number {
+  if (!/^\d{1,15}$/.test(cursor)) throw new Refusal('invalid_request', 'Not a cursor of this list');
+  return Number(cursor);
 }
 
 export function pageByName<Item extends Named, View>(

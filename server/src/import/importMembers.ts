@@ -3,9 +3,11 @@ import { issueInvites } from '../accounts/invites.ts';
 import { asAdmin, requireVersion, type Actor } from '../admin/adminWrite.ts';
 import { sendOrShow } from '../admin/invitations.ts';
 import { previewOf } from '../admin/preview.ts';
+import { auditChange } from '../audit/events.ts';
 import type { CoreServices } from '../services.ts';
 import { changesNothing } from '../walls/change.ts';
 import { planImport } from './plan.ts';
+import { readRoster } from './roster.ts';
 
 export async function importMembers(
   services: CoreServices,
@@ -16,20 +18,24 @@ export async function importMembers(
     expectedVersion,
   }: { file: Uint8Array; dryRun: boolean; expectedVersion?: number },
 ): Promise<ImportReport> {
+  // Read before the write, which holds up the workspace's messages.
+  const organisation = await services.walls.current(actor.workspaceId);
+  const groupNames = organisation.groups.values().map(({ name }) => name);
+  const roster = await readRoster(file, groupNames);
   if (dryRun) {
-    const { report, change } = planImport(await services.walls.current(actor.workspaceId), file);
+    const { report, change } = await planImport(organisation, roster);
     if (report.errors.length > 0) return report;
     return { ...report, preview: await previewOf(services, change) };
   }
 
   const { report, issued } = await asAdmin(services, actor, async (admin) => {
     requireVersion(admin.organisation, expectedVersion);
-    const { report, edits, change } = planImport(admin.organisation, file);
+    const { report, change } = await planImport(admin.organisation, roster);
     if (report.errors.length > 0) return { report, issued: [] };
     if (!changesNothing(change)) {
       const { invited, updated, unchanged } = report;
       await admin.audit({ action: 'roster.import', detail: { invited, updated, unchanged } });
-      await admin.change(edits);
+      await auditChange(admin.write, actor.userId, await services.walls.apply(admin.write, change));
     }
     const newIds = change.people.filter(({ before }) => !before).map(({ id }) => id);
     return {

@@ -1,11 +1,13 @@
-/** Compares a roster with the organisation, and gives the edits that would bring it in. */
+/** Compares a roster with the organisation, and gives the change that would bring it in. */
 import type { ImportedMember, ImportError, ImportReport } from '@bulkhead/protocol/adminImport';
 import { MAX_GROUPS_PER_PERSON } from '@bulkhead/protocol/limits/admin';
 import { nameFromEmail } from '../admin/invitations.ts';
 import { newId } from '../secrets.ts';
-import type { OrganisationChange } from '../walls/change.ts';
-import { draftChange, type Edit } from '../walls/edits.ts';
+import { describeChange, type OrganisationChange } from '../walls/change.ts';
+import { Draft } from '../walls/draft.ts';
+import { applyEdit } from '../walls/edits.ts';
 import {
+  describeExcess,
   describeStraddler,
   inTooManyGroups,
   losesLastAdmin,
@@ -17,10 +19,11 @@ import {
   personByEmail,
   type Organisation,
 } from '../walls/organisation.ts';
-import { readRoster, type RosterEntry } from './roster.ts';
+import { inSlices } from '../walls/slices.ts';
+import type { Roster, RosterEntry } from './roster.ts';
 
-export interface ImportPlan {
-  edits: Edit[];
+interface ImportPlan {
+  /** Lawful if the report has no errors. */
   change: OrganisationChange;
   report: ImportReport;
 }
@@ -36,7 +39,9 @@ function ruleErrors(change: OrganisationChange, entries: RosterEntry[]): ImportE
   const demoted = change.people.filter(
     ({ before, after }) => isActiveAdmin(before) && !isActiveAdmin(after),
   );
+  const excess = describeExcess(change);
   return [
+    ...(excess ? [{ row: 1, message: excess }] : []),
     ...straddlers(change).map((one) => error(one.person, describeStraddler(one))),
     ...inTooManyGroups(change).map((person) =>
       error(person, `${person.email} would be in more than ${MAX_GROUPS_PER_PERSON} groups`),
@@ -47,14 +52,12 @@ function ruleErrors(change: OrganisationChange, entries: RosterEntry[]): ImportE
   ];
 }
 
-export function planImport(organisation: Organisation, file: Uint8Array): ImportPlan {
+export async function planImport(organisation: Organisation, roster: Roster): Promise<ImportPlan> {
+  const { entries, ignoredColumns } = roster;
+  const errors = [...roster.errors];
   const existing = organisation.groups.values();
-  const { entries, errors, ignoredColumns } = readRoster(
-    file,
-    existing.map(({ name }) => name),
-  );
   const groups = new Map<string, GroupRef>(existing.map((one) => [groupNameKey(one.name), one]));
-  const edits: Edit[] = [];
+  const draft = new Draft(organisation);
   const newGroups: string[] = [];
 
   function groupCalled(name: string): GroupRef {
@@ -62,17 +65,17 @@ export function planImport(organisation: Organisation, file: Uint8Array): Import
     if (found) return found;
     const created = { id: newId(), name };
     groups.set(groupNameKey(name), created);
-    edits.push({ type: 'group.create', ...created, kind: 'ordinary' });
+    applyEdit(draft, { type: 'group.create', ...created, kind: 'ordinary' });
     newGroups.push(name);
     return created;
   }
 
   const members: ImportedMember[] = [];
-  for (const { row, email, ...entry } of entries) {
+  function bringIn({ row, email, ...entry }: RosterEntry): void {
     const person = personByEmail(organisation, email);
     if (person?.status === 'removed') {
       errors.push({ row, message: `${email} was removed. Invite them again, or delete this row` });
-      continue;
+      return;
     }
     const id = person?.id ?? newId();
     const displayName = entry.name ?? person?.displayName ?? nameFromEmail(email);
@@ -80,15 +83,22 @@ export function planImport(organisation: Organisation, file: Uint8Array): Import
     const theirs = [...new Set(entry.groups.map(groupCalled))];
     if (theirs.length > MAX_GROUPS_PER_PERSON) {
       errors.push({ row, message: `The row lists more than ${MAX_GROUPS_PER_PERSON} groups` });
-      continue;
+      return;
     }
-    edits.push({ type: person ? 'person.update' : 'person.add', id, email, displayName, role });
+    applyEdit(draft, {
+      type: person ? 'person.update' : 'person.add',
+      id,
+      email,
+      displayName,
+      role,
+    });
     for (const group of theirs)
-      edits.push({ type: 'group.assign', groupId: group.id, userIds: [id] });
+      applyEdit(draft, { type: 'group.assign', groupId: group.id, userIds: [id] });
     members.push({ email, name: displayName, groups: theirs.map(({ name }) => name), role });
   }
 
-  const change = draftChange(organisation, edits);
+  await inSlices(entries, (slice) => slice.forEach(bringIn));
+  const change = describeChange(organisation, draft.finish(organisation.version + 1));
   const invited = change.people.filter(({ before }) => !before).length;
   const report: ImportReport = {
     applied: false,
@@ -102,5 +112,5 @@ export function planImport(organisation: Organisation, file: Uint8Array): Import
     preview: null,
     invites: [],
   };
-  return { edits, change, report };
+  return { change, report };
 }

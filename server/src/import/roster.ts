@@ -6,6 +6,7 @@ import { MAX_NAME_CHARACTERS } from '@bulkhead/protocol/limits/accounts';
 import { MAX_GROUP_NAME_CHARACTERS, MAX_IMPORT_MEMBERSHIPS } from '@bulkhead/protocol/limits/admin';
 import type { Role } from '@bulkhead/protocol/workspace';
 import { foldForSearch, groupNameKey } from '../walls/organisation.ts';
+import { inSlices } from '../walls/slices.ts';
 import type { Columns } from './columns.ts';
 import { readSheet, type Sheet } from './sheet.ts';
 
@@ -118,33 +119,58 @@ function merge(first: RosterEntry, again: RosterEntry): void {
   for (const group of again.groups) first.groups.push(group);
 }
 
-export function readRoster(file: Uint8Array, existingGroupNames: readonly string[]): Roster {
-  const sheet = readSheet(file);
-  if ('message' in sheet) return { entries: [], errors: [sheet], ignoredColumns: [] };
+/** The names that this file creates count as known, so that it reads the same a second time. */
+async function wholeNamesIn(
+  { rows, columns }: Sheet,
+  existing: readonly string[],
+): Promise<Set<string>> {
+  const names = new Set(existing);
+  await inSlices(rows, (slice) => {
+    for (const cell of slice.flatMap(({ cells }) => columns.groups.map((at) => cells[at] ?? ''))) {
+      if (GROUP_SEPARATOR.test(cell))
+        for (const name of split(cell, GROUP_SEPARATOR)) names.add(name);
+    }
+  });
+  return new Set([...names].map(groupNameKey));
+}
 
-  // The names that this file creates count as known, so that it reads the same a second time.
-  const listed = sheet.rows
-    .flatMap(({ cells }) => sheet.columns.groups.map((index) => cells[index] ?? ''))
-    .flatMap((cell) => (GROUP_SEPARATOR.test(cell) ? split(cell, GROUP_SEPARATOR) : []));
-  const wholeNames = new Set([...existingGroupNames, ...listed].map(groupNameKey));
+const refused = (error: ImportError): Roster => ({
+  entries: [],
+  errors: [error],
+  ignoredColumns: [],
+});
+
+export async function readRoster(
+  file: Uint8Array,
+  existingGroupNames: readonly string[],
+): Promise<Roster> {
+  const sheet = await readSheet(file);
+  if ('message' in sheet) return refused(sheet);
+  const wholeNames = await wholeNamesIn(sheet, existingGroupNames);
 
   const entries = new Map<string, RosterEntry>();
   const errors: ImportError[] = [];
   let memberships = 0;
-  for (const line of sheet.rows) {
-    try {
-      const entry = readEntry(sheet, line, wholeNames);
-      if ((memberships += entry.groups.length) > MAX_IMPORT_MEMBERSHIPS) {
-        const message = `A file can list ${MAX_IMPORT_MEMBERSHIPS} memberships. Split this one`;
-        return { entries: [], errors: [{ row: line.row, message }], ignoredColumns: [] };
+  let lastRow = 0;
+  await inSlices(sheet.rows, (lines) => {
+    for (const line of lines) {
+      if (memberships > MAX_IMPORT_MEMBERSHIPS) return;
+      lastRow = line.row;
+      try {
+        const entry = readEntry(sheet, line, wholeNames);
+        memberships += entry.groups.length;
+        const first = entries.get(entry.email);
+        if (first) merge(first, entry);
+        else entries.set(entry.email, entry);
+      } catch (error) {
+        if (!(error instanceof RowFault)) throw error;
+        errors.push({ row: line.row, message: error.message });
       }
-      const first = entries.get(entry.email);
-      if (first) merge(first, entry);
-      else entries.set(entry.email, entry);
-    } catch (error) {
-      if (!(error instanceof RowFault)) throw error;
-      errors.push({ row: line.row, message: error.message });
     }
+  });
+  if (memberships > MAX_IMPORT_MEMBERSHIPS) {
+    const message = `A file can list ${MAX_IMPORT_MEMBERSHIPS} memberships. Split this one`;
+    return refused({ row: lastRow, message });
   }
   const used = new Set(Object.values(sheet.columns).flat());
   const ignoredColumns = sheet.headings.filter((heading, index) => heading && !used.has(index));

@@ -34,9 +34,6 @@ export async function keysOfPeople(
   const organisation = await walls.current(workspaceId);
   const visibleIds = [...new Set(userIds)].filter((id) => maySeeKeys(organisation, callerId, id));
   const source = { db: database.read, engine: database.engine };
-  // Chains only grow, so one that is read after the devices holds all of them.
-  const devices = await loadDevices(source, workspaceId, visibleIds);
-  const chains = await loadChains(source, workspaceId, visibleIds);
   const revoked = await source.db
     .selectFrom('devices')
     .select(['userId', 'id', 'revokedAt', 'revokedAtChainLength'])
@@ -44,6 +41,9 @@ export async function keysOfPeople(
     .where(isOneOf(source, 'userId', visibleIds))
     .where('status', '=', 'revoked')
     .execute();
+  // Chains only grow, so one that is read last holds every device and revocation read before it.
+  const devices = await loadDevices(source, workspaceId, visibleIds);
+  const chains = await loadChains(source, workspaceId, visibleIds);
   const revokedByUser = Map.groupBy(revoked, ({ userId }) => userId);
 
   return organisation.people.getAll(visibleIds).map(({ id, displayName, status }) => ({

@@ -2,7 +2,7 @@ import type { GroupKind } from '@bulkhead/protocol/reach';
 import type { Policy } from '@bulkhead/protocol/workspace';
 import { foldForSearch, type Group, type Organisation, type Person } from './organisation.ts';
 
-export type PersonFields = Omit<Person, 'searchText'>;
+type PersonFields = Omit<Person, 'searchText'>;
 
 interface DraftGroup extends Group {
   memberIds: Set<string>;
@@ -18,6 +18,8 @@ export class Draft {
   settingsVersion: number;
   readonly #base: Organisation;
   readonly #people = new Map<string, Person>();
+  /** The sets of groups that this draft has copied, and so may change in place. */
+  readonly #ownGroupIds = new Map<string, Set<string>>();
   readonly #idsByEmail = new Map<string, string | undefined>();
   readonly #groups = new Map<string, DraftGroup | undefined>();
 
@@ -57,6 +59,16 @@ export class Draft {
         ? old.searchText
         : foldForSearch(`${displayName}\n${email}`);
     this.#people.set(id, { id, displayName, email, role, status, groupIds, grantIds, searchText });
+  }
+
+  setMember(person: Person, groupId: string, isMember: boolean): void {
+    const action = isMember ? 'add' : 'delete';
+    const own = this.#ownGroupIds.get(person.id);
+    const groupIds = own === person.groupIds ? own : new Set(person.groupIds);
+    groupIds[action](groupId);
+    this.#ownGroup(groupId)?.memberIds[action](person.id);
+    this.#ownGroupIds.set(person.id, groupIds);
+    this.#people.set(person.id, { ...person, groupIds });
   }
 
   putGroup(id: string, name: string, kind: GroupKind): void {

@@ -41,19 +41,15 @@ function assign(draft: Draft, groupId: string, userId: string): void {
   if (person.status === 'removed') {
     throw new Refusal('wrong_member_status', 'Invite this person again first');
   }
-  draft.putPerson({ ...person, groupIds: including(person.groupIds, groupId) });
+  draft.setMember(person, groupId, true);
 }
 
 function unassign(draft: Draft, groupId: string, userId: string): void {
   const person = known(draft.person(userId));
-  draft.putPerson({
-    ...person,
-    groupIds: excluding(person.groupIds, groupId),
-    grantIds: excluding(person.grantIds, groupId),
-  });
+  draft.setMember({ ...person, grantIds: excluding(person.grantIds, groupId) }, groupId, false);
 }
 
-function applyEdit(draft: Draft, edit: Edit): void {
+export function applyEdit(draft: Draft, edit: Edit): void {
   if ('groupId' in edit) known(draft.group(edit.groupId));
   switch (edit.type) {
     case 'person.add':
@@ -114,16 +110,11 @@ function applyEdit(draft: Draft, edit: Edit): void {
   }
 }
 
-/** The outcome of the edits, with the rules about the whole organisation not yet checked. */
-export function draftChange(before: Organisation, edits: readonly Edit[]): OrganisationChange {
-  const draft = new Draft(before);
-  for (const edit of edits) applyEdit(draft, edit);
-  return describeChange(before, draft.finish(before.version + 1));
-}
-
 /** Only the end state must be lawful, so one list can move someone across a separation. */
 export function planChange(before: Organisation, edits: readonly Edit[]): OrganisationChange {
-  const change = draftChange(before, edits);
+  const draft = new Draft(before);
+  for (const edit of edits) applyEdit(draft, edit);
+  const change = describeChange(before, draft.finish(before.version + 1));
   checkInvariants(change);
   return change;
 }

@@ -6,13 +6,42 @@ import type { Period } from './tables.ts';
 
 type PersonTable = 'standings' | 'groupMembers' | 'broadcastGrants';
 
+interface PastPerson extends ReachPerson {
+  groupIds: Set<string>;
+  grantIds: Set<string>;
+}
+
+interface PastFacts extends ReachFacts {
+  people: Map<string, PastPerson>;
+  groups: Map<string, ReachGroup & { separatedFrom: Set<string> }>;
+}
+
+interface Step {
+  at: number;
+  take(facts: PastFacts): void;
+}
+
 export interface PairHistory {
-  /** When anything about either of them changed, in order. */
-  instants: number[];
+  /** When anything about either of them last changed. */
+  lastChangedAt: number;
   /** Every group that either was ever in, deleted ones too, under its latest name. */
   groups: Map<string, { id: string; name: string; kind: GroupKind }>;
-  factsAt(instant: number): ReachFacts;
+  /** The facts at `instant`. On the way, `visit` sees them after each earlier change. */
+  replay(instant: number, visit?: (since: number, facts: ReachFacts) => void): ReachFacts;
 }
+
+/** Ends come first, since one period may end just as the next begins. */
+const stepsOf = <Row extends Omit<Period, 'workspaceId'>>(
+  rows: Row[],
+  apply: (facts: PastFacts, row: Row, action: 'add' | 'delete') => void,
+): Step[] =>
+  (['delete', 'add'] as const).flatMap((action) =>
+    rows.flatMap((row): Step[] => {
+      const at = action === 'add' ? row.since : row.until;
+      if (at === null || row.since === row.until) return [];
+      return [{ at, take: (facts) => apply(facts, row, action) }];
+    }),
+  );
 
 export async function readPairHistory(
   db: Queries,
@@ -42,32 +71,38 @@ export async function readPairHistory(
     .where('secondId', 'in', theirGroupIds)
     .execute();
 
-  function factsAt(instant: number): ReachFacts {
-    const holds = ({ since, until }: Omit<Period, 'workspaceId'>): boolean =>
-      since <= instant && instant < (until ?? Infinity);
-    const idsIn = (rows: typeof memberships, userId: string): Set<string> =>
-      new Set(rows.filter((row) => row.userId === userId && holds(row)).map((row) => row.groupId));
-    const people = new Map<string, ReachPerson>();
-    for (const { userId, status, role } of standings.filter(holds)) {
-      const [groupIds, grantIds] = [idsIn(memberships, userId), idsIn(grants, userId)];
-      people.set(userId, { status, role, groupIds, grantIds });
-    }
-    const rules = new Map<string, ReachGroup & { separatedFrom: Set<string> }>(
-      groups.map(({ id, kind }) => [id, { kind, separatedFrom: new Set() }]),
-    );
-    for (const { firstId, secondId } of separations.filter(holds)) {
-      rules.get(firstId)?.separatedFrom.add(secondId);
-      rules.get(secondId)?.separatedFrom.add(firstId);
-    }
-    return { people, groups: rules };
-  }
+  const steps = [
+    ...stepsOf(standings, ({ people }, { userId, status, role }, action) => {
+      const { groupIds = new Set<string>(), grantIds = new Set<string>() } =
+        people.get(userId) ?? {};
+      if (action === 'add') people.set(userId, { status, role, groupIds, grantIds });
+    }),
+    ...stepsOf(memberships, ({ people }, { userId, groupId }, action) =>
+      people.get(userId)?.groupIds[action](groupId),
+    ),
+    ...stepsOf(grants, ({ people }, { userId, groupId }, action) =>
+      people.get(userId)?.grantIds[action](groupId),
+    ),
+    ...stepsOf(separations, (facts, { firstId, secondId }, action) => {
+      facts.groups.get(firstId)?.separatedFrom[action](secondId);
+      facts.groups.get(secondId)?.separatedFrom[action](firstId);
+    }),
+  ].sort((a, b) => a.at - b.at);
 
-  const edges = [...standings, ...memberships, ...separations].flatMap(({ since, until }) =>
-    until === null ? since : [since, until],
-  );
   return {
-    instants: [...new Set(edges)].sort((a, b) => a - b),
+    lastChangedAt: steps.at(-1)?.at ?? 0,
     groups: new Map(groups.map((group) => [group.id, group])),
-    factsAt,
+    replay(instant, visit) {
+      const facts: PastFacts = {
+        people: new Map(),
+        groups: new Map(groups.map(({ id, kind }) => [id, { kind, separatedFrom: new Set() }])),
+      };
+      for (const [index, { at, take }] of steps.entries()) {
+        if (at > instant) break;
+        take(facts);
+        if (steps[index + 1]?.at !== at) visit?.(at, facts);
+      }
+      return facts;
+    },
   };
 }

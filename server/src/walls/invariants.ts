@@ -1,11 +1,18 @@
 /** What must be true of an organisation after every change. */
 import { Refusal } from '@bulkhead/protocol/errors';
-import { MAX_GROUPS_PER_PERSON, MAX_PEOPLE_NAMED } from '@bulkhead/protocol/limits/admin';
+import {
+  MAX_GROUPS_PER_PERSON,
+  MAX_GROUPS_PER_WORKSPACE,
+  MAX_MEMBERSHIPS_PER_WORKSPACE,
+  MAX_PEOPLE_NAMED,
+  MAX_PEOPLE_PER_WORKSPACE,
+  MAX_SEPARATIONS_PER_WORKSPACE,
+} from '@bulkhead/protocol/limits/admin';
 import { shorterRetention } from '@bulkhead/protocol/retention';
 import type { OrganisationChange } from './change.ts';
 import { groupNameKey, isActiveAdmin, type Group, type Person } from './organisation.ts';
 
-export interface Straddler {
+interface Straddler {
   person: Person;
   groups: [Group, Group];
 }
@@ -39,6 +46,21 @@ export function losesLastAdmin({ after, people }: OrganisationChange): boolean {
 export const inTooManyGroups = ({ people }: OrganisationChange): Person[] =>
   people.map(({ after }) => after).filter(({ groupIds }) => groupIds.size > MAX_GROUPS_PER_PERSON);
 
+/** Says what the change would leave the workspace with too many of, if anything. */
+export function describeExcess({ after }: OrganisationChange): string | undefined {
+  const groups = after.groups.values();
+  const total = (side: 'memberIds' | 'separatedFrom'): number =>
+    groups.reduce((sum, group) => sum + group[side].size, 0);
+  const sizes = [
+    ['people, including those who were removed', after.people.size, MAX_PEOPLE_PER_WORKSPACE],
+    ['groups', groups.length, MAX_GROUPS_PER_WORKSPACE],
+    ['memberships of groups', total('memberIds'), MAX_MEMBERSHIPS_PER_WORKSPACE],
+    ['separations', total('separatedFrom') / 2, MAX_SEPARATIONS_PER_WORKSPACE],
+  ] as const;
+  const excess = sizes.find(([, size, most]) => size > most);
+  return excess && `A workspace can have ${excess[2]} ${excess[0]}`;
+}
+
 function repeatsGroupName({ after, groups }: OrganisationChange): boolean {
   if (!groups.some((group) => group.after)) return false;
   const names = after.groups.values().map((group) => groupNameKey(group.name));
@@ -63,6 +85,8 @@ export function checkInvariants(change: OrganisationChange): void {
   if (inTooManyGroups(change).length > 0) {
     throw new Refusal('too_many_groups', `A person can be in ${MAX_GROUPS_PER_PERSON} groups`);
   }
+  const excess = describeExcess(change);
+  if (excess) throw new Refusal('workspace_full', excess);
   if (repeatsGroupName(change)) {
     throw new Refusal('group_name_taken', 'Another group has this name');
   }

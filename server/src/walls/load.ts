@@ -1,5 +1,6 @@
 /** Reads an organisation from its tables. It runs inside a write, so they hold still meanwhile. */
 import { DEFAULT_POLICY, policy } from '@bulkhead/protocol/workspace';
+import { sql } from 'kysely';
 import type { Write } from '../database/write.ts';
 import { Draft } from './draft.ts';
 import { touchedSince } from './journal.ts';
@@ -33,38 +34,39 @@ async function readSeparations({ db, workspaceId }: Write, draft: Draft): Promis
   }
 }
 
+/** One row for each person, since a row costs the driver far more than an id does. */
 async function readGroupIds(
   { db, workspaceId }: Write,
   table: 'groupMembers' | 'broadcastGrants',
   userIds?: string[],
-): Promise<Map<string, Set<string>>> {
+): Promise<Map<string, string>> {
   const query = db
     .selectFrom(table)
-    .select(['userId', 'groupId'])
+    .select(['userId', sql<string>`string_agg("groupId", ' ')`.as('groupIds')])
     .where('workspaceId', '=', workspaceId)
-    .where('until', 'is', null);
-  const byUser = new Map<string, Set<string>>();
-  for (const row of await (userIds ? query.where('userId', 'in', userIds) : query).execute()) {
-    byUser.set(row.userId, (byUser.get(row.userId) ?? new Set<string>()).add(row.groupId));
-  }
-  return byUser;
+    .where('until', 'is', null)
+    .groupBy('userId');
+  const rows = await (userIds ? query.where('userId', 'in', userIds) : query).execute();
+  return new Map(rows.map(({ userId, groupIds }) => [userId, groupIds]));
 }
 
 /** Without `ids`, everyone. */
 async function readPeople(write: Write, draft: Draft, ids?: string[]): Promise<void> {
-  const groupIds = await readGroupIds(write, 'groupMembers', ids);
-  const grantIds = await readGroupIds(write, 'broadcastGrants', ids);
+  const memberships = await readGroupIds(write, 'groupMembers', ids);
+  const grants = await readGroupIds(write, 'broadcastGrants', ids);
   const query = write.db
     .selectFrom('users')
     .select(['id', 'displayName', 'email', 'role', 'status'])
     .where('workspaceId', '=', write.workspaceId);
-  for (const user of await (ids ? query.where('id', 'in', ids) : query).execute()) {
-    draft.putPerson({
-      ...user,
-      groupIds: groupIds.get(user.id) ?? NO_IDS,
-      grantIds: grantIds.get(user.id) ?? NO_IDS,
-    });
-  }
+  // Each group's own id, so that its members share one string.
+  const setOf = (spaced: string | undefined): ReadonlySet<string> =>
+    spaced ? new Set(spaced.split(' ').map((id) => draft.group(id)?.id ?? id)) : NO_IDS;
+  await inSlices(await (ids ? query.where('id', 'in', ids) : query).execute(), (users) => {
+    for (const { id, displayName, email, role, status } of users) {
+      const [groupIds, grantIds] = [setOf(memberships.get(id)), setOf(grants.get(id))];
+      draft.putPerson({ id, displayName, email, role, status, groupIds, grantIds });
+    }
+  });
 }
 
 async function readSettings({ db, workspaceId }: Write, draft: Draft): Promise<void> {

@@ -1,68 +1,92 @@
 /** Writes a change to the tables. No other code writes to them, or to a person's standing. */
+import { bulkInsert } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
 import { idsMissingFrom, type OrganisationChange, type PersonChange } from './change.ts';
 import { isErased } from './edits.ts';
 import { recordVersion } from './journal.ts';
 import { inSlices } from './slices.ts';
 
-type Stamped = Pick<Write, 'db' | 'workspaceId'> & { at: number };
+type Stamped = Pick<Write, 'db' | 'engine' | 'workspaceId'> & { at: number };
 
-async function storeUsers({ db, workspaceId, at }: Stamped, people: PersonChange[]): Promise<void> {
+const PERIOD = { workspaceId: 'text', since: 'bigint', until: 'bigint' } as const;
+const LINK = { ...PERIOD, userId: 'text', groupId: 'text' } as const;
+
+/** The tables that an import fills by the thousand. */
+const INSERT = {
+  users: bulkInsert('users', {
+    id: 'text',
+    workspaceId: 'text',
+    email: 'text',
+    displayName: 'text',
+    role: 'text',
+    status: 'text',
+    createdAt: 'bigint',
+  }),
+  standings: bulkInsert('standings', { ...PERIOD, userId: 'text', status: 'text', role: 'text' }),
+  groupMembers: bulkInsert('groupMembers', LINK),
+  broadcastGrants: bulkInsert('broadcastGrants', LINK),
+};
+
+const USER_FIELDS = ['email', 'displayName', 'role', 'status'] as const;
+
+async function storeUsers(stamped: Stamped, people: PersonChange[]): Promise<void> {
+  const { db, workspaceId, at } = stamped;
   const added = people.filter(({ before }) => !before);
   await inSlices(added, (slice) =>
-    db
-      .insertInto('users')
-      .values(
-        slice.map(({ after: { id, email, displayName, role, status } }) => {
-          return { id, workspaceId, email, displayName, role, status, createdAt: at };
-        }),
-      )
-      .execute(),
+    INSERT.users(
+      stamped,
+      slice.map(({ after: { id, email, displayName, role, status } }) => {
+        return { id, workspaceId, email, displayName, role, status, createdAt: at };
+      }),
+    ),
   );
-  for (const { id, before, after } of people) {
-    const { email, displayName, role, status } = after;
-    const fields = ['email', 'displayName', 'role', 'status'] as const;
-    if (!before || fields.every((field) => before[field] === after[field])) continue;
-    await db
-      .updateTable('users')
-      .set({ email, displayName, role, status })
-      .where('workspaceId', '=', workspaceId)
-      .where('id', '=', id)
-      .execute();
-  }
-}
-
-async function storeStandings(
-  { db, workspaceId, at }: Stamped,
-  people: PersonChange[],
-): Promise<void> {
-  const changed = people.filter(
-    ({ before, after }) => before?.status !== after.status || before.role !== after.role,
+  const edited = people.filter(
+    ({ before, after }) => before && USER_FIELDS.some((field) => before[field] !== after[field]),
   );
-  await inSlices(changed, async (slice) => {
-    const rows = slice.map(({ id, after: { status, role } }) => {
-      return { workspaceId, userId: id, status, role, since: at };
-    });
-    await db
-      .updateTable('standings')
-      .set({ until: at })
-      .where('workspaceId', '=', workspaceId)
-      .where(
-        'userId',
-        'in',
-        rows.map(({ userId }) => userId),
-      )
-      .where('until', 'is', null)
-      .execute();
-    await db.insertInto('standings').values(rows).execute();
+  await inSlices(edited, async (slice) => {
+    for (const { id, after } of slice) {
+      const { email, displayName, role, status } = after;
+      await db
+        .updateTable('users')
+        .set({ email, displayName, role, status })
+        .where('workspaceId', '=', workspaceId)
+        .where('id', '=', id)
+        .execute();
+    }
   });
 }
 
+async function storeStandings(stamped: Stamped, people: PersonChange[]): Promise<void> {
+  const { db, workspaceId, at } = stamped;
+  const changed = people.filter(
+    ({ before, after }) => before?.status !== after.status || before.role !== after.role,
+  );
+  const endedIds = changed.filter(({ before }) => before).map(({ id }) => id);
+  await inSlices(endedIds, (userIds) =>
+    db
+      .updateTable('standings')
+      .set({ until: at })
+      .where('workspaceId', '=', workspaceId)
+      .where('userId', 'in', userIds)
+      .where('until', 'is', null)
+      .execute(),
+  );
+  await inSlices(changed, (slice) =>
+    INSERT.standings(
+      stamped,
+      slice.map(({ id, after: { status, role } }) => {
+        return { workspaceId, userId: id, status, role, since: at, until: null };
+      }),
+    ),
+  );
+}
+
 async function storeLinks(
-  { db, workspaceId, at }: Stamped,
+  stamped: Stamped,
   table: 'groupMembers' | 'broadcastGrants',
   people: PersonChange[],
 ): Promise<void> {
+  const { db, workspaceId, at } = stamped;
   const field = table === 'groupMembers' ? 'groupIds' : 'grantIds';
   const onlyIn = (side: 'before' | 'after'): { userId: string; groupId: string }[] =>
     people.flatMap((person) =>
@@ -86,10 +110,16 @@ async function storeLinks(
     );
   }
   await inSlices(onlyIn('after'), (links) =>
-    db
-      .insertInto(table)
-      .values(links.map((link) => ({ ...link, workspaceId, since: at })))
-      .execute(),
+    INSERT[table](
+      stamped,
+      links.map(({ userId, groupId }) => ({
+        workspaceId,
+        userId,
+        groupId,
+        since: at,
+        until: null,
+      })),
+    ),
   );
 }
 
@@ -160,7 +190,7 @@ async function forgetHistory({ db, workspaceId }: Stamped, userId: string): Prom
 
 export async function storeChange(write: Write, change: OrganisationChange): Promise<void> {
   const at = await recordVersion(write, change);
-  const stamped = { db: write.db, workspaceId: write.workspaceId, at };
+  const stamped = { db: write.db, engine: write.engine, workspaceId: write.workspaceId, at };
   await storeUsers(stamped, change.people);
   await storeStandings(stamped, change.people);
   await storeGroups(stamped, change);

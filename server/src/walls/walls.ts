@@ -57,11 +57,15 @@ export class Walls {
 
   /** Applies all of the edits, or refuses them all. Edits that change nothing write nothing. */
   async change(write: Write, edits: readonly Edit[]): Promise<OrganisationChange> {
-    const change = planChange(await this.inWrite(write), edits);
+    return this.apply(write, planChange(await this.inWrite(write), edits));
+  }
+
+  /** For a lawful change that was planned on what this write sees. */
+  async apply(write: Write, change: OrganisationChange): Promise<OrganisationChange> {
     if (changesNothing(change)) return change;
     await storeChange(write, change);
     write.counters.organisationVersion = change.after.version;
-    this.#adopt(write, change.after);
+    this.#adopt(write, change.after, change);
     write.publish(ORGANISATION_CHANGED, { workspaceId: write.workspaceId });
     for (const react of this.#reactions) await react(write, change);
     return change;
@@ -80,7 +84,7 @@ export class Walls {
     this.#listeners.push(listener);
   }
 
-  #adopt(write: Write, organisation: Organisation): void {
+  #adopt(write: Write, organisation: Organisation, change?: OrganisationChange): void {
     const { workspaceId } = write;
     const previous = this.#working.get(workspaceId);
     this.#working.set(workspaceId, organisation);
@@ -88,7 +92,8 @@ export class Walls {
     write.afterCommit(() => {
       const before = this.#committed.get(workspaceId);
       this.#committed.set(workspaceId, organisation);
-      if (before) this.#notify(describeChange(before, organisation));
+      if (!before) return;
+      this.#notify(before === change?.before ? change : describeChange(before, organisation));
     });
   }
 
