@@ -1,0 +1,36 @@
+/** A server's data folder and its devices' folders and keystores, as one compressed file. */
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname, join, relative } from 'node:path';
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { decode, encode } from '@msgpack/msgpack';
+
+type Files = Record<string, Uint8Array>;
+
+export interface Archive {
+  writtenAt: number;
+  server: Files;
+  devices: Record<'alice' | 'bob', { files: Files; secrets: Files }>;
+  ids: Record<'direct' | 'group' | 'fileMessage' | 'carol', string>;
+}
+
+export const APP_PASSCODE = 'correct horse';
+
+export function readFolder(folder: string): Files {
+  const paths = readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+  return Object.fromEntries(paths.map((path) => [relative(folder, path), readFileSync(path)]));
+}
+
+export function writeFolder(folder: string, files: Files): void {
+  for (const [name, bytes] of Object.entries(files)) {
+    mkdirSync(dirname(join(folder, name)), { recursive: true });
+    writeFileSync(join(folder, name), bytes);
+  }
+}
+
+export const saveArchive = (file: string, archive: Archive) =>
+  writeFileSync(file, gzipSync(encode(archive), { level: 9 }));
+
+export const loadArchive = (file: string) =>
+  decode(Uint8Array.from(gunzipSync(readFileSync(file)))) as Archive;
