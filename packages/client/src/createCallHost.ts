@@ -3,8 +3,7 @@ import { addressOf, directPeerOf } from '@bulkhead/protocol/chatId';
 import type { Frame } from '@bulkhead/protocol/framing';
 import { associatedData } from '@bulkhead/protocol/payloads';
 import type { CallHost, DeviceAddress } from './callHost.ts';
-import type { ChatRow } from './chats/chatRow.ts';
-import { unique } from './collections.ts';
+import { rosters, type ChatRow } from './chats/chatRow.ts';
 import type { Context } from './context.ts';
 import type { PeopleApi } from './engineInterface.ts';
 import { addLocalNotice } from './history/notices.ts';
@@ -12,7 +11,7 @@ import type { Emitter } from './observable.ts';
 import { openFrom, sealFor } from './sessions/sessions.ts';
 import type { Mirror } from './store/mirror.ts';
 import type { Directory } from './trust/directory.ts';
-import { people, receivingDevices, STRANGER } from './trust/personRow.ts';
+import { hasIdentity, people, receivingDevices, STRANGER } from './trust/personRow.ts';
 
 export function createCallHost(
   context: Context,
@@ -27,15 +26,10 @@ export function createCallHost(
   const { directory } = parts;
 
   /** A device that is not pinned yet may have been linked since the last lookup. */
-  async function lookUpUnknown(addresses: readonly DeviceAddress[]): Promise<void> {
-    const rows = await store.getMany(
-      people,
-      addresses.map(({ userId }) => userId),
-    );
-    const unknown = addresses.filter(
-      ({ deviceId }, i) => !receivingDevices(rows[i] ?? STRANGER).some(({ id }) => id === deviceId),
-    );
-    await directory.refresh(unknown.map(({ userId }) => userId));
+  async function lookUpUnknown({ userId, deviceId }: DeviceAddress): Promise<void> {
+    const person = (await store.get(people, userId)) ?? STRANGER;
+    if (receivingDevices(person).some(({ id }) => id === deviceId)) return;
+    await directory.refresh([userId]);
   }
 
   function chatMemberIds(chatId: string): string[] | null {
@@ -59,25 +53,34 @@ export function createCallHost(
     person: parts.people.view,
     chatMemberIds,
 
+    async rosterOf(chatId) {
+      return (chatId === null ? undefined : await store.get(rosters, chatId))?.members ?? [];
+    },
+
     async seal(callId, to, plaintext, options) {
       await lookUpUnknown(to);
-      const devices = await directory.devicesOf(unique(to.map(({ userId }) => userId)));
-      return sealFor(context, {
-        to: devices.filter(({ id }) => to.some(({ deviceId }) => deviceId === id)),
+      const devices = await directory.devicesOf(
+        [to.userId],
+        (person) => !to.identityKey || hasIdentity(person, to.identityKey),
+      );
+      const [envelope] = await sealFor(context, {
+        to: devices.filter(({ id }) => id === to.deviceId),
         plaintext,
         associatedData: associatedData(me, 'call', callId),
         fresh: options?.freshSession,
       });
+      return envelope?.[1];
     },
 
     async open(callId, from, ciphertext) {
-      await lookUpUnknown([from]);
+      await lookUpUnknown(from);
       return store.transact(async (transaction) => {
         const person = (await transaction.get(people, from.userId)) ?? STRANGER;
         const device = receivingDevices(person).find(({ id }) => id === from.deviceId);
-        if (!device) return null;
+        if (!device || !person.chain) return null;
         const bound = associatedData({ ...from, workspaceId: me.workspaceId }, 'call', callId);
-        return (await openFrom(context, transaction, device, ciphertext, bound))?.plaintext ?? null;
+        const opened = await openFrom(context, transaction, device, ciphertext, bound);
+        return opened && { plaintext: opened.plaintext, senderKey: person.chain.identityKey };
       });
     },
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { chatId } from './chatId.ts';
 import { MAX_CALL_GUESTS } from './limits/calls.ts';
 import { MAX_LINK_SIGNAL_LENGTH } from './limits/media.ts';
-import { id } from './values.ts';
+import { binary, id } from './values.ts';
 
 export const callSignal = z.discriminatedUnion('type', [
   /** Asks a participant for a `welcome`. The challenge is new for each stay on each device. */
@@ -19,6 +19,8 @@ export const callSignal = z.discriminatedUnion('type', [
     secret: id,
     chatId: chatId.nullable(),
     guestIds: z.array(id).max(MAX_CALL_GUESTS),
+    /** The keys that the chat's roster gives to those guests who are in it. */
+    identities: z.array(z.object({ userId: id, identityKey: binary(32) })).max(MAX_CALL_GUESTS),
     /** The sender keeps a silent link ready while the knocking device rings. */
     linked: z.boolean(),
   }),

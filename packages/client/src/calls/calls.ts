@@ -86,16 +86,19 @@ export class Calls {
     const [firstId] = userIds;
     if (firstId === undefined) return;
     if (this.#findHeld(userIds)) return this.#obstacle.set('untrusted_keys');
+    const roster = await this.#host.rosterOf(chatId);
     if (!(await this.#mayTalk())) return;
     const directId = userIds.length === 1 ? directChatIdOf(this.#host.me.userId, firstId) : null;
     const isMyChat = chatId !== null && this.#host.chatMemberIds(chatId) !== null;
-    this.#driver.dispatch({ type: 'dial', chatId: isMyChat ? chatId : directId, userIds });
+    this.#driver.dispatch({ type: 'dial', chatId: isMyChat ? chatId : directId, userIds, roster });
   }
 
   /** Answers the call that rings, or joins one of `ongoing`. */
   async accept(callId: string): Promise<void> {
     if (this.#current.get()?.callId === callId && this.#isInCall()) return;
-    if (await this.#mayTalk()) this.#driver.dispatch({ type: 'accept', callId });
+    const ongoing = this.#ongoing.get().find((call) => call.callId === callId);
+    const roster = await this.#host.rosterOf(ongoing?.chatId ?? null);
+    if (await this.#mayTalk()) this.#driver.dispatch({ type: 'accept', callId, roster });
   }
 
   /** Declines, cancels or leaves. */

@@ -64,9 +64,8 @@ export class CallDriver {
     if (data?.event === 'call.state') this.dispatch({ type: 'state', call: data.call });
     else if (data && data.callId === this.#state.session?.callId) {
       const { callId, userId, deviceId, ciphertext } = data;
-      const from = { userId, deviceId };
-      this.#post.receive(callId, from, ciphertext, (signal) =>
-        this.dispatch({ type: 'signal', callId, from, signal }),
+      this.#post.receive(callId, { userId, deviceId }, ciphertext, (heard) =>
+        this.dispatch({ type: 'signal', callId, ...heard }),
       );
     }
   };

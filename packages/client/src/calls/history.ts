@@ -4,6 +4,8 @@ import { CALL_HISTORY_LENGTH } from '@bulkhead/protocol/limits/calls';
 import type { CallHost } from '../callHost.ts';
 import { Signal } from '../observable.ts';
 import { table } from '../store/store.ts';
+import type { Transaction } from '../store/transaction.ts';
+import { Turns } from '../turns.ts';
 import type { HistoryEntry } from './views.ts';
 
 const ENTRIES = table<HistoryEntry>('calls');
@@ -17,6 +19,7 @@ export class CallHistory {
   /** Newest first. Null until it has been read. */
   readonly entries = new Signal<readonly HistoryEntry[] | null>(null);
   readonly #host: CallHost;
+  readonly #turns = new Turns();
 
   constructor(host: CallHost) {
     this.#host = host;
@@ -62,15 +65,20 @@ export class CallHistory {
   /** The server's copy goes first, so that a failure leaves the list as it was. */
   async erase(): Promise<void> {
     await this.#host.request(eraseCallHistory, {});
-    await this.#host.store.transact(async (transaction) => {
+    await this.#transact(async (transaction) => {
       for (const [callId] of await transaction.range(ENTRIES)) transaction.delete(ENTRIES, callId);
       transaction.afterCommit(() => this.entries.set([]));
     });
     await this.#host.store.scrub();
   }
 
+  /** One commit at a time, since each change starts from the entries in memory. */
+  #transact(work: (transaction: Transaction) => Promise<void>): Promise<void> {
+    return this.#turns.take(() => this.#host.store.transact(work));
+  }
+
   #change(edit: (entries: ReadonlyMap<string, HistoryEntry>) => HistoryEntry[]): Promise<void> {
-    return this.#host.store.transact(async (transaction) => {
+    return this.#transact(async (transaction) => {
       const loaded = this.entries.get();
       const entries = new Map(
         loaded?.map((entry) => [entry.callId, entry]) ?? (await transaction.range(ENTRIES)),

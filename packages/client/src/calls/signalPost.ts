@@ -3,8 +3,9 @@ import { callSignal, type CallSignal } from '@bulkhead/protocol/callSignals';
 import { sendCallSignal } from '@bulkhead/protocol/calls';
 import { pack, unpack } from '@bulkhead/protocol/framing';
 import { MAX_SESSION_REPAIRS_PER_CALL } from '@bulkhead/protocol/limits/calls';
-import type { CallHost, DeviceAddress } from '../callHost.ts';
+import type { Addressee, CallHost, DeviceAddress } from '../callHost.ts';
 import { reportUnlessExpected } from './failures.ts';
+import type { HeardSignal } from './machine/state.ts';
 
 export class SignalPost {
   readonly #host: CallHost;
@@ -16,15 +17,16 @@ export class SignalPost {
   }
 
   /** A signal that cannot leave is dropped, since whoever needs it asks again. */
-  send(callId: string, to: DeviceAddress, signal: CallSignal): void {
+  send(callId: string, to: Addressee, signal: CallSignal): void {
     const host = this.#host;
     if (host.connection.get() !== 'online') return;
     this.#inOrder(`to ${to.deviceId}`, async () => {
       const freshSession = signal.type === 'repair';
-      const [envelope] = await host.seal(callId, [to], pack(signal), { freshSession });
-      if (!envelope) return;
+      const ciphertext = await host.seal(callId, to, pack(signal), { freshSession });
+      if (!ciphertext) return;
+      const { userId, deviceId } = to;
       host
-        .request(sendCallSignal, { callId, ...to, ciphertext: envelope[1] })
+        .request(sendCallSignal, { callId, userId, deviceId, ciphertext })
         .catch(reportUnlessExpected(host));
     });
   }
@@ -33,12 +35,14 @@ export class SignalPost {
     callId: string,
     from: DeviceAddress,
     ciphertext: Uint8Array,
-    onSignal: (signal: CallSignal) => void,
+    onSignal: (heard: HeardSignal) => void,
   ): void {
     this.#inOrder(`from ${from.deviceId}`, async () => {
-      const plaintext = await this.#host.open(callId, from, ciphertext);
-      if (plaintext) onSignal(unpack(callSignal, plaintext));
-      else this.#repair(callId, from);
+      const opened = await this.#host.open(callId, from, ciphertext);
+      if (!opened) return this.#repair(callId, from);
+      const signal = unpack(callSignal, opened.plaintext);
+      const roster = await this.#host.rosterOf(signal.type === 'welcome' ? signal.chatId : null);
+      onSignal({ from, senderKey: opened.senderKey, signal, roster });
     });
   }
 

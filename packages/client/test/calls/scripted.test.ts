@@ -82,6 +82,7 @@ async function bobsPhone() {
         secret: SECRET,
         chatId: CHAT,
         guestIds: [ann.userId, bob.userId],
+        identities: [],
         linked: true,
         ...changes,
       }),

@@ -89,8 +89,9 @@ export class ScriptedDevice {
       },
       probeConnection: () => undefined,
       onFrame: this.#frames.subscribe,
-      seal: async (_callId, to, plaintext) => to.map(({ deviceId }) => [deviceId, plaintext]),
-      open: async (_callId, _from, ciphertext) => ciphertext,
+      seal: async (_callId, _to, plaintext) => plaintext,
+      open: async (_callId, _from, plaintext) => ({ plaintext, senderKey: new Uint8Array(32) }),
+      rosterOf: async () => [],
       person: (id) => new Signal({ id, name: id.replaceAll('_', ''), sendsHeld: false }),
       chatMemberIds: (chatId) =>
         chatId.startsWith('d.') ? chatId.split('.').slice(1) : (this.chats.get(chatId) ?? null),

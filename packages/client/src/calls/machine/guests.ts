@@ -1,14 +1,20 @@
 /**
  * What other devices say through the pairwise sessions. A device knocks to learn the call's secret
  * and guest list, and knocks again when the server seats someone of whom it has not heard. The
- * secret is only ever sent to a guest.
+ * secret is only ever sent to a guest, and to a member of the chat only under the roster's key.
  */
+import { equalBytes, type Identity } from '@bulkhead/crypto';
 import type { CallSignal } from '@bulkhead/protocol/callSignals';
 import { isPresent, isRung } from '@bulkhead/protocol/calls';
-import { CALL_RETRY_MS, MAX_CALL_GUESTS, MAX_WAITING_LINKS } from '@bulkhead/protocol/limits/calls';
+import {
+  CALL_RETRY_MS,
+  MAX_CALL_GUESTS,
+  MAX_LINK_RESTARTS_PER_STAY,
+  MAX_WAITING_LINKS,
+} from '@bulkhead/protocol/limits/calls';
 import type { DeviceAddress } from '../../callHost.ts';
 import { joinedPeers, wantedLinks } from './links.ts';
-import type { Session } from './state.ts';
+import type { HeardSignal, Session } from './state.ts';
 import { currentCall, seatOf, type Turn } from './turn.ts';
 
 type SignalOf<Type> = Extract<CallSignal, { type: Type }>;
@@ -24,9 +30,21 @@ export function addGuests(session: Session, userIds: readonly string[]): boolean
   return true;
 }
 
-function send(turn: Turn, { callId }: Session, to: DeviceAddress, signal: CallSignal): void {
+const keyAmong = (identities: readonly Identity[], userId: string): Uint8Array | undefined =>
+  identities.find((identity) => identity.userId === userId)?.identityKey;
+
+/** A person keeps, for the whole call, the first key that they were bound to. */
+export function bindIdentities(session: Session, offered: readonly Identity[]): void {
+  const { identities } = session;
+  const unbound = offered.filter(({ userId }) => !keyAmong(identities, userId));
+  session.identities = [...identities, ...unbound];
+}
+
+function send(turn: Turn, session: Session, to: DeviceAddress, signal: CallSignal): void {
+  const { callId, identities } = session;
   const { userId, deviceId } = to;
-  turn.effects.push({ type: 'signal', callId, to: { userId, deviceId }, signal });
+  const identityKey = keyAmong(identities, userId);
+  turn.effects.push({ type: 'signal', callId, to: { userId, deviceId, identityKey }, signal });
 }
 
 export function knockIfNeeded(turn: Turn, session: Session): void {
@@ -74,20 +92,26 @@ function hearKnock(
   const waitingLinks = wantedLinks(turn, turn.me.userId).filter(({ audio }) => !audio).length;
   const linked = earlier?.linked ?? (isRung(seat) && waitingLinks < MAX_WAITING_LINKS);
   const restarts = earlier ? earlier.restarts + Number(earlier.challenge !== challenge) : 0;
+  if (restarts > MAX_LINK_RESTARTS_PER_STAY) return;
   session.knockers = [
     ...session.knockers.filter(({ deviceId }) => deviceId !== from.deviceId),
     { ...from, stay: seat.stay, challenge, restarts, linked },
   ];
   const { secret, chatId } = invitation;
   const isInChat = chatId !== null && turn.chatMemberIds(chatId)?.includes(from.userId);
+  const guestIds = invitation.guestIds
+    .filter((userId) => seatOf(call, userId))
+    .slice(0, MAX_CALL_GUESTS);
   send(turn, session, from, {
     type: 'welcome',
     challenge,
     secret,
     chatId: isInChat ? chatId : null,
-    guestIds: invitation.guestIds
-      .filter((userId) => seatOf(call, userId))
-      .slice(0, MAX_CALL_GUESTS),
+    guestIds,
+    identities: guestIds.flatMap((userId) => {
+      const identityKey = keyAmong(session.identities, userId);
+      return identityKey ? { userId, identityKey } : [];
+    }),
     linked,
   });
 }
@@ -95,16 +119,25 @@ function hearKnock(
 function hearWelcome(
   turn: Turn,
   session: Session,
-  from: DeviceAddress,
+  { from, roster }: HeardSignal,
   welcome: SignalOf<'welcome'>,
 ): void {
   if (welcome.challenge !== session.challenge) return;
+  const call = currentCall(turn);
   if (session.invitation) {
     if (welcome.secret !== session.invitation.secret) return;
-    if (!addGuests(session, welcome.guestIds)) return;
+    // Without a seat they could not take part, and a participant could name people without end.
+    const guestIds = welcome.guestIds.filter((userId) => seatOf(call, userId));
+    bindIdentities(
+      session,
+      welcome.identities.filter(({ userId }) => guestIds.includes(userId)),
+    );
+    if (!addGuests(session, guestIds)) return;
   } else {
-    const seat = seatOf(currentCall(turn), from.userId);
+    const seat = seatOf(call, from.userId);
     if (!seat) return;
+    bindIdentities(session, roster);
+    bindIdentities(session, welcome.identities);
     const { secret, guestIds, chatId, linked } = welcome;
     // Nobody outside a chat may ring under its name.
     const isInChat = chatId !== null && turn.chatMemberIds(chatId)?.includes(from.userId);
@@ -137,16 +170,14 @@ function hearLink(
   turn.effects.push({ type: 'deliver', deviceId: from.deviceId, body: signal.body });
 }
 
-export function hearSignal(
-  turn: Turn,
-  callId: string,
-  from: DeviceAddress,
-  signal: CallSignal,
-): void {
+export function hearSignal(turn: Turn, callId: string, heard: HeardSignal): void {
   const { session } = turn;
   if (session?.callId !== callId) return;
+  const { from, senderKey, signal, roster } = heard;
+  const expected = keyAmong(session.identities, from.userId) ?? keyAmong(roster, from.userId);
+  if (expected && !equalBytes(expected, senderKey)) return;
   if (signal.type === 'knock') hearKnock(turn, session, from, signal);
-  else if (signal.type === 'welcome') hearWelcome(turn, session, from, signal);
+  else if (signal.type === 'welcome') hearWelcome(turn, session, heard, signal);
   else if (signal.type === 'link') hearLink(turn, session, from, signal);
 }
 

@@ -1,7 +1,8 @@
 /** What the member does. Each is ignored where it makes no sense. */
+import type { Identity } from '@bulkhead/crypto';
 import { isJoined, isRung } from '@bulkhead/protocol/calls';
 import { CALL_RETRY_MS } from '@bulkhead/protocol/limits/calls';
-import { addGuests } from './guests.ts';
+import { addGuests, bindIdentities } from './guests.ts';
 import {
   awaitAnswer,
   awaitServer,
@@ -13,9 +14,15 @@ import {
 } from './turn.ts';
 
 /** A ring that arrives as I dial is dropped here: the server joins the two calls or says busy. */
-export function dial(turn: Turn, chatId: string | null, userIds: readonly string[]): void {
+export function dial(
+  turn: Turn,
+  chatId: string | null,
+  userIds: readonly string[],
+  roster: readonly Identity[],
+): void {
   if (turn.session && hasAccepted(turn.session)) return;
   const session = beginSession(turn, turn.newId(), 'dialling');
+  bindIdentities(session, roster);
   session.dialled = { chatId, userIds };
   session.invitation = {
     secret: turn.newId(),
@@ -30,13 +37,14 @@ export function dial(turn: Turn, chatId: string | null, userIds: readonly string
   request(turn, { type: 'invite', callId, challenge, chatId, userIds: [...userIds] });
 }
 
-export function accept(turn: Turn, callId: string): void {
+export function accept(turn: Turn, callId: string, roster: readonly Identity[]): void {
   if (turn.session && hasAccepted(turn.session)) return;
   const call = turn.known[callId]?.call;
   const seat = seatOf(call, turn.me.userId);
   if (!call?.open || !seat || isJoined(seat)) return;
   const session =
     turn.session?.callId === callId ? turn.session : beginSession(turn, callId, 'joining');
+  bindIdentities(session, roster);
   session.stage = 'joining';
   session.stay = isRung(seat) ? seat.stay : null;
   session.requestAt = turn.now;

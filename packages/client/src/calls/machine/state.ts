@@ -1,9 +1,10 @@
 /** Everything that one device knows about calls, and the events and effects that change it. */
+import type { Identity } from '@bulkhead/crypto';
 import type { CallSignal } from '@bulkhead/protocol/callSignals';
 import type { CallAdmission, CallRecord, CallState } from '@bulkhead/protocol/calls';
 import type { ErrorCode } from '@bulkhead/protocol/errors';
 import type { RelayAccess } from '@bulkhead/protocol/relay';
-import type { DeviceAddress } from '../../callHost.ts';
+import type { Addressee, DeviceAddress } from '../../callHost.ts';
 import type { LinkStatus } from '../media/index.ts';
 
 export type Stage =
@@ -43,6 +44,8 @@ export interface Session {
   stay: number | null;
   dialled: { chatId: string | null; userIds: readonly string[] } | null;
   invitation: Invitation | null;
+  /** From the chat's signed roster. Nobody named here takes part under any other key. */
+  identities: readonly Identity[];
   relay: RelayAccess | null;
   knockers: readonly Knocker[];
   knocks: number;
@@ -94,9 +97,18 @@ export interface MachineState {
 
 export const INITIAL_STATE: MachineState = { online: false, session: null, known: {}, syncAt: 0 };
 
+export interface HeardSignal {
+  from: DeviceAddress;
+  /** The identity key under which the sending device is pinned. */
+  senderKey: Uint8Array;
+  signal: CallSignal;
+  /** My own copy of the roster of the chat that a welcome names. */
+  roster: readonly Identity[];
+}
+
 export type MachineEvent =
-  | { type: 'dial'; chatId: string | null; userIds: readonly string[] }
-  | { type: 'accept'; callId: string }
+  | { type: 'dial'; chatId: string | null; userIds: readonly string[]; roster: readonly Identity[] }
+  | { type: 'accept'; callId: string; roster: readonly Identity[] }
   /** Declines, cancels or leaves, whichever fits. */
   | { type: 'hang_up' }
   | { type: 'invite'; userIds: readonly string[] }
@@ -107,7 +119,7 @@ export type MachineEvent =
   | { type: 'admitted'; challenge: string; admission: CallAdmission }
   | { type: 'refused'; challenge: string; code: ErrorCode }
   | { type: 'synced'; askedIds: readonly string[]; admissions: readonly CallAdmission[] }
-  | { type: 'signal'; callId: string; from: DeviceAddress; signal: CallSignal }
+  | ({ type: 'signal'; callId: string } & HeardSignal)
   | { type: 'links'; links: readonly LinkStatus[] }
   /** `identity` is that of the link which spoke. It may have been replaced while this waited. */
   | { type: 'link_signal'; identity: string; body: string }
@@ -124,7 +136,7 @@ export type RequestEffect =
 
 export type Effect =
   | { type: 'request'; request: RequestEffect }
-  | { type: 'signal'; callId: string; to: DeviceAddress; signal: CallSignal }
+  | { type: 'signal'; callId: string; to: Addressee; signal: CallSignal }
   | { type: 'deliver'; deviceId: string; body: string }
   | { type: 'record'; record: CallRecord }
   | { type: 'fetch_history' }

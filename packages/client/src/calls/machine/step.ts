@@ -21,9 +21,9 @@ function apply(turn: Turn, event: MachineEvent): void {
   const { session } = turn;
   switch (event.type) {
     case 'dial':
-      return dial(turn, event.chatId, event.userIds);
+      return dial(turn, event.chatId, event.userIds, event.roster);
     case 'accept':
-      return accept(turn, event.callId);
+      return accept(turn, event.callId, event.roster);
     case 'hang_up':
       return endSession(turn, 'hung_up');
     case 'invite':
@@ -39,7 +39,7 @@ function apply(turn: Turn, event: MachineEvent): void {
     case 'synced':
       return hearSync(turn, event.askedIds, event.admissions);
     case 'signal':
-      return hearSignal(turn, event.callId, event.from, event.signal);
+      return hearSignal(turn, event.callId, event);
     case 'link_signal':
       return sendLinkSignal(turn, event.identity, event.body);
     case 'microphone_failed':

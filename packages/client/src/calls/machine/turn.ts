@@ -57,6 +57,7 @@ export function beginSession(turn: Turn, callId: string, stage: Stage): Session 
     stay: null,
     dialled: null,
     invitation: null,
+    identities: [],
     relay: null,
     knockers: [],
     knocks: 0,
