@@ -75,6 +75,21 @@ export function createDevicesApi(
     }
   }
 
+  const revoke = (deviceId: string): Promise<void> =>
+    extendChain({ kind: 'revoke', deviceId }, ({ entry }) =>
+      api.call(revokeDevice, { params: { deviceId }, body: { entry } }),
+    );
+
+  /** A chain that is too long without an admin's revocations fails wherever they are not known. */
+  async function signReportedRevocations(): Promise<void> {
+    await directory.refresh([me.userId]);
+    const { chain, revoked } = await myself();
+    const unrecorded = liveDevices(chain).filter(({ id }) =>
+      revoked.some(({ deviceId }) => deviceId === id),
+    );
+    for (const { id } of unrecorded) await revoke(id);
+  }
+
   return {
     async list() {
       const { devices } = await api.call(listDevices);
@@ -96,6 +111,7 @@ export function createDevicesApi(
     },
 
     async approve({ keys }) {
+      await signReportedRevocations();
       await extendChain({ kind: 'add', device: keys }, async ({ entry, state }) => {
         const added = state.devices[state.devices.length - 1];
         if (!added) throw new Refusal('invalid_chain_entry');
@@ -105,11 +121,9 @@ export function createDevicesApi(
     },
 
     async remove({ id: deviceId, status }) {
-      const params = { deviceId };
-      if (status !== 'active') return void (await api.call(dismissDevice, { params }));
-      await extendChain({ kind: 'revoke', deviceId }, ({ entry }) =>
-        api.call(revokeDevice, { params, body: { entry } }),
-      );
+      if (status !== 'active')
+        return void (await api.call(dismissDevice, { params: { deviceId } }));
+      await revoke(deviceId);
       if (deviceId === me.deviceId) await onSelfRevoked();
     },
   };

@@ -17,7 +17,14 @@ import { addNotice } from '../history/notices.ts';
 import { enqueueTitle } from '../outbox/jobs.ts';
 import { logRoster } from '../restore/rosterLog.ts';
 import type { Transaction } from '../store/transaction.ts';
-import { chainsOf, people, STRANGER, isSilenced, type MailMoment } from '../trust/personRow.ts';
+import {
+  chainsOf,
+  people,
+  STRANGER,
+  wasReplaced,
+  isSilenced,
+  type MailMoment,
+} from '../trust/personRow.ts';
 import type { NoticeOf } from '../views.ts';
 
 type Item = Mail<'chat.roster'>;
@@ -41,7 +48,8 @@ async function signerChain(
   const { revoked } = person;
   const offered = await verifyChain(primitives, owner, item.authorChain, { revoked });
   const pinned = known.find(({ identityKey }) => equalBytes(identityKey, offered.identityKey));
-  return pinned ? verifyChain(primitives, owner, item.authorChain, { pinned, revoked }) : offered;
+  if (pinned) return verifyChain(primitives, owner, item.authorChain, { pinned, revoked });
+  return wasReplaced(person, offered) ? null : offered;
 }
 
 /** Whether the author was a manager, under the same key, in the last roster that I held. */

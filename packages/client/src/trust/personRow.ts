@@ -54,6 +54,13 @@ export const areSendsHeld = (person: PersonRow): boolean =>
 export const chainsOf = (person: PersonRow): ChainState[] =>
   person.chain ? [person.chain, ...person.formerChains] : [];
 
+/**
+ * Whether `other`, which is not the pinned identity, is one that the person had before. An identity
+ * has only ever one first device, and its revocation is never forgotten.
+ */
+export const wasReplaced = ({ chain, revoked }: PersonRow, other: ChainState): boolean =>
+  chain !== null && revoked.some(({ deviceId }) => deviceId === other.devices[0]?.id);
+
 /** The devices that both the person's own signatures and the server vouch for. */
 export const receivingDevices = ({ chain, revoked, deviceIds }: PersonRow): ChainDevice[] =>
   chain ? liveDevices(chain, revoked).filter(({ id }) => deviceIds.includes(id)) : [];

@@ -8,7 +8,7 @@ import {
 } from '@bulkhead/crypto';
 import type { PersonKeys } from '@bulkhead/protocol/people';
 import type { Self } from '../context.ts';
-import type { PersonRow, Revocation } from './personRow.ts';
+import { wasReplaced, type PersonRow, type Revocation } from './personRow.ts';
 
 const FORMER_IDENTITIES_KEPT = 3;
 /** How far ahead of our own estimate the server may date a revocation. */
@@ -47,15 +47,21 @@ export async function pinned(
   offer: PersonKeys,
   { now, pinnedAtCheck }: { now: number; pinnedAtCheck: number },
 ): Promise<{ person: PersonRow; identityChanged: boolean }> {
+  const claimed = offer.revoked.map((each) => ({
+    ...each,
+    pinnedAtCheck,
+    at: Math.min(each.at, now + CLOCK_SLACK_MS),
+  }));
+  const judged = withRevocations(known.revoked, claimed);
+  const verified = await acceptableChain(primitives, me, known.chain, offer, judged);
+  // Back under its old safety number, a replaced identity could bring a fork by a stolen device.
+  const accepted = verified?.replaced && wasReplaced(known, verified.chain) ? null : verified;
+  // A revocation placed beyond the chain's end would leave its device free to sign.
+  const length = (accepted?.chain ?? known.chain)?.hashes.length ?? 0;
   const reported = withRevocations(
     known.revoked,
-    offer.revoked.map((each) => ({
-      ...each,
-      pinnedAtCheck,
-      at: Math.min(each.at, now + CLOCK_SLACK_MS),
-    })),
+    claimed.map((each) => ({ ...each, chainLength: Math.min(each.chainLength, length) })),
   );
-  const accepted = await acceptableChain(primitives, me, known.chain, offer, reported);
   const person = { ...known, name: offer.displayName, deviceIds: offer.deviceIds };
   if (!accepted) {
     // Someone with no identity yet has nothing to refuse.

@@ -1,6 +1,6 @@
 /** The encoding of a group chat's roster entries. `judge.ts` decides whether one is acceptable. */
 import { MAX_CHAT_MEMBERS } from '@bulkhead/protocol/limits/messages';
-import { HASH_BYTES } from '@bulkhead/protocol/values';
+import { HASH_BYTES, id } from '@bulkhead/protocol/values';
 import { Reader, Writer } from '../encoding.ts';
 import { ensure } from '../errors.ts';
 import { KEY_BYTES, SIGNATURE_BYTES, type Primitives } from '../primitives.ts';
@@ -85,7 +85,13 @@ export function decodeRosterEntry(bytes: Uint8Array): RosterEntry {
   if (entry.author.kind === 'manager') reader.bytes(SIGNATURE_BYTES);
   reader.end();
 
-  const { members } = entry;
+  const { members, author } = entry;
+  // Members' devices look these up, and a request that can never succeed would stop their mail.
+  const named = author.kind === 'manager' ? [...members, author] : members;
+  ensure(
+    named.every(({ userId }) => id.safeParse(userId).success),
+    'malformed',
+  );
   ensure(new Set(members.map(({ userId }) => userId)).size === members.length, 'malformed');
   const inOrder = members.every(({ since }, i) => since <= (members[i + 1]?.since ?? entry.index));
   ensure(inOrder, 'malformed');
