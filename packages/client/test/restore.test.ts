@@ -1,52 +1,9 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { runCli } from '@bulkhead/server/testing/cli';
-import { createPlace } from '@bulkhead/server/testing/place';
-import { expect, onTestFinished, test } from 'vitest';
-import { type TestDevice, when } from './support/device.ts';
+import { expect, test } from 'vitest';
+import { when } from './support/device.ts';
 import { storeHolds } from './support/inspect.ts';
-import { setUp } from './support/setUp.ts';
+import { firm } from './support/restorableFirm.ts';
 
 const MINUTE = 60_000;
-
-async function firm() {
-  const place = await createPlace(null);
-  const backups = mkdtempSync(join(tmpdir(), 'bulkhead-backups-'));
-  onTestFinished(() => place.remove().then(() => rmSync(backups, { recursive: true })));
-  const plan = { admins: ['alice'], groups: { Team: ['alice', 'bob', 'carol', 'dave'] } } as const;
-  const everyone = await setUp(plan, { place });
-  const { world, server, workspace } = everyone;
-
-  async function bulkhead(...args: string[]): Promise<string> {
-    const { code, stdout, stderr } = await runCli(place.env, ...args);
-    expect({ code, stderr }).toEqual({ code: 0, stderr: '' });
-    return stdout;
-  }
-  const release = (...args: string[]) =>
-    bulkhead('release', '--workspace', workspace.code, ...args);
-  async function loseAndRestore(): Promise<void> {
-    await server.stop();
-    rmSync(place.dataDirectory, { recursive: true });
-    await bulkhead('restore', join(backups, 'latest'));
-    await server.restart();
-  }
-  async function signInAgain(device: TestDevice): Promise<void> {
-    if (!device.running) await device.start();
-    device.wire.setOnline(true);
-    const state = await when(device.engine.account.state, ({ status }) => status === 'signed_out');
-    const email = (state.status === 'signed_out' && state.email) as string;
-    await world.signIn(device, { email }, email);
-  }
-  async function comeBack(...devices: TestDevice[]): Promise<void> {
-    for (const device of devices) {
-      await signInAgain(device);
-      await device.online();
-    }
-  }
-  const backUp = () => bulkhead('backup', join(backups, 'latest'));
-  return { ...everyone, backUp, loseAndRestore, release, signInAgain, comeBack };
-}
 
 test('undelivered messages arrive once and in order, and none that was deleted or expired', async () => {
   const { alice, bob, carol, world, ...operator } = await firm();

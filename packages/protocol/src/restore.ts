@@ -4,10 +4,10 @@ import { groupChatId } from './chatId.ts';
 import { emptyReply, endpoint } from './endpoint.ts';
 import { envelope, nothing, socketRequest } from './frames.ts';
 import { MAX_CHAIN_ENTRIES } from './limits/accounts.ts';
-import { RESTORED_ITEMS_PER_FRAME } from './limits/restore.ts';
+import { MAX_RESTORED_CHAIN_BYTES, RESTORED_ITEMS_PER_FRAME } from './limits/restore.ts';
 import { messageHeader, order, rosterEntry } from './mail.ts';
 import { deviceChain, jsonChain, revocation } from './people.ts';
-import { instant } from './values.ts';
+import { id, instant } from './values.ts';
 
 export const getRecovery = endpoint({
   method: 'GET',
@@ -25,6 +25,34 @@ export const restoreChain = endpoint({
     chain: jsonChain,
     revoked: z.array(revocation).max(MAX_CHAIN_ENTRIES),
   }),
+  response: emptyReply,
+});
+
+const sealedNote = z.string().max(MAX_RESTORED_CHAIN_BYTES);
+
+/** Only the server can read it. It replaces an earlier note with the same `id`. */
+const revocationNote = z.object({
+  id,
+  /** Rises with each note, and is never less than the time at which it was written. */
+  sequence: instant,
+  sealed: sealedNote,
+});
+export type RevocationNote = z.output<typeof revocationNote>;
+
+export const listRevocationNotes = endpoint({
+  method: 'GET',
+  path: '/recovery/revocations',
+  summary: 'The next sealed notes of what was revoked, for an admin’s device to keep',
+  query: z.object({ after: z.coerce.number().int().nonnegative() }),
+  response: z.object({ notes: z.array(revocationNote).max(RESTORED_ITEMS_PER_FRAME) }),
+});
+
+/** Oldest first. It is open during the hold, and each note counts once. */
+export const returnRevocationNotes = endpoint({
+  method: 'PUT',
+  path: '/recovery/revocations',
+  summary: 'Have a restored server revoke again what it had revoked since the backup',
+  body: z.object({ sealed: z.array(sealedNote).max(RESTORED_ITEMS_PER_FRAME) }),
   response: emptyReply,
 });
 

@@ -18,6 +18,7 @@ import {
 } from '@simplewebauthn/server';
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { Write } from '../database/write.ts';
+import { noteDeletedPasskeys } from '../restore/notes.ts';
 import type { RelyingParty } from './relyingParty.ts';
 
 /** Ed25519, ES256 and RS256. */
@@ -149,18 +150,23 @@ export async function usePasskey(
   return true;
 }
 
-export async function hasPasskey({ db, workspaceId }: Write, userId: string): Promise<boolean> {
-  const passkey = await db
-    .selectFrom('passkeys')
-    .select('credentialId')
-    .where((row) => row.and({ workspaceId, userId }))
-    .executeTakeFirst();
-  return passkey !== undefined;
-}
-
-export async function deletePasskeys({ db, workspaceId }: Write, userId: string): Promise<void> {
-  await db
+/** All of a person's, or only those named. */
+export async function deletePasskeys(
+  write: Write,
+  userId: string,
+  credentialIds?: readonly string[],
+): Promise<void> {
+  const deleted = await write.db
     .deleteFrom('passkeys')
-    .where((row) => row.and({ workspaceId, userId }))
+    .where((row) => row.and({ workspaceId: write.workspaceId, userId }))
+    .$if(credentialIds !== undefined, (query) =>
+      query.where('credentialId', 'in', credentialIds ?? []),
+    )
+    .returning('credentialId')
     .execute();
+  await noteDeletedPasskeys(
+    write,
+    userId,
+    deleted.map(({ credentialId }) => credentialId),
+  );
 }

@@ -19,7 +19,6 @@ import { spendPasscode } from './passcodes.ts';
 import {
   type Ceremony,
   deletePasskeys,
-  hasPasskey,
   passkeyNotValid,
   registerPasskey,
   usePasskey,
@@ -80,7 +79,7 @@ async function signInByEmail(
   requireGoodStanding(person.status);
   const status = await admitDevice(services, write, person, device);
   // No device approves an admin-only browser, so a mailbox must not be all that it takes.
-  if (status === 'console' && proof.method === 'passcode' && (await hasPasskey(write, person.id))) {
+  if (status === 'console' && proof.method === 'passcode') {
     throw new Refusal('passkey_required', 'Sign in with your passkey');
   }
   return { userId: person.id, status };

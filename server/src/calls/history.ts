@@ -39,6 +39,20 @@ export async function saveHistory(
       })),
     )
     .execute();
+  for (const userId of new Set(rows.map((row) => row.userId))) {
+    const theirs = { workspaceId, userId };
+    const kept = db
+      .selectFrom('callHistory')
+      .select('callId')
+      .where((row) => row.and(theirs))
+      .orderBy('savedAt', 'desc')
+      .limit(CALL_HISTORY_LENGTH);
+    await db
+      .deleteFrom('callHistory')
+      .where((row) => row.and(theirs))
+      .where('callId', 'not in', kept)
+      .execute();
+  }
 }
 
 export async function readHistory(

@@ -13,6 +13,7 @@ import { MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
 import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
 import { describeRestoredDevice } from '../restore/chain.ts';
+import { noteRevokedDevices } from '../restore/notes.ts';
 import type { CoreServices } from '../services.ts';
 import { sendLive } from '../socket/live.ts';
 import { forbidden } from '../walls/gate.ts';
@@ -80,6 +81,7 @@ export async function startIdentity(
 ): Promise<void> {
   if (await isAdminOnly(services, write, device)) throw browserNotAllowed();
   for (const old of await devicesOf(write, userId)) await removeDevice(services, write, old);
+  await noteRevokedDevices(write, userId);
   // Those devices signed nothing in the chain that starts here.
   await write.db
     .updateTable('devices')

@@ -1,5 +1,6 @@
 /** How a device leaves an account. */
 import type { Write } from '../database/write.ts';
+import { noteRevokedDevices } from '../restore/notes.ts';
 import type { CoreServices } from '../services.ts';
 import { forbidden } from '../walls/gate.ts';
 import { appendEntry } from './chains.ts';
@@ -80,7 +81,9 @@ export async function revokeOrForgetDevice(
   write: Write,
   target: { userId: string; deviceId: string },
 ): Promise<void> {
-  await removeDevice(services, write, await requireDevice(write, target));
+  const device = await requireDevice(write, target);
+  await removeDevice(services, write, device);
+  if (device.status === 'active') await noteRevokedDevices(write, target.userId);
 }
 
 /** A member's own revocation. It may also write into the chain one that an admin made earlier. */
@@ -93,4 +96,5 @@ export async function revokeWithEntry(
   if (!(await appendEntry(write, userId, { entry, kind: 'revoke', deviceId }))) return;
   if (device.status === 'active') await removeDevice(services, write, device);
   else await services.messaging.devices.revoked(write, { userId, deviceId });
+  await noteRevokedDevices(write, userId);
 }

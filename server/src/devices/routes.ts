@@ -38,15 +38,20 @@ export const deviceRoutes: Route[] = [
     };
   }),
 
-  route(api.getHandover, 'member', async ({ caller: { workspaceId, deviceId }, services }) => {
-    const handover = await services.database.read
-      .selectFrom('handovers')
-      .select(['fromDeviceId', 'handover'])
-      .where((row) => row.and({ workspaceId, deviceId }))
-      .executeTakeFirst();
-    if (!handover) throw new Refusal('not_found', 'No handover waits for this device');
-    return handover;
-  }),
+  route(
+    api.getHandover,
+    'member',
+    async ({ caller: { workspaceId, deviceId }, services }) => {
+      const handover = await services.database.read
+        .selectFrom('handovers')
+        .select(['fromDeviceId', 'handover'])
+        .where((row) => row.and({ workspaceId, deviceId }))
+        .executeTakeFirst();
+      if (!handover) throw new Refusal('not_found', 'No handover waits for this device');
+      return handover;
+    },
+    { heavy: true },
+  ),
 
   route(api.deleteHandover, 'member', async ({ caller, services }) => {
     await asCaller(services, caller, (write) => deleteHandoverFor(write, caller.deviceId));

@@ -1,8 +1,16 @@
 /** Replays the device links and revocations that an account made after the backup. */
-import { type ChainDevice, equalBytes, liveDevices } from '@bulkhead/crypto';
+import {
+  type ChainDevice,
+  type ChainState,
+  equalBytes,
+  liveDevices,
+  type ReportedRevocation,
+} from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import type { EndpointInput } from '@bulkhead/protocol/endpoint';
+import { isRefusal } from '@bulkhead/protocol/errors';
 import type { restoreChain } from '@bulkhead/protocol/restore';
+import { fromBase64Url } from '@bulkhead/protocol/values';
 import type { Write } from '../database/write.ts';
 import { verified } from '../devices/chains.ts';
 import { chainOf, devicesOf, revocationsIn } from '../devices/queries.ts';
@@ -10,6 +18,7 @@ import { type DeviceServices, removeDevice } from '../devices/removal.ts';
 import type { DeviceRow } from '../devices/tables.ts';
 import type { Caller } from '../http/access.ts';
 import { forbidden } from '../walls/gate.ts';
+import { type DevicesNote, noteRevokedDevices } from './notes.ts';
 
 /** A chain holds keys only. The device gives its own name and platform when it signs in. */
 const UNDESCRIBED = { name: 'Restored device', platform: 'web' } as const;
@@ -49,32 +58,102 @@ async function link(
   await messaging.devices.added(write, { userId, deviceId: id });
 }
 
-export async function adoptChain(
-  services: DeviceServices,
+/** Whether neither chain contradicts the other, as far as both go. */
+export const chainsAgree = (
+  stored: readonly Uint8Array[],
+  offered: readonly Uint8Array[],
+): boolean => stored.every((entry, index) => equalBytes(entry, offered[index] ?? entry));
+
+interface Extension {
+  storedLength: number;
+  missing: Uint8Array[];
+  chain: ChainState;
+  liveIds: string[];
+}
+
+/** Writes nothing. */
+async function judgeChain(
   write: Write,
-  { workspaceId, userId, deviceId }: Caller,
-  { chain: offered, revoked: claimed }: EndpointInput<typeof restoreChain>['body'],
-): Promise<void> {
+  userId: string,
+  offered: readonly Uint8Array[],
+  claimed: readonly ReportedRevocation[],
+): Promise<Extension> {
   const stored = await chainOf(write, userId);
-  const agrees = stored.every((entry, index) => equalBytes(entry, offered[index] ?? entry));
-  if (!agrees || stored.length === 0) throw forbidden();
-  const before = await devicesOf(write, userId);
-  const revoked = [...revocationsIn(before), ...claimed];
+  if (!chainsAgree(stored, offered) || stored.length === 0) throw forbidden();
+  const revoked = [...revocationsIn(await devicesOf(write, userId)), ...claimed];
   const missing = offered.slice(stored.length).map((entry) => Uint8Array.from(entry));
-  const owner = { workspaceId, userId };
+  const owner = { workspaceId: write.workspaceId, userId };
   const chain = await verified(nodePrimitives, owner, [...stored, ...missing], { revoked });
   const liveIds = liveDevices(chain, revoked).map(({ id }) => id);
-  if (!liveIds.includes(deviceId)) throw forbidden();
+  return { storedLength: stored.length, missing, chain, liveIds };
+}
 
+async function extend(
+  services: DeviceServices,
+  write: Write,
+  { storedLength, missing, chain }: Extension,
+): Promise<void> {
+  const { workspaceId, userId } = chain;
   for (const [offset, entry] of missing.entries()) {
-    const row = { ...owner, position: stored.length + offset, entry };
+    const row = { workspaceId, userId, position: storedLength + offset, entry };
     await write.db.insertInto('chainEntries').values(row).execute();
   }
   for (const device of chain.devices) {
-    if (device.addedAt >= stored.length) await link(services, write, device);
+    if (device.addedAt >= storedLength) await link(services, write, device);
   }
-  for (const device of await devicesOf(write, userId)) {
-    const isRevoked = device.status === 'active' && !liveIds.includes(device.id);
-    if (isRevoked) await removeDevice(services, write, device);
+}
+
+/** Returns those that it revoked. */
+async function revokeAllBut(
+  services: DeviceServices,
+  write: Write,
+  userId: string,
+  liveIds: readonly string[],
+): Promise<DeviceRow[]> {
+  const others = (await devicesOf(write, userId)).filter(
+    ({ id, status }) => status === 'active' && !liveIds.includes(id),
+  );
+  for (const device of others) await removeDevice(services, write, device);
+  if (others.length > 0) await noteRevokedDevices(write, userId);
+  return others;
+}
+
+export async function adoptChain(
+  services: DeviceServices,
+  write: Write,
+  { userId, deviceId }: Caller,
+  { chain, revoked }: EndpointInput<typeof restoreChain>['body'],
+): Promise<void> {
+  const extension = await judgeChain(write, userId, chain, revoked);
+  if (!extension.liveIds.includes(deviceId)) throw forbidden();
+  await extend(services, write, extension);
+  await revokeAllBut(services, write, userId, extension.liveIds);
+}
+
+/** Returns the devices that it revoked. A note about another identity changes nothing. */
+export async function revokeAgain(
+  services: DeviceServices,
+  write: Write,
+  { userId, chain, revoked }: DevicesNote,
+): Promise<DeviceRow[]> {
+  const entries = chain.map(fromBase64Url);
+  const genesis = (await chainOf(write, userId)).slice(0, 1);
+  if (genesis.length === 0 || !chainsAgree(genesis, entries)) return [];
+  const extension = await judgeChain(write, userId, entries, revoked).catch((error: unknown) => {
+    if (isRefusal(error)) return null;
+    throw error;
+  });
+  if (extension) {
+    await extend(services, write, extension);
+    return revokeAllBut(services, write, userId, extension.liveIds);
   }
+  // A revoked device came back first and signed entries of its own. What those added goes with it.
+  const owner = { workspaceId: write.workspaceId, userId };
+  const noted = await verified(nodePrimitives, owner, entries, { revoked });
+  return revokeAllBut(
+    services,
+    write,
+    userId,
+    liveDevices(noted, revoked).map(({ id }) => id),
+  );
 }

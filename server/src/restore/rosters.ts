@@ -15,9 +15,10 @@ import { blankChat, type Chat, type ChatContext, createChat, requireSeat } from 
 import { orInvalid } from '../chats/rosterChange.ts';
 import { appendRoster, latestRoster, thawIfResolved, unseat } from '../chats/rosters.ts';
 import { setStanding } from '../chats/standing.ts';
-import { devicesOf } from '../devices/queries.ts';
+import { chainOf, devicesOf, revocationsIn } from '../devices/queries.ts';
 import { forbidden } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
+import { chainsAgree } from './chain.ts';
 import type { RestoreRow } from './tables.ts';
 
 interface Offer {
@@ -27,7 +28,7 @@ interface Offer {
 
 async function judge(
   { write }: ChatContext,
-  { backedUpAt }: RestoreRow,
+  { backedUpAt, restoredAt }: RestoreRow,
   chat: Chat,
   { roster, authorChain }: Offer,
 ): Promise<RosterChange> {
@@ -36,10 +37,17 @@ async function judge(
   if (author.kind === 'server') {
     return judgeNextRoster(nodePrimitives, await latestRoster(chat), roster);
   }
-  const signer = (await devicesOf(write, author.userId)).find(({ id }) => id === author.deviceId);
+  const devices = await devicesOf(write, author.userId);
+  const signer = devices.find(({ id }) => id === author.deviceId);
+  // Anyone can make up a chain under a colleague's id. Only a newcomer's cannot be checked.
+  if (!signer && devices.some(({ createdAt }) => createdAt <= restoredAt)) {
+    if (!chainsAgree(await chainOf(write, author.userId), authorChain)) throw forbidden();
+  }
   if ((signer?.revokedAt ?? Infinity) < backedUpAt) throw forbidden();
   const owner = { workspaceId, userId: author.userId };
-  const chain = await verifyChain(nodePrimitives, owner, authorChain);
+  const chain = await verifyChain(nodePrimitives, owner, authorChain, {
+    revoked: revocationsIn(devices).filter(({ chainLength }) => chainLength > 0),
+  });
   return chat.isStored
     ? judgeNextRoster(nodePrimitives, await latestRoster(chat), roster, chain)
     : judgeFirstRoster(nodePrimitives, { workspaceId, chatId: chat.id }, roster, chain, chain);

@@ -110,9 +110,15 @@ describe('when browsers are kept to the Admin tab', () => {
 
   async function lockedFirm() {
     const firm = await seedFirm(server, { browsersAdminOnly: true });
-    const devices = await seedDevices(server, firm.people);
-    const console = await signInByEmail(server, firm.code, 'alice@example.com', browser);
-    return { ...firm, ...devices, console };
+    const { alice: admin, ...members } = firm.people;
+    const authenticator = new Authenticator(server.url);
+    const alice = await signInWithInvite(server, firm.code, admin.invite, { authenticator });
+    const devices = await seedDevices(server, members);
+    const console = await signInByEmail(server, firm.code, admin.email, {
+      ...browser,
+      authenticator,
+    });
+    return { ...firm, ...devices, alice, console };
   }
 
   test("an admin's browser needs no approval, joins no chain and can use no chat route", async () => {
@@ -132,14 +138,26 @@ describe('when browsers are kept to the Admin tab', () => {
     }
   });
 
-  test('an admin who has a passkey must use it there', async () => {
-    const { code, people } = await seedFirm(server, { browsersAdminOnly: true });
-    const authenticator = new Authenticator(server.url);
-    await signInWithInvite(server, code, people.alice.invite, { authenticator });
-    const attempt = (proof = {}) =>
-      outcomeOf(signInByEmail(server, code, people.alice.email, { ...browser, ...proof }));
-    expect(await attempt()).toBe('passkey_required');
-    expect(await attempt({ authenticator })).toBe('accepted');
+  test('a mailbox opens no admin browser, whether or not the admin has a passkey', async () => {
+    const withPasskey = await lockedFirm();
+    const without = await seedFirm(server, { browsersAdminOnly: true });
+    await seedDevice(server, without.people.alice, 'ios');
+    for (const { code, people } of [withPasskey, without]) {
+      const attempt = signInByEmail(server, code, people.alice.email, browser);
+      expect(await outcomeOf(attempt)).toBe('passkey_required');
+    }
+  });
+
+  test('the policy cannot be turned on while it would lock every admin out', async () => {
+    const { people, change } = await seedFirm(server);
+    const laptop = await seedDevice(server, people.alice, 'web');
+    const turnOn = () =>
+      outcomeOf(
+        change({ type: 'policy.set', policy: { ...DEFAULT_POLICY, browsersAdminOnly: true } }),
+      );
+    expect([await turnOn(), await standingOf(laptop)]).toEqual(['passkey_required', 'accepted']);
+    await seedFurtherDevice(server, laptop, 'ios');
+    expect(await turnOn()).toBe('accepted');
   });
 
   test("a member's browser is refused, and a browser does not use up an invite", async () => {
@@ -171,6 +189,7 @@ describe('when browsers are kept to the Admin tab', () => {
 
   test('turning the policy on revokes the browsers that were chat devices', async () => {
     const { people, change } = await seedFirm(server);
+    await seedDevice(server, people.alice, 'ios');
     const phone = await seedDevice(server, people.bob, 'ios');
     const laptop = await seedFurtherDevice(server, phone, 'web');
     await change({ type: 'policy.set', policy: { ...DEFAULT_POLICY, browsersAdminOnly: true } });

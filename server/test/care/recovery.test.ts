@@ -1,9 +1,11 @@
 import { changeRoster, leaveChat } from '@bulkhead/protocol/frames';
 import { restoreMessage, restoreRosters } from '@bulkhead/protocol/restore';
-import type { Roster } from '@bulkhead/crypto';
+import { createChain, generateDeviceKeys, type Roster, signRoster } from '@bulkhead/crypto';
+import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import { expect, test } from 'vitest';
 import { chainOf } from '../../src/devices/queries.ts';
 import { recordFaults } from '../../src/messages/faults.ts';
+import { replayNotes, sealedNotes } from '../../src/restore/replay.ts';
 import {
   between,
   type Client,
@@ -97,4 +99,41 @@ test('a member does not hear an addition from across a wall, and the others do',
   await bob.socket.waitForMail('chat.roster', 2);
   await dave.socket.settle();
   expect(dave.socket.mailOf('chat.roster')).toHaveLength(1);
+});
+
+test('nobody can bring a group under a made-up identity of a colleague', async () => {
+  const { alice, bob, carol } = await justReleased();
+  const owner = { workspaceId: bob.workspaceId, userId: bob.userId };
+  const device = await generateDeviceKeys(nodePrimitives);
+  const { entry: genesis, state } = await createChain(nodePrimitives, owner, device);
+  const real = await rosterOf(alice, [alice, carol]);
+  const members = [...real.members, { ...state, manager: true }];
+  const chat = { workspaceId: bob.workspaceId, chatId: real.chatId };
+  const { bytes } = await signRoster(nodePrimitives, chat, members, { ...device, ...owner });
+  const entries = [{ entry: bytes, authorChain: [genesis] }];
+  const offering = alice.socket.request(restoreRosters, { chatId: real.chatId, entries });
+  expect(await outcomeOf(offering)).toBe('forbidden');
+});
+
+test("a note counts once, only if the backup lacks it, and only under this workspace's seal", async () => {
+  const [{ bob, workspace }, other] = [await justReleased(), await justReleased()];
+  const { services } = server();
+  const setStatus = (status: 'active' | 'suspended') =>
+    workspace.change({ type: 'person.update', id: bob.userId, status });
+  await setStatus('suspended');
+  const sealed = (await sealedNotes(services, workspace.id, 0)).map((note) => note.sealed);
+  async function statusAfterReplay() {
+    await setStatus('active');
+    await replayNotes(services, workspace.id, sealed);
+    return (await services.walls.current(workspace.id)).people.get(bob.userId)?.status;
+  }
+
+  expect(await statusAfterReplay()).toBe('active');
+  await services.database.write(workspace.id, ({ db, workspaceId }) =>
+    db.deleteFrom('revocationNotes').where('workspaceId', '=', workspaceId).execute(),
+  );
+  expect([await statusAfterReplay(), await statusAfterReplay()]).toEqual(['suspended', 'active']);
+  expect(await outcomeOf(replayNotes(services, other.workspace.id, sealed))).toBe(
+    'invalid_request',
+  );
 });

@@ -1,6 +1,7 @@
 /** Once for each restore, hands the server what this device knows and the backup did not. */
 import { isRefusal } from '@bulkhead/protocol/errors';
 import { setRetention } from '@bulkhead/protocol/frames';
+import { BACKUP_COMMIT_SLACK_MS } from '@bulkhead/protocol/limits/restore';
 import { getRecovery } from '@bulkhead/protocol/restore';
 import { chats, isManager, rosters, type ChatRow } from '../chats/chatRow.ts';
 import { backoffMs } from '../connection/backoff.ts';
@@ -13,12 +14,11 @@ import { enqueueTitle } from '../outbox/jobs.ts';
 import { replenishPrekeys } from '../sessions/prekeys.ts';
 import { table } from '../store/table.ts';
 import type { Directory } from '../trust/directory.ts';
+import { Turns } from '../turns.ts';
 import { owedMessages, reviewHistory, sendAgain } from './owedMessages.ts';
 import { offerOwnChain } from './ownChain.ts';
+import { keepRevocationNotes } from './revocationNotes.ts';
 import { offerRosters } from './rosterLog.ts';
-
-/** A change is dated when its write begins, which can be before a backup that it missed. */
-const COMMIT_SLACK_MS = 60_000;
 
 /** The epoch in which the server has all that this device could give it. */
 const settledEpoch = table<number>('settledEpoch', { kept: true, cached: true });
@@ -35,9 +35,9 @@ export class Recovery {
   readonly #context: Context;
   readonly #directory: Directory;
   readonly #caughtUp: Observable<boolean>;
+  readonly #turns = new Turns();
   #epoch = 0;
   #failures = 0;
-  #lastTurn: Promise<void> = Promise.resolve();
   #cancelRetry: (() => void) | undefined;
 
   constructor(context: Context, directory: Directory, caughtUp: Observable<boolean>) {
@@ -47,6 +47,7 @@ export class Recovery {
     context.lifetime.own(
       caughtUp.subscribe(() => (caughtUp.get() ? this.#run() : this.ready.set(false))),
     );
+    keepRevocationNotes(context);
   }
 
   begin({ epoch }: { epoch: number }): void {
@@ -55,7 +56,7 @@ export class Recovery {
 
   #run(): void {
     const { lifetime } = this.#context;
-    this.#lastTurn = this.#lastTurn.then(async () => {
+    const turn = this.#turns.take(async () => {
       this.#cancelRetry?.();
       if (lifetime.ended || !this.#caughtUp.get()) return;
       const epoch = this.#epoch;
@@ -70,6 +71,7 @@ export class Recovery {
       if (isDone) this.#failures = 0;
       else this.#cancelRetry = lifetime.after(backoffMs(this.#failures++), () => this.#run());
     });
+    lifetime.background(turn);
   }
 
   async #settle(epoch: number): Promise<void> {
@@ -90,7 +92,7 @@ export class Recovery {
     await unlessRefused(offerOwnChain(context, me));
     await this.#directory.refresh([me.userId]);
     for (const [, chat] of await store.range(chats)) {
-      await this.#handBackChat(chat, backedUpAt - COMMIT_SLACK_MS);
+      await this.#handBackChat(chat, backedUpAt - BACKUP_COMMIT_SLACK_MS);
     }
   }
 
