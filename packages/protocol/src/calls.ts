@@ -161,4 +161,3 @@ export const callEvent = z.discriminatedUnion('event', [
   /** Here `userId` and `deviceId` name the sender. */
   sealedSignal.extend({ event: z.literal('call.signal') }),
 ]);
-export type CallEvent = z.output<typeof callEvent>;

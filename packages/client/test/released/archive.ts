@@ -2,7 +2,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { decode, encode } from '@msgpack/msgpack';
+import { pack, unpackTrusted } from '@bulkhead/protocol/framing';
 
 type Files = Record<string, Uint8Array>;
 
@@ -30,7 +30,7 @@ export function writeFolder(folder: string, files: Files): void {
 }
 
 export const saveArchive = (file: string, archive: Archive) =>
-  writeFileSync(file, gzipSync(encode(archive), { level: 9 }));
+  writeFileSync(file, gzipSync(pack(archive), { level: 9 }));
 
 export const loadArchive = (file: string) =>
-  decode(Uint8Array.from(gunzipSync(readFileSync(file)))) as Archive;
+  unpackTrusted(Uint8Array.from(gunzipSync(readFileSync(file)))) as Archive;
