@@ -3,7 +3,7 @@ import type { EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint'
 import { LOW_ONE_TIME_PREKEYS, MAX_ONE_TIME_PREKEYS } from '@bulkhead/protocol/limits/messages';
 import {
   ONE_TIME_PREKEYS_PER_CLAIMANT,
-  PREKEY_CLAIM_ALLOWANCE,
+  PREKEY_CLAIM_WINDOW_MS,
 } from '@bulkhead/protocol/limits/traffic';
 import type { claimPrekeys, uploadPrekeys } from '@bulkhead/protocol/people';
 import { spendAllowances } from '../database/allowances.ts';
@@ -99,7 +99,7 @@ async function takeOneTimePrekeys(write: Write, deviceIds: readonly string[]): P
 
 /**
  * Someone who keeps asking for one device's prekeys gets only its fallback, so that they cannot use
- * up its stock, and in the end is refused.
+ * up its stock. They are never refused, because that device's owner can make them ask.
  */
 export async function claimPrekeysOf(
   write: Write,
@@ -122,7 +122,10 @@ export async function claimPrekeysOf(
 
   const keyOf = (deviceId: string): string => `prekeys ${callerId} ${deviceId}`;
   const readyIds = fallbacks.map(({ deviceId }) => deviceId);
-  const uses = await spendAllowances(write, readyIds.map(keyOf), PREKEY_CLAIM_ALLOWANCE);
+  const uses = await spendAllowances(write, readyIds.map(keyOf), {
+    limit: Infinity,
+    windowMs: PREKEY_CLAIM_WINDOW_MS,
+  });
   const oneTime = await takeOneTimePrekeys(
     write,
     readyIds.filter(

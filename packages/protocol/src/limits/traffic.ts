@@ -35,10 +35,9 @@ export const MAX_UNREAD_BYTES = 8 * MIB;
 export const MAX_WAITING_BYTES_PER_SENDER = 64 * MIB;
 export const MAILBOX_AUDIT_BYTES = 16 * MIB;
 
-/** Claims by one person on one device. A broadcast claims from many devices, but once from each. */
-export const PREKEY_CLAIM_ALLOWANCE = { limit: 200, windowMs: HOUR_MS };
-/** Of those, how many get a one-time prekey. The rest get the fallback. */
+/** From one device to one person in each window. Further claims get the fallback, without end. */
 export const ONE_TIME_PREKEYS_PER_CLAIMANT = 10;
+export const PREKEY_CLAIM_WINDOW_MS = HOUR_MS;
 /** Per person. */
 export const CHAT_CHANGE_ALLOWANCE = { limit: 600, windowMs: HOUR_MS };
 export const BROADCAST_ALLOWANCE = { limit: 120, windowMs: HOUR_MS };
