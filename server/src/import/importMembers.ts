@@ -18,19 +18,20 @@ export async function importMembers(
     expectedVersion,
   }: { file: Uint8Array; dryRun: boolean; expectedVersion?: number },
 ): Promise<ImportReport> {
-  // Read before the write, which holds up the workspace's messages.
+  // Read and planned before the write, which holds up the workspace's messages.
   const organisation = await services.walls.current(actor.workspaceId);
   const groupNames = organisation.groups.values().map(({ name }) => name);
   const roster = await readRoster(file, groupNames);
+  const plan = await planImport(organisation, roster);
   if (dryRun) {
-    const { report, change } = await planImport(organisation, roster);
-    if (report.errors.length > 0) return report;
-    return { ...report, preview: await previewOf(services, change) };
+    if (plan.report.errors.length > 0) return plan.report;
+    return { ...plan.report, preview: await previewOf(services, plan.change) };
   }
 
   const { report, issued } = await asAdmin(services, actor, async (admin) => {
     requireVersion(admin.organisation, expectedVersion);
-    const { report, change } = await planImport(admin.organisation, roster);
+    const { report, change } =
+      admin.organisation === organisation ? plan : await planImport(admin.organisation, roster);
     if (report.errors.length > 0) return { report, issued: [] };
     if (!changesNothing(change)) {
       const { invited, updated, unchanged } = report;

@@ -1,4 +1,5 @@
 /** Compares a roster with the organisation, and gives the change that would bring it in. */
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { ImportedMember, ImportError, ImportReport } from '@bulkhead/protocol/adminImport';
 import { MAX_GROUPS_PER_PERSON } from '@bulkhead/protocol/limits/admin';
 import { nameFromEmail } from '../admin/invitations.ts';
@@ -98,7 +99,10 @@ export async function planImport(organisation: Organisation, roster: Roster): Pr
   }
 
   await inSlices(entries, (slice) => slice.forEach(bringIn));
-  const change = describeChange(organisation, draft.finish(organisation.version + 1));
+  const after = draft.finish(organisation.version + 1);
+  await nextTurn();
+  const change = describeChange(organisation, after);
+  await nextTurn();
   const invited = change.people.filter(({ before }) => !before).length;
   const report: ImportReport = {
     applied: false,

@@ -51,7 +51,9 @@ const samePerson = (a: Person, b: Person): boolean =>
   sameIds(a.grantIds, b.grantIds);
 
 function changedPeople(before: Organisation, after: Organisation): PersonChange[] {
-  return after.people.getAll(after.people.keysDifferingFrom(before.people)).flatMap((person) => {
+  // In the order of the tables' indexes, a large change is stored much faster.
+  const ids = after.people.keysDifferingFrom(before.people).sort();
+  return after.people.getAll(ids).flatMap((person) => {
     const old = before.people.get(person.id);
     if (old && samePerson(old, person)) return [];
     const joined = idsMissingFrom(person.groupIds, old?.groupIds);

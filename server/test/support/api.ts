@@ -11,6 +11,16 @@ export interface Api {
 
 type Input = { params?: object; query?: object; body?: unknown };
 
+/** A replacer would come too late: `toJSON` has by then turned a Buffer into an array. */
+function withBytesAsText(value: unknown): unknown {
+  if (value instanceof Uint8Array) return Buffer.from(value).toString('base64url');
+  if (Array.isArray(value)) return value.map(withBytesAsText);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([key, each]) => [key, withBytesAsText(each)]),
+  );
+}
+
 export function apiAt(url: string, token?: string, headers: Record<string, string> = {}): Api {
   function send(endpoint: Endpoint, { params = {}, query = {}, body }: Input = {}) {
     const values = new Map(Object.entries(params));
@@ -29,10 +39,7 @@ export function apiAt(url: string, token?: string, headers: Record<string, strin
         ...headers,
       },
       // Not validated here, so that a test can send what the server must refuse.
-      body: JSON.stringify(body, function (this: Record<string, unknown>, key, value: unknown) {
-        const original = this[key];
-        return original instanceof Uint8Array ? Buffer.from(original).toString('base64url') : value;
-      }),
+      body: JSON.stringify(withBytesAsText(body)),
     });
   }
 
