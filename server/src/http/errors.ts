@@ -29,7 +29,8 @@ export function sendRefusal(error: unknown, request: FastifyRequest, reply: Fast
   const refusal = toRefusal(error);
   const { code, message, details } = refusal;
   const status = ERROR_STATUS[code];
-  if (status >= 500 && refusal !== error) {
+  const wasAbandoned = error === request.raw.errored;
+  if (status >= 500 && refusal !== error && !wasAbandoned) {
     request.log.error({ err: error, req: request }, 'A request failed');
   }
   if (typeof details?.retryAfterMs === 'number') {
