@@ -10,6 +10,7 @@ import { inviteToCall } from '@bulkhead/protocol/calls';
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
 import { getContact } from '@bulkhead/protocol/directory';
 import { sendMessage } from '@bulkhead/protocol/frames';
+import { MAX_PREVIEW_CHECKS } from '@bulkhead/protocol/limits/admin';
 import { expect, test } from 'vitest';
 import { newId } from '../../src/secrets.ts';
 import { outcomeOf } from '../support/api.ts';
@@ -61,7 +62,8 @@ test('a preview says what a wall will cut and changes nothing, and the wall then
 test('a preview too large to count in full says so, and still names who loses whom', async () => {
   const { officer, workspace } = await newFirm();
   const groupId = newId();
-  const userIds = Array.from({ length: 1500 }, () => newId());
+  const size = Math.ceil(Math.sqrt(MAX_PREVIEW_CHECKS)) + 50;
+  const userIds = Array.from({ length: size }, () => newId());
   await workspace.change(
     ...userIds.flatMap((id, index) => [
       {
@@ -79,9 +81,9 @@ test('a preview too large to count in full says so, and still names who loses wh
   const { lost } = await officer.call(previewChanges, {
     body: { changes: [{ type: 'group.delete', groupId }] },
   });
-  expect(lost).toMatchObject({ exact: false, peopleTotal: 1500, people: { length: 50 } });
-  expect(lost.people[0]).toMatchObject({ othersTotal: 1499, others: { length: 10 } });
-  expect(lost.pairs).toBeLessThanOrEqual((1500 * 1499) / 2);
+  expect(lost).toMatchObject({ exact: false, peopleTotal: size, people: { length: 50 } });
+  expect(lost.people[0]).toMatchObject({ othersTotal: size - 1, others: { length: 10 } });
+  expect(lost.pairs).toBeLessThanOrEqual((size * (size - 1)) / 2);
 });
 
 test('a preview that another change has overtaken cannot be confirmed', async () => {
