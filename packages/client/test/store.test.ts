@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { openNodeStore } from '../src/adapters/nodeStore.ts';
 import { STORE_KEY_SECRET, StoreFailure } from '../src/index.ts';
 import { formatTable, STORE_VERSION } from '../src/store/openStore.ts';
@@ -57,6 +57,40 @@ it('changes neither memory nor disk when a write fails', async () => {
   expect(await store.get(notes, 'a')).toBe('before');
 });
 
+it('commits queued transactions in one write, each seeing those before it and failing alone', async () => {
+  const { backing, open } = newStore();
+  const store = open();
+  const write = vi.spyOn(backing, 'write');
+  const append = (letter: string) =>
+    store.transact(async (transaction) => {
+      transaction.put(notes, 'word', ((await transaction.get(notes, 'word')) ?? '') + letter);
+      if (letter === 'b') throw new Error('refused');
+    });
+  const outcomes = await Promise.allSettled(['a', 'b', 'c'].map(append));
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(write).toHaveBeenCalledTimes(1);
+  expect(await open().get(notes, 'word')).toBe('ac');
+
+  write.mockRejectedValueOnce(new Error('disk full'));
+  const lost = await Promise.all(
+    ['d', 'b'].map((letter) => append(letter).catch((error) => error)),
+  );
+  expect(lost).toEqual([expect.any(StoreFailure), expect.any(StoreFailure)]);
+  expect(await store.get(notes, 'word')).toBe('ac');
+});
+
+it('keeps an erasure in its place between transactions', async () => {
+  const store = newStore().open();
+  const put = (key: string) => store.transact((transaction) => transaction.put(notes, key, key));
+  await Promise.all([put('before'), store.erase(notes.prefix), put('after')]);
+  expect(await store.range(notes)).toEqual([['after', 'after']]);
+});
+
+it('lets only one engine open a store on disk', async () => {
+  const { alice } = await setUp({ people: ['alice'] });
+  expect(() => openNodeStore(join(alice.folder, 'store.db'))).toThrow('locked');
+});
+
 it('writes no text, name or token to the disk unsealed', async () => {
   const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });
   await alice.say(
@@ -81,6 +115,7 @@ it('leaves a store from a newer version untouched', async () => {
   await setVersion(STORE_VERSION + 1);
   await expect(alice.restart()).rejects.toThrow('Update the app');
   await setVersion(STORE_VERSION);
+  await alice.platform.store.close();
   await alice.start();
   expect(await alice.texts(chatId)).toEqual(['kept']);
 });

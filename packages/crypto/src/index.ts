@@ -37,5 +37,6 @@ export { KEY_REFERENCE_BYTES, keyReferenceOf } from './session/message.ts';
 export { pad, type Padded } from './session/padding.ts';
 export * from './session/prekeys.ts';
 export * from './session/receiving.ts';
+export { hasSession } from './session/record.ts';
 export * from './session/sending.ts';
 export { forgetKey, withoutAgedKeys } from './session/skippedKeys.ts';

@@ -2,6 +2,7 @@
 import { concatBytes } from './bytes.ts';
 import { FORMAT_VERSION, Reader } from './encoding.ts';
 import { ensure } from './errors.ts';
+import { randomNonce } from './nonces.ts';
 import { NONCE_BYTES, type Primitives } from './primitives.ts';
 
 const VERSION = Uint8Array.of(FORMAT_VERSION);
@@ -13,7 +14,7 @@ export async function seal(
   value: Uint8Array,
   associatedData: Uint8Array,
 ): Promise<Uint8Array> {
-  const nonce = primitives.randomBytes(NONCE_BYTES);
+  const nonce = randomNonce(primitives);
   const bound = concatBytes([VERSION, associatedData]);
   return concatBytes([VERSION, nonce, await primitives.aeadEncrypt(key, nonce, value, bound)]);
 }

@@ -5,8 +5,10 @@ type Entry = { key: string; value: Uint8Array };
 
 export function openNodeStore(file: string): OrderedStore {
   const database = new DatabaseSync(file);
+  // Exclusive, because two engines on one store would use the same message keys twice.
   // A rowid table, because `secure_delete` leaves copies in the inner pages of one without.
   database.exec(`
+    PRAGMA locking_mode = EXCLUSIVE;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;

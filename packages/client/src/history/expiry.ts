@@ -5,7 +5,7 @@ import { Store } from '../store/store.ts';
 import { sortable, type Reader } from '../store/table.ts';
 import { ServerClock } from '../time/serverClock.ts';
 import { removeAt } from './history.ts';
-import { deadlines, discardedFiles, messages, parseDeadlineKey } from './rows.ts';
+import { deadlines, discardedFiles, messages, parseDeadlineKey, unreadMarks } from './rows.ts';
 
 const PAGE_ROWS = 500;
 /** Also how often the clock is saved, which bounds how far a wound-back clock goes unnoticed. */
@@ -75,6 +75,10 @@ export class Expiry {
     do {
       removed = await store.transact(async (transaction) => {
         const due = lifetime.ended ? [] : await dueIn(transaction, time.now(), PAGE_ROWS);
+        await transaction.getMany(
+          unreadMarks,
+          due.map(([key]) => parseDeadlineKey(key).place),
+        );
         for (const [key, localFile] of due) {
           const { expiresAt, place } = parseDeadlineKey(key);
           await removeAt(context, transaction, place, { expiresAt, localFile });

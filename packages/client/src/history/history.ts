@@ -22,6 +22,15 @@ export async function findMessage(reader: Reader, key: string): Promise<MessageR
   return place === undefined ? undefined : reader.get(messages, place);
 }
 
+/** Reads many messages in two trips to the store, so that `findMessage` then makes none for them. */
+export async function readAhead(transaction: Transaction, keys: readonly string[]): Promise<void> {
+  const found = await transaction.getMany(places, keys);
+  await transaction.getMany(
+    messages,
+    found.filter((place) => place !== undefined),
+  );
+}
+
 export async function addMessage(
   { me, events }: Context,
   transaction: Transaction,

@@ -5,9 +5,9 @@ import type { Mail, MailItem } from '@bulkhead/protocol/mail';
 import { chats, ensureChat } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
 import { leaveTombstone } from '../history/deletion.ts';
-import { findMessage } from '../history/history.ts';
+import { findMessage, readAhead } from '../history/history.ts';
 import { addNotice } from '../history/notices.ts';
-import { recordProgress, type Progress } from '../history/receipts.ts';
+import { receipts, recordProgress, type Progress } from '../history/receipts.ts';
 import { messageKeyOf } from '../history/rows.ts';
 import { enqueue, findMessageJob } from '../outbox/jobs.ts';
 import { forgetDroppedKey } from '../sessions/sessions.ts';
@@ -53,6 +53,28 @@ async function applySettings(
     by: changedBy,
     retentionSeconds,
   });
+}
+
+/** On a phone and in a browser each trip to the store costs more than decrypting a message. */
+export async function readAheadFor(
+  { me }: Context,
+  transaction: Transaction,
+  items: readonly MailItem[],
+): Promise<void> {
+  const arriving: string[] = [];
+  const mine: string[] = [];
+  for (const item of items) {
+    if (item.event === 'message.send') {
+      const key = messageKeyOf({ senderId: item.senderId, messageId: item.header.messageId });
+      (item.senderId === me.userId ? mine : arriving).push(key);
+    } else if (item.event === 'message.ack') {
+      mine.push(
+        ...item.messageIds.map((messageId) => messageKeyOf({ senderId: me.userId, messageId })),
+      );
+    }
+  }
+  await readAhead(transaction, [...arriving, ...mine]);
+  await transaction.getMany(receipts, mine);
 }
 
 export async function applyMail(

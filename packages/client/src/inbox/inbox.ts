@@ -15,7 +15,7 @@ import { table } from '../store/table.ts';
 import type { Transaction } from '../store/transaction.ts';
 import type { Directory } from '../trust/directory.ts';
 import { checksSoFar, countCheck } from '../trust/mailChecks.ts';
-import { applyMail } from './applyMail.ts';
+import { applyMail, readAheadFor } from './applyMail.ts';
 import type { Batch } from './openEnvelope.ts';
 import { peopleToLookUp } from './peopleToLookUp.ts';
 
@@ -128,6 +128,7 @@ export class Inbox {
         replyDue: [],
         broken: [],
       };
+      await readAheadFor(this.#context, transaction, items);
       for (const item of items) await this.#apply(transaction, item, batch);
       await queueReplies(transaction, batch.replyDue, false);
       await queueReplies(transaction, batch.broken, true);

@@ -14,8 +14,8 @@ import { findMessageJob, jobs, laneOf, Withdrawn, type Queued } from './jobs.ts'
 const MIRROR_DELAY_MS = 250;
 
 interface Lane {
-  /** Oldest first. */
-  jobIds: Set<string>;
+  /** By position, oldest first. A job that is queued again gets a new position. */
+  jobIds: Map<number, string>;
   running: boolean;
   failures: number;
   cancelWait?: () => void;
@@ -78,9 +78,9 @@ export class Outbox {
     const waiting = [...changed].filter(isWaiting).sort((a, b) => a.position - b.position);
     for (const job of waiting) {
       const name = laneOf(job);
-      const lane = this.#lanes.get(name) ?? { jobIds: new Set(), running: false, failures: 0 };
+      const lane = this.#lanes.get(name) ?? { jobIds: new Map(), running: false, failures: 0 };
       this.#lanes.set(name, lane);
-      lane.jobIds.add(job.id);
+      lane.jobIds.set(job.position, job.id);
       if (!lane.cancelWait) this.#run(name, lane);
     }
     this.#mirrorSoon();
@@ -116,12 +116,12 @@ export class Outbox {
     const { lifetime } = this.#context;
     let trustChanges = this.#trustChanges;
     try {
-      for (const id of lane.jobIds) {
+      for (const [position, id] of lane.jobIds) {
         if (lifetime.ended || !this.#ready.get()) return;
         const job = this.#queue.rows.get(id);
         trustChanges = this.#trustChanges;
-        if (isWaiting(job)) await this.#attempt(lane, job);
-        else lane.jobIds.delete(id);
+        if (isWaiting(job) && job.position === position) await this.#attempt(job);
+        lane.jobIds.delete(position);
         lane.failures = 0;
       }
       this.#lanes.delete(name);
@@ -138,11 +138,10 @@ export class Outbox {
   }
 
   /** Rejects when the job should be tried again later, which holds up its lane. */
-  async #attempt(lane: Lane, job: Queued): Promise<void> {
+  async #attempt(job: Queued): Promise<void> {
     const { store, lifetime } = this.#context;
     try {
       await this.#perform(job);
-      lane.jobIds.delete(job.id);
     } catch (error) {
       if (lifetime.ended || isWorthRepeating(error)) throw error;
       const failure = failureOf(error);
@@ -151,7 +150,6 @@ export class Outbox {
         const message = await findMessageJob(transaction, job.id);
         if (message?.content.type !== 'text') transaction.delete(jobs, job.id);
         else transaction.put(jobs, job.id, { ...message, failure: failure ?? 'internal' });
-        transaction.afterCommit(() => lane.jobIds.delete(job.id));
       });
     }
   }

@@ -1,6 +1,8 @@
 /**
  * Typed tables over the platform's ordered store. Each value is sealed together with its key, so a
- * row cannot be moved. Transactions run one at a time and must not wait for the network.
+ * row cannot be moved. Transactions run one at a time and must not wait for the network. Those that
+ * queue up together share one write to the disk, so each must read what it depends on through its
+ * `Transaction`, never from memory that a commit keeps in step.
  */
 import { seal, unseal, utf8, type Primitives } from '@bulkhead/crypto';
 import { pack, unpackTrusted } from '@bulkhead/protocol/framing';
@@ -15,7 +17,7 @@ import {
   type RowRange,
   type Table,
 } from './table.ts';
-import { Transaction } from './transaction.ts';
+import { Transaction, type RowsByTable } from './transaction.ts';
 import { Turns } from '../turns.ts';
 
 export { table, type Table } from './table.ts';
@@ -24,6 +26,12 @@ export { table, type Table } from './table.ts';
 const CACHED_ROWS_PER_TABLE = 4096;
 const ERASE_PAGE_ROWS = 2000;
 
+interface QueuedWork {
+  /** Resolves with the function that tells the caller the outcome, once that is on disk. */
+  run(shared: Transaction): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
 export class Store implements Reader {
   readonly #backing: OrderedStore;
   readonly #primitives: Primitives;
@@ -31,6 +39,8 @@ export class Store implements Reader {
   readonly #caches = new Map<Table<unknown>, Map<string, unknown>>();
   readonly #commits = new Emitter<ReadonlyMap<Table<unknown>, Changes<unknown>>>();
   readonly #turns = new Turns();
+  /** The work that waits for the last turn in the queue, while more may still join it. */
+  #gathering: QueuedWork[] | null = null;
   /** Counts finished writes, so that a read which one overtook is not cached. */
   #generation = 0;
 
@@ -44,7 +54,7 @@ export class Store implements Reader {
   async get<Row>(table: Table<Row>, key: string): Promise<Row | undefined> {
     const cache = this.#caches.get(table);
     if (cache?.has(key)) return cache.get(key) as Row | undefined;
-    return (await this.getMany(table, [key]))[0];
+    return (await this.#read(table, [key]))[0];
   }
 
   /** The row if it happens to be in memory, for a first paint that `get` then confirms. */
@@ -55,18 +65,11 @@ export class Store implements Reader {
   async getMany<Row>(table: Table<Row>, keys: readonly string[]): Promise<(Row | undefined)[]> {
     const cache = this.#caches.get(table);
     const rows = keys.map((key) => cache?.get(key) as Row | undefined);
-    const misses = keys.flatMap((key, index) => (cache?.has(key) ? [] : [{ key, index }]));
+    const misses = keys.filter((key) => !cache?.has(key));
     if (misses.length === 0) return rows;
-    const generation = this.#generation;
-    const values = await guarded(this.#backing.get(misses.map(({ key }) => table.prefix + key)));
-    await Promise.all(
-      misses.map(async ({ key, index }, position) => {
-        const value = values[position];
-        rows[index] = value && (await this.#decode(table, table.prefix + key, value));
-        if (generation === this.#generation) this.#remember(table, key, rows[index]);
-      }),
-    );
-    return rows;
+    const read = await this.#read(table, misses);
+    const found = new Map(misses.map((key, index) => [key, read[index]]));
+    return keys.map((key, index) => rows[index] ?? found.get(key));
   }
 
   async range<Row>(table: Table<Row>, range: RowRange = {}): Promise<[string, Row][]> {
@@ -85,12 +88,17 @@ export class Store implements Reader {
   }
 
   transact<Result>(work: (transaction: Transaction) => Result | Promise<Result>): Promise<Result> {
-    return this.#turns.take(async () => {
-      const transaction = new Transaction(this);
-      const result = await work(transaction);
-      if (transaction.changes.size > 0) await this.#commit(transaction.changes);
-      for (const followUp of transaction.followUps) followUp();
-      return result;
+    return new Promise((resolve, reject) => {
+      const run: QueuedWork['run'] = (shared) =>
+        shared.nested(work).then(
+          (result) => () => resolve(result),
+          (error: Error) => () => reject(error),
+        );
+      if (!this.#gathering) {
+        const group = (this.#gathering = []);
+        void this.#turns.take(() => this.#runTogether(group));
+      }
+      this.#gathering.push({ run, reject });
     });
   }
 
@@ -103,7 +111,7 @@ export class Store implements Reader {
 
   /** Deletes the rows under a key prefix, but for those under `spared`, without telling `onChange`. */
   erase(prefix: string, spared?: string): Promise<void> {
-    return this.#turns.take(async () => {
+    return this.#alone(async () => {
       if (spared) await this.#eraseBetween(prefix, spared);
       await this.#eraseBetween(spared ? spared + KEY_END : prefix, prefix + KEY_END);
       this.#caches.clear();
@@ -113,11 +121,42 @@ export class Store implements Reader {
   }
 
   scrub(): Promise<void> {
-    return this.#turns.take(() => guarded(this.#backing.scrub()));
+    return this.#alone(() => guarded(this.#backing.scrub()));
   }
 
   close(): Promise<void> {
-    return this.#turns.take(() => this.#backing.close());
+    return this.#alone(() => this.#backing.close());
+  }
+
+  #alone(job: () => Promise<void>): Promise<void> {
+    this.#gathering = null;
+    return this.#turns.take(job);
+  }
+
+  async #runTogether(group: QueuedWork[]): Promise<void> {
+    if (this.#gathering === group) this.#gathering = null;
+    try {
+      const shared = new Transaction(this);
+      const outcomes: (() => void)[] = [];
+      for (const { run } of group) outcomes.push(await run(shared));
+      if (shared.changes.size > 0) await this.#commit(shared.changes);
+      for (const followUp of [...shared.followUps, ...outcomes]) followUp();
+    } catch (error) {
+      // Even work that refused may have done so on the word of rows that were never written.
+      for (const { reject } of group) reject(error);
+    }
+  }
+
+  async #read<Row>(table: Table<Row>, keys: readonly string[]): Promise<(Row | undefined)[]> {
+    const generation = this.#generation;
+    const values = await guarded(this.#backing.get(keys.map((key) => table.prefix + key)));
+    const rows = await Promise.all(
+      values.map((value, index) => value && this.#decode(table, table.prefix + keys[index], value)),
+    );
+    if (generation === this.#generation) {
+      keys.forEach((key, index) => this.#remember(table, key, rows[index]));
+    }
+    return rows;
   }
 
   async #eraseBetween(from: string, to: string): Promise<void> {
@@ -128,7 +167,7 @@ export class Store implements Reader {
     }
   }
 
-  async #commit(changes: Map<Table<unknown>, Map<string, unknown>>): Promise<void> {
+  async #commit(changes: RowsByTable): Promise<void> {
     const writes: Promise<StoreWrite>[] = [];
     for (const [table, rows] of changes) {
       for (const [key, row] of rows) writes.push(this.#encode(table, table.prefix + key, row));

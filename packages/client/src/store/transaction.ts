@@ -1,23 +1,35 @@
 import { boundsOf, type Reader, type RowRange, type Table } from './table.ts';
 
 type Rows = Map<string, unknown>;
+export type RowsByTable = Map<Table<unknown>, Rows>;
+
+function rowsOf(tables: RowsByTable, table: Table<unknown>): Rows {
+  let rows = tables.get(table);
+  if (!rows) tables.set(table, (rows = new Map()));
+  return rows;
+}
 
 /** Gathers writes in memory and reads through them. The store commits them all or none. */
 export class Transaction implements Reader {
-  readonly changes = new Map<Table<unknown>, Rows>();
+  readonly changes: RowsByTable = new Map();
   readonly followUps: (() => void)[] = [];
-  readonly #below: Reader;
+  readonly #store: Reader;
+  readonly #outer: Transaction | undefined;
+  /** Nothing else writes while a transaction runs, so no row need be read twice. */
+  readonly #alreadyRead: RowsByTable;
 
-  constructor(below: Reader) {
-    this.#below = below;
+  constructor(store: Reader, outer?: Transaction) {
+    this.#store = store;
+    this.#outer = outer;
+    this.#alreadyRead = outer ? outer.#alreadyRead : new Map();
   }
 
   put<Row>(table: Table<Row>, key: string, row: NoInfer<Row>): void {
-    this.#rowsOf(table).set(key, row);
+    rowsOf(this.changes, table).set(key, row);
   }
 
   delete(table: Table<unknown>, key: string): void {
-    this.#rowsOf(table).set(key, undefined);
+    rowsOf(this.changes, table).set(key, undefined);
   }
 
   afterCommit(followUp: () => void): void {
@@ -25,19 +37,20 @@ export class Transaction implements Reader {
   }
 
   async get<Row>(table: Table<Row>, key: string): Promise<Row | undefined> {
-    const rows = this.changes.get(table);
-    return rows?.has(key) ? (rows.get(key) as Row | undefined) : this.#below.get(table, key);
+    const rows = this.#holderOf(table, key);
+    if (rows) return rows.get(key) as Row | undefined;
+    const row = await this.#store.get(table, key);
+    rowsOf(this.#alreadyRead, table).set(key, row);
+    return row;
   }
 
+  /** One trip to the platform's store, after which `get` makes none for these keys. */
   async getMany<Row>(table: Table<Row>, keys: readonly string[]): Promise<(Row | undefined)[]> {
-    const rows = this.changes.get(table);
-    if (!rows) return this.#below.getMany(table, keys);
-    const stored = await this.#below.getMany(
-      table,
-      keys.filter((key) => !rows.has(key)),
-    );
-    let next = 0;
-    return keys.map((key) => (rows.has(key) ? (rows.get(key) as Row | undefined) : stored[next++]));
+    const unknown = keys.filter((key) => !this.#holderOf(table, key));
+    const stored = await this.#store.getMany(table, unknown);
+    const alreadyRead = rowsOf(this.#alreadyRead, table);
+    unknown.forEach((key, index) => alreadyRead.set(key, stored[index]));
+    return keys.map((key) => this.#holderOf(table, key)?.get(key) as Row | undefined);
   }
 
   async range<Row>(table: Table<Row>, range: RowRange = {}): Promise<[string, Row][]> {
@@ -45,29 +58,33 @@ export class Transaction implements Reader {
     const written = [...(this.changes.get(table) ?? [])].filter(([key]) => key >= from && key < to);
     // Each write may hide one stored row, so that many more are read.
     const limit = range.limit && range.limit + written.length;
-    const merged: Rows = new Map(await this.#below.range(table, { ...range, limit }));
-    for (const [key, row] of written) merged.set(key, row);
+    const below = await (this.#outer ?? this.#store).range(table, { ...range, limit });
+    if (written.length === 0) return below;
     const direction = range.reverse ? -1 : 1;
-    return [...merged]
+    return [...new Map([...below, ...written])]
       .filter((entry): entry is [string, Row] => entry[1] !== undefined)
       .sort(([a], [b]) => (a < b ? -direction : direction))
       .slice(0, range.limit);
   }
 
   /** Runs `work` so that, if it throws, it leaves nothing behind in this transaction. */
-  async nested<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const inner = new Transaction(this);
+  async nested<Result>(work: (inner: Transaction) => Result | Promise<Result>): Promise<Result> {
+    const inner = new Transaction(this.#store, this);
     const result = await work(inner);
-    for (const [table, rows] of inner.changes) {
-      for (const [key, row] of rows) this.#rowsOf(table).set(key, row);
+    for (const [table, changed] of inner.changes) {
+      const rows = rowsOf(this.changes, table);
+      for (const [key, row] of changed) rows.set(key, row);
     }
-    this.followUps.push(...inner.followUps);
+    for (const followUp of inner.followUps) this.followUps.push(followUp);
     return result;
   }
 
-  #rowsOf(table: Table<unknown>): Rows {
-    let rows = this.changes.get(table);
-    if (!rows) this.changes.set(table, (rows = new Map()));
-    return rows;
+  /** The innermost rows that know this key, even if only as deleted or absent. */
+  #holderOf(table: Table<unknown>, key: string): Rows | undefined {
+    const changed = this.changes.get(table);
+    if (changed?.has(key)) return changed;
+    if (this.#outer) return this.#outer.#holderOf(table, key);
+    const read = this.#alreadyRead.get(table);
+    return read?.has(key) ? read : undefined;
   }
 }

@@ -107,6 +107,10 @@ export function encodeRecord(record: DecodedRecord): Uint8Array {
     .finish();
 }
 
+/** A record may exist without a session, when all it holds is a forgotten key. */
+export const hasSession = (record: Uint8Array | null | undefined): record is Uint8Array =>
+  !!record && new Reader(record).version().uint(2) > 0;
+
 export function decodeRecord(bytes: Uint8Array | null | undefined): DecodedRecord {
   if (!bytes) return { sessions: [], skipped: [], forgotten: [], accepted: [] };
   const reader = new Reader(bytes).version();

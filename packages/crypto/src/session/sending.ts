@@ -1,7 +1,8 @@
 /** The sending side of a session record. Save each returned record before its ciphertext leaves. */
 import { concatBytes } from '../bytes.ts';
 import { ensure } from '../errors.ts';
-import { NONCE_BYTES, type Primitives } from '../primitives.ts';
+import { randomNonce } from '../nonces.ts';
+import type { Primitives } from '../primitives.ts';
 import { initiateHandshake, type LocalDevice, type PeerDevice } from './handshake.ts';
 import { encodeHeader, shortId } from './message.ts';
 import type { Padded } from './padding.ts';
@@ -13,10 +14,6 @@ export interface Encrypted {
   record: Uint8Array;
   ciphertext: Uint8Array;
 }
-
-/** A record may exist without a session, when all it holds is a forgotten key. */
-export const hasSession = (record: Uint8Array | null | undefined): record is Uint8Array =>
-  decodeRecord(record).sessions.length > 0;
 
 /**
  * Verifies the peer's prekey and returns a record whose current session is new. To repair, pass
@@ -48,7 +45,7 @@ export async function encrypt(
   const [session] = record.sessions;
   ensure(session, 'no_session');
   session.sending ??= await startSendingChain(primitives, session);
-  const nonce = primitives.randomBytes(NONCE_BYTES);
+  const nonce = randomNonce(primitives);
   const header = encodeHeader({
     sessionId: session.id,
     ratchetKey: session.sending.ratchetKey,
