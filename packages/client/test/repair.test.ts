@@ -1,7 +1,8 @@
 import type { Frame } from '@bulkhead/protocol/framing';
+import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { describe, expect, it } from 'vitest';
 import { sessionRecords } from '../src/sessions/sessions.ts';
-import type { TestDevice } from './support/device.ts';
+import { type TestDevice, when } from './support/device.ts';
 import { storeHolds } from './support/inspect.ts';
 import { setUp } from './support/setUp.ts';
 
@@ -77,6 +78,32 @@ describe('a broken session', () => {
     await bob.sees(chatId, 'lost');
   });
 });
+
+it.each(['direct', 'group'])(
+  "repairs my other device's copy after a wall has closed the %s chat to me",
+  async (type) => {
+    const { alice, bob, world, workspace } = await setUp({ groups: { Team: ['alice', 'bob'] } });
+    const tablet = await world.link(alice);
+    const chatId = await (type === 'direct'
+      ? alice.directWith(bob)
+      : alice.chats.createGroup('Deal', [bob.userId]));
+    await alice.say(chatId, 'first');
+    await tablet.sees(chatId, 'first');
+    tablet.wire.setOnline(false);
+    await alice.say(chatId, 'my own words');
+    const groupId = workspace.groupIds.Team;
+    await workspace.change({ type: 'group.unassign', groupId, userIds: [alice.userId] });
+    await when(alice.chats.detail(chatId), (chat) => chat?.readOnly);
+
+    tablet.wire.inbound = (frame) => [
+      frame.event === 'message.send' && (frame.header as MessageHeader).attempt === 0
+        ? damaged(frame)
+        : frame,
+    ];
+    tablet.wire.setOnline(true);
+    await tablet.sees(chatId, 'my own words');
+  },
+);
 
 it('changes no session for a damaged first message, so the intact one still opens', async () => {
   const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });

@@ -3,7 +3,7 @@ import { addressOf } from '@bulkhead/protocol/chatId';
 import { resendMessage } from '@bulkhead/protocol/frames';
 import { REPAIR_ALLOWANCE } from '@bulkhead/protocol/limits/traffic';
 import { isInAudience, loadBroadcastTargets } from '../broadcasts/targets.ts';
-import { type ChatContext, requireOpenChat } from '../chats/chat.ts';
+import { type ChatContext, requireSeat } from '../chats/chat.ts';
 import { spendAllowance } from '../database/allowances.ts';
 import { ownersOf } from '../mailbox/owners.ts';
 import { postEnvelopes } from '../mailbox/post.ts';
@@ -20,13 +20,15 @@ async function requireStillRecipient(
   const { write, organisation } = context;
   const owner = (await ownersOf(write, [deviceId])).get(deviceId);
   if (owner?.status !== 'active') throw forbidden();
+  // No wall runs between one person's devices.
+  if (owner.userId === senderId) return;
   if (addressOf(chatId).type === 'broadcast') {
     const groupIds = (await loadBroadcastTargets(write, [key])).get(key) ?? [];
     if (!isInAudience(organisation, senderId, owner.userId, groupIds)) throw forbidden();
     return;
   }
   requireReach(organisation, senderId, owner.userId);
-  const chat = await requireOpenChat(context, senderId, chatId);
+  const chat = await requireSeat(context, senderId, chatId);
   if (!chat.memberIds.has(owner.userId)) throw forbidden();
 }
 

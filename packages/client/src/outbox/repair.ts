@@ -1,5 +1,6 @@
 /** Heals a broken session, and sends again what was lost in it. */
 import type { ChainDevice } from '@bulkhead/crypto';
+import { addressOf } from '@bulkhead/protocol/chatId';
 import { resendMessage, sendControl } from '@bulkhead/protocol/frames';
 import { pack } from '@bulkhead/protocol/framing';
 import { associatedData, messageAssociatedData } from '@bulkhead/protocol/payloads';
@@ -37,7 +38,9 @@ export class SessionRepair {
     const row = await findMessage(store, messageKeyOf({ senderId: me.userId, messageId }));
     const chat = await store.get(chats, chatId);
     const stillMember =
-      chatId.startsWith('b.') || (!chat?.left && chat?.memberIds.includes(to.userId));
+      to.userId === me.userId ||
+      addressOf(chatId).type === 'broadcast' ||
+      (!chat?.left && chat?.memberIds.includes(to.userId));
     const repeatable =
       row?.chatId === chatId &&
       row.origin !== undefined &&
