@@ -16,6 +16,8 @@ export const count = (faults: Faults, name: string) => {
   faults.counts[name] = (faults.counts[name] ?? 0) + 1;
 };
 
+type OnAnswer = (messageId: string, accepted: boolean) => void;
+
 export class FaultyDevice {
   readonly device: TestDevice;
   readonly userId: string;
@@ -25,23 +27,18 @@ export class FaultyDevice {
   spared = false;
   readonly #faults: Faults;
   readonly #random: Random;
-  readonly #onAccepted: (messageId: string) => void;
+  readonly #onAnswer: OnAnswer;
   #sends = new Map<unknown, string>();
   #writesToLive = Infinity;
   #silenced = false;
 
-  constructor(
-    device: TestDevice,
-    faults: Faults,
-    random: Random,
-    onAccepted: (messageId: string) => void,
-  ) {
+  constructor(device: TestDevice, faults: Faults, random: Random, onAnswer: OnAnswer) {
     this.device = device;
     this.userId = device.userId;
     this.deviceId = device.deviceId;
     this.#faults = faults;
     this.#random = random;
-    this.#onAccepted = onAccepted;
+    this.#onAnswer = onAnswer;
     device.clock.skewMs = (random.below(7) - 3) * 3_600_000;
     device.wrapStore = (store) => this.#mortal(store);
     device.wire.delayMs = () => (this.#strikes('delay') ? 1 + random.below(80) : 0);
@@ -113,7 +110,7 @@ export class FaultyDevice {
   #inbound(frame: Frame): Frame[] {
     const answered = this.#sends.get(frame.ref);
     this.#sends.delete(frame.ref);
-    if (answered && frame.event === 'reply') this.#onAccepted(answered);
+    if (answered) this.#onAnswer(answered, frame.event === 'reply');
     if (frame.event !== 'message.send' || !this.#strikes('damage')) return this.#passed(frame);
     const ciphertext = Uint8Array.from(frame.ciphertext as Uint8Array);
     ciphertext[this.#random.below(ciphertext.length)]! ^= 1;

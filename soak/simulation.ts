@@ -4,6 +4,7 @@
  */
 import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
+import { referenceOf } from '@bulkhead/client/history/rows';
 import { jobs } from '@bulkhead/client/outbox/jobs';
 import { type TestDevice, when } from '@bulkhead/client/testing/device';
 import { World } from '@bulkhead/client/testing/world';
@@ -15,8 +16,11 @@ import { holdsExpired, judgeDevice, type Round, type Written } from './judge.ts'
 
 const TEAM_SIZE = 5;
 const GROUP_SHARE = 0.15;
-/** Senders pause while this many messages are unanswered, as people would. */
-const IN_FLIGHT = 300;
+/** Messages are written in bursts of 1 to this many, so that engines meet both trickles and floods. */
+const LARGEST_BURST = 2048;
+/** The next burst waits while this many messages are unanswered, so faults strike all the way. */
+const IN_FLIGHT = 500;
+const POLL_MS = 20;
 const CALM_WITHIN_MS = 240_000;
 /** Past the five-minute timer, and past the limit on passcodes for one address. */
 const BETWEEN_ROUNDS_MS = 16 * 60_000;
@@ -44,6 +48,7 @@ export class Simulation {
   readonly #teams: Team[] = [];
   readonly #directChats = new Map<string, string>();
   readonly #timedChatIds = new Set<string>();
+  readonly #unanswered = new Set<string>();
   #round!: Round;
 
   private constructor(world: World<ServerProcess>, workspace: SeededWorkspace, seed: number) {
@@ -88,6 +93,7 @@ export class Simulation {
       firstOrder,
     };
     this.#round = round;
+    this.#unanswered.clear();
 
     this.faults.on = true;
     let upheavals = Promise.resolve();
@@ -95,15 +101,25 @@ export class Simulation {
       at: this.#random.below(messages),
       upheaval,
     }));
+    let burst: Promise<void>[] = [];
+    let burstSize = 1;
     for (let index = 0; index < messages; index++) {
       for (const { at, upheaval } of schedule)
         if (at === index) upheavals = upheavals.then(upheaval);
       if (this.#random.chance(0.01)) this.#random.pick(this.devices).doom();
       if (this.#random.chance(0.005)) this.#goOffline(this.#random.pick(this.devices));
-      await this.#write();
-      if (index % 20 === 0) await setTimeout(index - round.accepted.size > IN_FLIGHT ? 60 : 0);
+      if (burst.push(this.#write()) < burstSize) continue;
+      await Promise.all(burst);
+      await this.#until(
+        'sends were never answered',
+        async () => this.#unanswered.size <= IN_FLIGHT,
+      );
+      burst = [];
+      burstSize = 2 ** this.#random.below(Math.log2(LARGEST_BURST) + 1);
     }
+    await Promise.all(burst);
     await upheavals;
+    await this.#until('sends were never answered', async () => this.#unanswered.size <= IN_FLIGHT);
     this.faults.on = false;
     await this.#calm();
 
@@ -120,9 +136,10 @@ export class Simulation {
   }
 
   async #adopt(device: TestDevice): Promise<FaultyDevice> {
-    const faulty = new FaultyDevice(device, this.faults, this.#random, (id) =>
-      this.#round?.accepted.add(id),
-    );
+    const faulty = new FaultyDevice(device, this.faults, this.#random, (id, accepted) => {
+      this.#unanswered.delete(id);
+      if (accepted) this.#round?.accepted.add(id);
+    });
     await device.restart();
     return faulty;
   }
@@ -175,10 +192,11 @@ export class Simulation {
     const sender = random.pick(this.#people);
     const { team } = sender;
     const from = random.pick(sender.devices);
-    await from.revival;
     const peer = random.pick(team.people.filter((person) => person !== sender));
     const toGroup = random.chance(GROUP_SHARE);
     const members = toGroup ? team.people : [sender, peer];
+    const readsChat = random.chance(0.05);
+    await from.revival;
     const cutOff = (person: Person) =>
       person !== sender && [person, sender].includes(team.outsider!);
     const written: Written = {
@@ -195,7 +213,9 @@ export class Simulation {
       return undefined;
     };
     written.key = await chats.send(written.chatId, { text: `${written.number}` }).catch(unlessDead);
-    if (written.key && random.chance(0.05)) await chats.markRead(written.chatId).catch(unlessDead);
+    if (!written.key) return;
+    this.#unanswered.add(referenceOf(written.key).messageId);
+    if (readsChat) await chats.markRead(written.chatId).catch(unlessDead);
   }
 
   #goOffline({ device }: FaultyDevice): void {
@@ -283,10 +303,10 @@ export class Simulation {
 
   async #until(failure: string, isDone: () => Promise<unknown>): Promise<void> {
     const deadline = Date.now() + CALM_WITHIN_MS;
-    while (!(await isDone())) {
+    do {
       assert.ok(Date.now() < deadline, failure);
-      await setTimeout(50);
-    }
+      await setTimeout(POLL_MS);
+    } while (!(await isDone()));
   }
 }
 
