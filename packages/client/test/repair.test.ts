@@ -1,3 +1,4 @@
+import { resendMessage } from '@bulkhead/protocol/frames';
 import type { Frame } from '@bulkhead/protocol/framing';
 import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { describe, expect, it } from 'vitest';
@@ -11,6 +12,9 @@ const damaged = (frame: Frame): Frame => {
   ciphertext[ciphertext.length - 1]! ^= 1;
   return { ...frame, ciphertext };
 };
+
+const isFirstTry = (frame: Frame) =>
+  frame.event === 'message.send' && (frame.header as MessageHeader).attempt === 0;
 
 const placeholder = (device: TestDevice, chatId: string) =>
   device.sees(chatId, ({ content }) => content.type === 'undecryptable');
@@ -79,6 +83,44 @@ describe('a broken session', () => {
   });
 });
 
+it('repairs a message whose failure is reported before its send is answered', async () => {
+  const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });
+  const chatId = await alice.directWith(bob);
+  let sendRef: unknown;
+  let reply!: Frame;
+  alice.wire.outbound = (frame) => {
+    if (frame.event === 'message.send') sendRef = frame.ref;
+    // Her acknowledgement shows that she has queued the repair.
+    if (frame.event === 'message.ack' && reply) setTimeout(() => alice.wire.inject(reply), 200);
+    return [frame];
+  };
+  alice.wire.inbound = (frame) => {
+    if (sendRef === undefined || frame.ref !== sendRef) return [frame];
+    reply = frame;
+    return [];
+  };
+  bob.wire.inbound = (frame) => [isFirstTry(frame) ? damaged(frame) : frame];
+  await alice.chats.send(chatId, { text: 'overtaken' });
+  await bob.sees(chatId, 'overtaken');
+});
+
+it('sends new messages while a repair is held up', async () => {
+  const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });
+  const chatId = await alice.directWith(bob);
+  const attempted = Promise.withResolvers<void>();
+  alice.wire.outbound = (frame) => {
+    if (frame.event !== resendMessage.event) return [frame];
+    attempted.resolve();
+    return [];
+  };
+  bob.wire.inbound = (frame) => [isFirstTry(frame) ? damaged(frame) : frame];
+  await alice.say(chatId, 'unreadable');
+  await attempted.promise;
+  bob.wire.inbound = null;
+  await alice.say(chatId, 'not held up');
+  await bob.sees(chatId, 'not held up');
+});
+
 it.each(['direct', 'group'])(
   "repairs my other device's copy after a wall has closed the %s chat to me",
   async (type) => {
@@ -95,11 +137,7 @@ it.each(['direct', 'group'])(
     await workspace.change({ type: 'group.unassign', groupId, userIds: [alice.userId] });
     await when(alice.chats.detail(chatId), (chat) => chat?.readOnly);
 
-    tablet.wire.inbound = (frame) => [
-      frame.event === 'message.send' && (frame.header as MessageHeader).attempt === 0
-        ? damaged(frame)
-        : frame,
-    ];
+    tablet.wire.inbound = (frame) => [isFirstTry(frame) ? damaged(frame) : frame];
     tablet.wire.setOnline(true);
     await tablet.sees(chatId, 'my own words');
   },

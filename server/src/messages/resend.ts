@@ -59,7 +59,11 @@ export const resendHandler = frameHandler(resendMessage, 'chat', (call) =>
     }
     const { routing } = call.services.messaging;
     await requireStillRecipient({ write, organisation, routing }, message, deviceId);
-    await spendAllowance(write, `${resendMessage.event} ${senderDeviceId}`, REPAIR_ALLOWANCE);
+    await spendAllowance(
+      write,
+      `${resendMessage.event} ${senderDeviceId} ${deviceId}`,
+      REPAIR_ALLOWANCE,
+    );
 
     await recordFaults(write, 'resent', [{ messageKey: key, deviceId, attempt: header.attempt }]);
     const { sentAt, order } = message;

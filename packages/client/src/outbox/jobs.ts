@@ -104,11 +104,16 @@ export async function findMessageJob(
 
 /** Jobs in one lane go strictly one after another. Lanes do not wait for each other. */
 export function laneOf(job: Job): string {
-  return job.type === 'message' || job.type === 'resend' ? job.chatId : job.type;
+  // A device that claims to read nothing must hold up no repairs but its own, and no new messages.
+  if (job.type === 'resend') return `resend.${job.to.deviceId}`;
+  return job.type === 'message' ? job.chatId : job.type;
 }
 
 /** The member took the job out of the queue while it was being prepared. */
 export class Withdrawn extends Error {}
+
+/** The job needs the outcome of one in another lane, and is tried again later. */
+export class Premature extends Error {}
 
 export async function updateMessageJob(
   transaction: Transaction,

@@ -9,7 +9,7 @@ import type { Observable } from '../observable.ts';
 import type { Mirror } from '../store/mirror.ts';
 import { people } from '../trust/personRow.ts';
 import type { SendFailure } from '../views.ts';
-import { findMessageJob, jobs, laneOf, Withdrawn, type Queued } from './jobs.ts';
+import { findMessageJob, jobs, laneOf, Premature, Withdrawn, type Queued } from './jobs.ts';
 
 const MIRROR_DELAY_MS = 250;
 
@@ -29,6 +29,7 @@ const awaitsTrust = (error: unknown): boolean =>
 const isWorthRepeating = (error: unknown): boolean =>
   isPassing(error) ||
   awaitsTrust(error) ||
+  error instanceof Premature ||
   error instanceof StoreFailure ||
   isRefusal(error, 'stale_devices', 'stale_retention');
 

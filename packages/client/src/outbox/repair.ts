@@ -14,7 +14,7 @@ import { sealFor } from '../sessions/sessions.ts';
 import type { Directory } from '../trust/directory.ts';
 import { areSendsHeld } from '../trust/personRow.ts';
 import { wasInAudience } from './fanOut.ts';
-import type { ControlJob, ResendJob } from './jobs.ts';
+import { findMessageJob, Premature, type ControlJob, type ResendJob } from './jobs.ts';
 import { payloadOf } from './sendMessage.ts';
 
 /** One new session serves every failure that a device reports within this time. */
@@ -35,7 +35,10 @@ export class SessionRepair {
   async resend({ chatId, messageId, to, attempt }: ResendJob): Promise<void> {
     const context = this.#context;
     const { store, connection, time, me } = context;
-    const row = await findMessage(store, messageKeyOf({ senderId: me.userId, messageId }));
+    const key = messageKeyOf({ senderId: me.userId, messageId });
+    // The report of a failure can overtake the reply to the send.
+    if ((await findMessageJob(store, key))?.failure === null) throw new Premature();
+    const row = await findMessage(store, key);
     const chat = await store.get(chats, chatId);
     const stillMember =
       to.userId === me.userId ||

@@ -42,5 +42,5 @@ export const PREKEY_CLAIM_WINDOW_MS = HOUR_MS;
 export const CHAT_CHANGE_ALLOWANCE = { limit: 600, windowMs: HOUR_MS };
 export const BROADCAST_ALLOWANCE = { limit: 120, windowMs: HOUR_MS };
 export const DELETION_ALLOWANCE = { limit: 3000, windowMs: HOUR_MS };
-/** Per sending device. */
+/** Per pair of devices. */
 export const REPAIR_ALLOWANCE = { limit: 3000, windowMs: HOUR_MS };
