@@ -57,8 +57,9 @@ export async function judgeDevice(round: Round, holder: FaultyDevice): Promise<n
   for (const { id: chatId } of holder.device.chats.list.get()) {
     const latest = new Map<FaultyDevice, number>();
     for (const { content, key, senderId } of await rowsSince(holder, chatId, round.firstOrder)) {
-      if (content.type === 'notice')
-        assert.notEqual(content.notice.type, 'refused', 'refused an honest item');
+      if (content.type === 'notice' && content.notice.type === 'refused') {
+        assert.fail(`${holder.deviceId} refused an honest ${content.notice.what} in ${chatId}`);
+      }
       if (content.type === 'undecryptable') {
         const senderGone = [...round.revoked].some(({ deviceId }) => deviceId === content.deviceId);
         assert.ok(senderGone || mayBeLost(senderId!), `${key} was left undecryptable`);
