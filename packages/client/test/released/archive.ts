@@ -1,4 +1,4 @@
-/** A server's data folder and its devices' folders and keystores, as one compressed file. */
+/** A server's data folder, a backup of it, and its devices' folders and keystores, as one compressed file. */
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
@@ -9,6 +9,7 @@ type Files = Record<string, Uint8Array>;
 export interface Archive {
   writtenAt: number;
   server: Files;
+  backup: Files;
   devices: Record<'alice' | 'bob', { files: Files; secrets: Files }>;
   ids: Record<'direct' | 'group' | 'fileMessage' | 'carol', string>;
 }

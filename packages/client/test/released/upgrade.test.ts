@@ -7,12 +7,14 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { verifyAudit } from '@bulkhead/protocol/adminAudit';
 import { searchGroups } from '@bulkhead/protocol/adminGroups';
+import { restore } from '@bulkhead/server/backup/load';
 import { databaseFileIn } from '@bulkhead/server/config/config';
 import { TestClock } from '@bulkhead/server/testing/clock';
 import { createPlace, type Place } from '@bulkhead/server/testing/place';
 import { startTestServer } from '@bulkhead/server/testing/server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { readSession, saveSession } from '../../src/account/records.ts';
+import { historyOf } from '../calls/phones.ts';
 import { TestDevice, textOf, when } from '../support/device.ts';
 import { World } from '../support/world.ts';
 import { appLockOf } from './appLock.ts';
@@ -71,6 +73,16 @@ describe.each(archives)('%s', (name) => {
     expect(upgraded).toEqual(fresh);
   });
 
+  test('restores its backup into a new server', async () => {
+    const server = await serverOn({});
+    onTestFinished(() => server.stop());
+    const folder = join(server.place.dataDirectory, 'backup');
+    writeFolder(folder, archive.backup);
+    expect(await restore(server.services, folder)).toContain('1 file');
+    const { read } = server.services.database;
+    expect(await read.selectFrom('devices').select('id').execute()).toHaveLength(3);
+  });
+
   test('keeps its history, delivers what was waiting, and carries on', async () => {
     const { world, alice, bob } = await reopen(archive);
     for (const device of [alice, bob]) {
@@ -93,6 +105,8 @@ describe.each(archives)('%s', (name) => {
         .sort(),
     ).toEqual(['Alice', 'Matter 7']);
     await when(alice.engine.people.view(bob.userId), ({ verified }) => verified);
+
+    expect(await historyOf(bob)).toMatchObject([{ direction: 'incoming', outcome: 'completed' }]);
 
     const { api } = alice.engine;
     expect(await api.call(verifyAudit)).toMatchObject({ head: expect.any(String), fault: null });

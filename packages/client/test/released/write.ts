@@ -2,14 +2,16 @@
  * Records what this release stores: `node packages/client/test/released/write.ts`. Run it once for
  * each release, and never again for one that is out.
  */
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
+import { backUp } from '@bulkhead/server/backup/backUp';
 import { createPlace } from '@bulkhead/server/testing/place';
 import { seedWorkspace } from '@bulkhead/server/testing/seed';
 import { startTestServer } from '@bulkhead/server/testing/server';
 import { createGroup } from '@bulkhead/protocol/adminGroups';
 import { MAX_ONE_TIME_PREKEYS } from '@bulkhead/protocol/limits/messages';
 import product from '../../../../package.json' with { type: 'json' };
+import { connect, historyOf } from '../calls/phones.ts';
 import { type TestDevice, when } from '../support/device.ts';
 import { World } from '../support/world.ts';
 import { appLockOf } from './appLock.ts';
@@ -49,6 +51,10 @@ const fileMessage = await alice.chats.send(direct, { text: 'See this', attachmen
 const mistake = await alice.say(direct, 'A mistake');
 await bob.sees(direct, 'A mistake');
 
+await connect(alice, [bob], direct);
+alice.engine.calls.hangUp();
+await Promise.all([historyOf(alice), historyOf(bob)]);
+
 const group = await alice.chats.createGroup('Matter 7', [bob.userId, carol.userId]);
 await alice.chats.setRetention(group, 3600);
 await when(alice.chats.detail(group), (chat) => chat?.retentionSeconds === 3600);
@@ -79,6 +85,8 @@ await server.services.database.write(workspace.id, ({ db }) => {
     .where('id', 'in', spare.limit(3 * MAX_ONE_TIME_PREKEYS - 8))
     .execute();
 });
+const backupFolder = join(dirname(alice.folder), 'backup');
+await backUp(server.services, backupFolder);
 await server.stop();
 
 const keep = ({ folder, secrets }: TestDevice) => ({
@@ -88,6 +96,7 @@ const keep = ({ folder, secrets }: TestDevice) => ({
 saveArchive(join(import.meta.dirname, `${product.version}.msgpack.gz`), {
   writtenAt: server.clock.now(),
   server: readFolder(place.dataDirectory),
+  backup: readFolder(backupFolder),
   devices: { alice: keep(alice), bob: keep(bob) },
   ids,
 });
