@@ -1,5 +1,6 @@
 /** Starts and stops one serving process. */
 import type { AddressInfo } from 'node:net';
+import { MAX_UNGREETED_SOCKETS } from '@bulkhead/protocol/limits/traffic';
 import type { FastifyInstance } from 'fastify';
 import { accountSweep } from './accounts/sweep.ts';
 import { createApp } from './app.ts';
@@ -60,7 +61,10 @@ export async function startServer(
         blaming('METRICS_HOST and METRICS_PORT'),
       ));
     if (metrics) closers.push(metrics.close);
-    await app.listen({ host: config.host, port: config.port }).catch(blaming('HOST and PORT'));
+    // Past the backlog, the kernel drops connections and their retries back off for seconds.
+    await app
+      .listen({ host: config.host, port: config.port, backlog: MAX_UNGREETED_SOCKETS })
+      .catch(blaming('HOST and PORT'));
     const { port } = app.server.address() as AddressInfo;
     // With PORT=0 the system chooses, so the default address is known only now.
     if (config.publicUrl === localUrl(0)) config.publicUrl = localUrl(port);

@@ -15,8 +15,16 @@ export const attachmentRoutes: Route[] = [
     { streamsBody: true, rate: UPLOAD_RATE },
   ),
 
-  route(downloadAttachment, 'member', async ({ services, caller, params, reply }) => {
-    const { sizeBytes, stream } = await openDownload(services, caller, params.id);
-    return reply.type('application/octet-stream').header('content-length', sizeBytes).send(stream);
-  }),
+  route(
+    downloadAttachment,
+    'member',
+    async ({ services, caller, params, reply }) => {
+      const { sizeBytes, stream } = await openDownload(services, caller, params.id);
+      return reply
+        .type('application/octet-stream')
+        .header('content-length', sizeBytes)
+        .send(stream);
+    },
+    { streamsReply: true },
+  ),
 ];

@@ -1,16 +1,20 @@
 /** Bounds what each device or address has under way, since a rate alone lets slow requests pile up. */
 import type { Socket } from 'node:net';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   MAX_HEAVY_REQUESTS_IN_PROGRESS,
   MAX_REQUESTS_IN_PROGRESS,
+  MAX_REQUESTS_SERVED_AT_ONCE,
 } from '@bulkhead/protocol/limits/accounts';
 import type { FastifyReply } from 'fastify';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { rateLimited } from '../database/allowances.ts';
 
 const RETRY_AFTER_MS = 1000;
 
 export class RequestsInProgress {
   readonly #counts = new Map<string, number>();
+  readonly #queues = new Map<string, { limit: LimitFunction; length: number }>();
   readonly #releases = new WeakMap<Socket, Set<() => void>>();
 
   /** Refuses with `rate_limited`, or counts the request until its reply has left. */
@@ -26,6 +30,22 @@ export class RequestsInProgress {
     this.#add(key, 1);
     releases.add(release);
     response.once('close', release);
+  }
+
+  /** Runs `serve` when it is this request's turn among the device's. */
+  async inTurn(deviceId: string, serve: () => unknown): Promise<unknown> {
+    const queue = this.#queues.get(deviceId) ?? {
+      limit: pLimit(MAX_REQUESTS_SERVED_AT_ONCE),
+      length: 0,
+    };
+    this.#queues.set(deviceId, queue);
+    queue.length += 1;
+    try {
+      // On SQLite a handler never yields, so without this a whole volley would run in one turn.
+      return await queue.limit(() => nextTurn().then(serve));
+    } finally {
+      if ((queue.length -= 1) === 0) this.#queues.delete(deviceId);
+    }
   }
 
   /** A pipelined reply that never got its turn does not hear that its connection has closed. */

@@ -85,9 +85,12 @@ function toFastifyRoute(
     async handler(request, reply) {
       const input = { params: request.params, query: request.query, body: request.body };
       const caller = callers.get(request) ?? null;
-      return route.handler({ ...input, caller, services, request, reply } as Parameters<
+      const call = { ...input, caller, services, request, reply } as Parameters<
         Route['handler']
-      >[0]);
+      >[0];
+      const { heavy, streamsBody, streamsReply } = route.options;
+      if (!caller || heavy || streamsBody || streamsReply) return route.handler(call);
+      return inProgress.inTurn(caller.deviceId, () => route.handler(call));
     },
   };
 }

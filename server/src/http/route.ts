@@ -21,6 +21,8 @@ export interface RouteOptions {
   heavy?: boolean;
   /** The body is `application/octet-stream`, left unread in `request.raw`. The handler bounds it. */
   streamsBody?: boolean;
+  /** The reply lasts as long as its reader likes, so it must not hold up the device's other requests. */
+  streamsReply?: boolean;
 }
 
 export interface Route {

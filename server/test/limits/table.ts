@@ -32,6 +32,11 @@ export const TRIED_IN: Record<string, string[]> = {
     'MAX_VIEWED_IMAGE_PIXELS',
     'MAX_VIEWED_TEXT_BYTES',
   ],
+  'packages/client/test/calls/scripted.test.ts': [
+    'MAX_LINK_RESTARTS_PER_STAY',
+    'MAX_SESSION_REPAIRS_PER_CALL',
+    'MAX_WAITING_LINKS',
+  ],
   'packages/client/test/largestGroup.test.ts': ['MAX_CHAT_MEMBERS', 'MAX_MESSAGE_CHARACTERS'],
   'packages/client/test/limits.test.ts': [
     'MAX_FILE_LABEL_CHARACTERS',
@@ -47,6 +52,7 @@ export const TRIED_IN: Record<string, string[]> = {
     'UNLOCK_ATTEMPTS_WITHOUT_WAIT',
   ],
   'packages/client/test/messaging.test.ts': ['MAX_MESSAGE_CHARACTERS'],
+  'packages/client/test/restore.test.ts': ['ROSTER_LOG_ENTRIES'],
   'packages/crypto/test/chain.test.ts': ['MAX_CHAIN_ENTRIES'],
   'packages/crypto/test/limits.test.ts': ['MAX_FORGOTTEN_KEYS', 'MAX_PAST_CHAINS'],
   'packages/crypto/test/session.test.ts': [
@@ -62,6 +68,7 @@ export const TRIED_IN: Record<string, string[]> = {
   'server/test/accounts/passcodes.test.ts': ['MAX_PASSCODE_ATTEMPTS', 'PASSCODE_MAIL_RATE'],
   'server/test/admin/groups.test.ts': ['MAX_PREVIEW_CHECKS'],
   'server/test/calls/bounds.test.ts': ['CALL_INVITE_RATE'],
+  'server/test/care/recovery.test.ts': ['MAX_PEOPLE_PER_NOTE'],
   'server/test/cli/commands.test.ts': ['TRIAL_REQUEST_RATE'],
   'server/test/limits/parts.test.ts': [
     'MAX_COUNTED_CLIENTS',

@@ -22,6 +22,8 @@ export const MAX_HEADER_BYTES = 16 * KIB;
 export const MAX_FIELDS_NAMED = 10;
 /** Per device, or per address before sign-in. A rate alone lets slow requests pile up. */
 export const MAX_REQUESTS_IN_PROGRESS = 256;
+/** Of a device's, how many are worked on at once. The rest wait, so that other work gets between. */
+export const MAX_REQUESTS_SERVED_AT_ONCE = 2;
 /** Counted apart: those with a larger body than `MAX_BODY_BYTES`, a large reply or much to do. */
 export const MAX_HEAVY_REQUESTS_IN_PROGRESS = 2;
 export const MAX_CHAIN_ENTRY_BYTES = KIB;

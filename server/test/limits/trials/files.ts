@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { encryptedFileSize } from '@bulkhead/crypto';
-import { saveDocumentSystem, testDocumentSystem } from '@bulkhead/protocol/documentSystem';
+import {
+  readDocumentSystem,
+  saveDocumentSystem,
+  testDocumentSystem,
+} from '@bulkhead/protocol/documentSystem';
 import { type ErrorCode, Refusal } from '@bulkhead/protocol/errors';
 import { sendMessage } from '@bulkhead/protocol/frames';
 import { MIB } from '@bulkhead/protocol/limits/units';
@@ -40,6 +44,14 @@ async function standInFor({ afterwards }: Arena) {
   const standIn = await startDocumentStandIn();
   afterwards(standIn.close);
   return standIn;
+}
+
+/** A document system that misbehaves. Returns its address. */
+async function serve({ afterwards }: Arena, answer: RequestListener): Promise<string> {
+  const server = createServer(answer);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  afterwards(() => server.close().closeAllConnections());
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 }
 
 /** Gives Alice files of these sizes, as far as her quota can tell. */
@@ -129,16 +141,35 @@ export const fileTrials: Trials = {
       assert.equal(requests.filter((line) => line.startsWith('MOVE')).length, limit + 1);
     },
   },
+  /** A connection test lasts for as long as the document system keeps it waiting. */
+  MAX_REQUESTS_SERVED_AT_ONCE: {
+    async run(arena, limit) {
+      const { alice, bob } = arena;
+      const held: ServerResponse[] = [];
+      const full = Promise.withResolvers();
+      const baseUrl = await serve(arena, (_, response) => {
+        if (held.push(response) === limit) full.resolve(null);
+        if (held.length > limit) response.writeHead(401).end();
+      });
+      const body = settings({ baseUrl });
+      const tests = times(5 * limit, () => alice.call(testDocumentSystem, { body }));
+      await full.promise;
+      for (let round = 0; round < 10; round++) await bob.call(readDocumentSystem);
+      assert.equal(held.length, limit);
+      for (const response of held) response.writeHead(401).end();
+      for (const { problem } of await Promise.all(tests))
+        assert.equal(problem, 'credentials_refused');
+    },
+  },
   MAX_DOCUMENT_SYSTEM_REPLY_BYTES: {
-    async run({ alice, afterwards }, limit) {
-      const endless = createServer((request, response) => {
+    async run(arena, limit) {
+      const baseUrl = await serve(arena, (request, response) => {
         const more = () => void response.write(Buffer.alloc(limit));
         request.resume().on('end', () => response.on('drain', more).write(Buffer.alloc(2 * limit)));
       });
-      await once(endless.listen(0, '127.0.0.1'), 'listening');
-      afterwards(() => endless.close().closeAllConnections());
-      const baseUrl = `http://127.0.0.1:${(endless.address() as AddressInfo).port}`;
-      const { problem } = await alice.call(testDocumentSystem, { body: settings({ baseUrl }) });
+      const { problem } = await arena.alice.call(testDocumentSystem, {
+        body: settings({ baseUrl }),
+      });
       assert.equal(problem, null);
     },
   },
