@@ -64,6 +64,7 @@ export function createMessaging(
   const sessions = new Sessions(services);
   const routing = new Routing();
   const quota = new MailboxQuota();
+  const delivery = new Delivery(services, sessions, routing);
   const hooks: MessageHooks = { attached: [], deleted: [] };
   walls.onChange((write, change) => followChange(write, routing, change));
   return {
@@ -71,8 +72,8 @@ export function createMessaging(
     routing,
     quota,
     hooks,
-    delivery: new Delivery(services, sessions, routing),
-    traffic: new Traffic({ database, walls, routing, quota, hooks }),
+    delivery,
+    traffic: new Traffic({ database, walls, routing, quota, hooks, delivery }),
     presence: new PresenceTracker(services, sessions),
     devices: new DeviceChanges(walls, routing),
   };

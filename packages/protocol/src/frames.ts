@@ -6,6 +6,8 @@
  */
 import { z } from 'zod';
 import { chatId, groupChatId } from './chatId.ts';
+import { MAX_SECRET_CHARACTERS } from './limits/accounts.ts';
+import { MAX_FILES_PER_MESSAGE } from './limits/files.ts';
 import {
   BROADCAST_PAGE_PEOPLE,
   MAX_CHAT_MEMBERS,
@@ -57,7 +59,7 @@ export const hello = socketRequest({
   event: 'hello',
   fields: z.object({
     version: z.int(),
-    token: z.string().max(256),
+    token: z.string().max(MAX_SECRET_CHARACTERS),
     mode: z.enum(['full', 'wake']),
     epoch: z.int().nullable(),
     cursor: z.int().nonnegative(),
@@ -90,7 +92,11 @@ export const sendPart = socketRequest({
  */
 export const sendMessage = socketRequest({
   event: 'message.send',
-  fields: z.object({ header: messageHeader, envelopes, attachmentIds: z.array(id).max(1) }),
+  fields: z.object({
+    header: messageHeader,
+    envelopes,
+    attachmentIds: z.array(id).max(MAX_FILES_PER_MESSAGE),
+  }),
   result: stamp,
 });
 
@@ -235,4 +241,3 @@ export const answer = z.discriminatedUnion('event', [
     details: z.record(z.string(), z.unknown()).optional(),
   }),
 ]);
-export type Answer = z.output<typeof answer>;

@@ -2,7 +2,11 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
 import { z } from 'zod';
 import { Refusal } from './errors.ts';
-import { MAX_FRAMES_PER_SOCKET_MESSAGE, MAX_NESTING_DEPTH } from './limits/messages.ts';
+import {
+  MAX_FRAMES_PER_SOCKET_MESSAGE,
+  MAX_NESTING_DEPTH,
+  MAX_VALUES_PER_SOCKET_MESSAGE,
+} from './limits/messages.ts';
 
 const encoder = new Encoder({ ignoreUndefined: true });
 const decoder = new Decoder();
@@ -27,20 +31,23 @@ const SIZED_TYPES: Record<number, readonly [width: number, values: number]> = {
 /**
  * The library bounds no depth and allocates an array at its declared length, so a few hostile
  * bytes could claim gigabytes. This walk allocates nothing and admits only whole, shallow values.
+ * It returns how many values they hold, which is what decoding costs, and otherwise Infinity.
  */
-function isShallowAndWhole(bytes: Uint8Array): boolean {
+function countValues(bytes: Uint8Array): number {
+  let count = 0;
   const open: number[] = [];
   let remaining = 1;
   let position = 0;
   for (;;) {
     while (remaining === 0) {
       const outer = open.pop();
-      if (outer === undefined) return position === bytes.length;
+      if (outer === undefined) return position === bytes.length ? count : Infinity;
       remaining = outer;
     }
     const type = bytes[position++];
-    if (type === undefined) return false;
+    if (type === undefined) return Infinity;
     remaining--;
+    count++;
     let children = 0;
     if (type < 0x80 || type >= 0xe0) continue;
     else if (type < 0x90) children = (type - 0x80) * 2;
@@ -49,15 +56,27 @@ function isShallowAndWhole(bytes: Uint8Array): boolean {
     else if (FIXED_SIZES[type] !== undefined) position += FIXED_SIZES[type];
     else {
       const sized = SIZED_TYPES[type];
-      if (!sized) return false;
+      if (!sized) return Infinity;
       let length = 0;
       for (let i = 0; i < sized[0]; i++) length = length * 256 + (bytes[position++] ?? 0);
       if (sized[1] === 0) position += length;
       else children = length * sized[1];
     }
     if (children === 0) continue;
-    if (open.push(remaining) > MAX_NESTING_DEPTH) return false;
+    if (open.push(remaining) > MAX_NESTING_DEPTH) return Infinity;
     remaining = children;
+  }
+}
+
+const malformed = (): Refusal =>
+  new Refusal('invalid_request', 'The bytes are malformed or nested too deeply.');
+
+function decodeAs<Schema extends z.ZodType>(schema: Schema, bytes: Uint8Array): z.output<Schema> {
+  try {
+    return schema.parse(decoder.decode(bytes));
+  } catch {
+    // The cause may quote the input, which must not reach a log.
+    throw malformed();
   }
 }
 
@@ -66,12 +85,8 @@ export function unpack<Schema extends z.ZodType>(
   schema: Schema,
   bytes: Uint8Array,
 ): z.output<Schema> {
-  try {
-    if (isShallowAndWhole(bytes)) return schema.parse(decoder.decode(bytes));
-  } catch {
-    // The cause may quote the input, which must not reach a log.
-  }
-  throw new Refusal('invalid_request', 'The bytes are malformed or nested too deeply.');
+  if (countValues(bytes) === Infinity) throw malformed();
+  return decodeAs(schema, bytes);
 }
 
 export interface Frame {
@@ -86,10 +101,24 @@ const frames = z
 /** Each frame is still to be checked against the schema for its event. */
 export const unpackFrames = (bytes: Uint8Array): Frame[] => unpack(frames, bytes);
 
+/** A client's socket message, with the count of values that the server charges for. */
+export function unpackRequests(bytes: Uint8Array): { frames: Frame[]; values: number } {
+  const values = countValues(bytes);
+  if (values === Infinity) throw malformed();
+  if (values > MAX_VALUES_PER_SOCKET_MESSAGE) {
+    throw new Refusal('invalid_request', 'The socket message holds too many values.');
+  }
+  return { frames: decodeAs(frames, bytes), values };
+}
+
+/** What precedes that many packed frames in a socket message. */
+export const framesHeader = (count: number): Uint8Array =>
+  Uint8Array.of(0xdc, count >> 8, count & 0xff);
+
 /** Joins frames that were packed one by one, so that a sender can fill a message by size. */
 export function joinFrames(packed: readonly Uint8Array[]): Uint8Array {
   const message = new Uint8Array(packed.reduce((size, frame) => size + frame.length, 3));
-  message.set([0xdc, packed.length >> 8, packed.length & 0xff]);
+  message.set(framesHeader(packed.length));
   let position = 3;
   for (const frame of packed) {
     message.set(frame, position);

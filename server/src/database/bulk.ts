@@ -95,14 +95,17 @@ export function bulkInsert<Table extends keyof Tables, Row extends Tables[Table]
   { onConflict = '', shared = [] }: NoInfer<BulkOptions<Row>> = {},
 ): BulkInsert<Row> {
   const own = (Object.keys(types) as (keyof Row & string)[]).filter((key) => !shared.includes(key));
-  const head = `insert into "${table}" (${[...shared, ...own].map((key) => `"${key}"`).join()})`;
+  const target = `into "${table}" (${[...shared, ...own].map((key) => `"${key}"`).join()})`;
   const engines = {
     sqlite: {
+      // The failed job is rolled back whole, so the statement needs no journal of its own.
+      verb: 'insert or fail',
       select: sqliteSelect<Row>(own, shared.length),
       step: SQLITE_ROWS_PER_INSERT,
       texts: [] as string[],
     },
     postgres: {
+      verb: 'insert',
       select: postgresSelect<Row>(own, shared, types),
       step: POSTGRES_ROWS_PER_INSERT,
       texts: [] as string[],
@@ -110,11 +113,11 @@ export function bulkInsert<Table extends keyof Tables, Row extends Tables[Table]
   };
 
   return async ({ db, engine }, rows) => {
-    const { select, step, texts } = engines[engine];
+    const { verb, select, step, texts } = engines[engine];
     for (let start = 0; start < rows.length; start += step) {
       const chunk = rows.slice(start, start + step);
       const size = engine === 'sqlite' ? chunk.length : 0;
-      const text = (texts[size] ??= `${head} ${select.text(size)} ${onConflict}`);
+      const text = (texts[size] ??= `${verb} ${target} ${select.text(size)} ${onConflict}`);
       const parameters = shared
         .map((key): unknown => chunk[0]?.[key])
         .concat(select.parameters(chunk));

@@ -8,7 +8,6 @@ export type Engine = 'sqlite' | 'postgres';
 
 /** SQLite cannot bind a boolean, so a yes or no is a `smallint`. */
 export type Flag = 0 | 1;
-export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
 export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.notNull();

@@ -24,6 +24,10 @@ export interface Database {
    * If it throws, none of it happened. A job must not wait for the network or for another write.
    */
   write<Result>(workspaceId: string, job: (write: Write) => Promise<Result>): Promise<Result>;
+  /** A write that nobody waits for. It keeps its place, but lingers to share the next commit. */
+  writeSoon<Result>(workspaceId: string, job: (write: Write) => Promise<Result>): Promise<Result>;
+  /** Ends the lingering of the workspace's writes. */
+  hurry(workspaceId: string): void;
   checkpoint(): Promise<void>;
   vacuum(): Promise<void>;
   /** Finishes the writes that are waiting first. */
@@ -48,7 +52,13 @@ export async function openDatabase(
     engine: storage.engine,
     read: storage.reader,
     bus,
-    write: (workspaceId, job) => commits.write(workspaceId, job),
+    write(workspaceId, job) {
+      const result = commits.enqueue(workspaceId, job);
+      commits.hurry(workspaceId);
+      return result;
+    },
+    writeSoon: (workspaceId, job) => commits.enqueue(workspaceId, job),
+    hurry: (workspaceId) => commits.hurry(workspaceId),
     checkpoint: storage.checkpoint,
     vacuum: storage.vacuum,
     async close() {

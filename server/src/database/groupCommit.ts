@@ -2,7 +2,6 @@
  * Runs one workspace's writes one after another, and commits those that arrived together with one
  * fsync. Each batch first locks the workspace's counters, which orders it against other processes.
  */
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { MAX_QUEUED_WRITES } from '@bulkhead/protocol/limits/traffic';
@@ -15,6 +14,7 @@ import type { Queries } from './schema.ts';
 import type { Storage } from './storage.ts';
 import type { WorkspaceCounters } from './tables.ts';
 import { type Batch, JobWrite, type Write } from './write.ts';
+import { WriteQueue } from './writeQueue.ts';
 
 /** PostgreSQL slows down for everybody once a transaction has more than 64 savepoints. */
 const MAX_JOBS_PER_BATCH = 60;
@@ -43,38 +43,43 @@ export interface CommitContext {
 
 export class GroupCommit {
   readonly #context: CommitContext;
-  readonly #queues = new Map<string, Job[]>();
+  readonly #queues = new Map<string, WriteQueue<Job>>();
   readonly #running = new Set<Promise<void>>();
 
   constructor(context: CommitContext) {
     this.#context = context;
   }
 
-  write<Result>(workspaceId: string, run: (write: Write) => Promise<Result>): Promise<Result> {
+  /** The job lingers until `hurry` is called. */
+  enqueue<Result>(workspaceId: string, run: (write: Write) => Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
       const job: Job = { run, resolve, reject };
       const queue = this.#queues.get(workspaceId);
-      if (!queue) this.#start(workspaceId, [job]);
-      else if (queue.length < MAX_QUEUED_WRITES) queue.push(job);
+      if (!queue) this.#start(workspaceId, job);
+      else if (queue.jobs.length < MAX_QUEUED_WRITES) queue.jobs.push(job);
       else reject(new Refusal('unavailable', 'The server is busy. Try again.'));
     });
+  }
+
+  hurry(workspaceId: string): void {
+    this.#queues.get(workspaceId)?.hurry();
   }
 
   async drained(): Promise<void> {
     while (this.#running.size > 0) await Promise.all(this.#running);
   }
 
-  #start(workspaceId: string, queue: Job[]): void {
+  #start(workspaceId: string, first: Job): void {
+    const queue = new WriteQueue<Job>();
+    queue.jobs.push(first);
     this.#queues.set(workspaceId, queue);
     const running = this.#drain(workspaceId, queue).finally(() => this.#running.delete(running));
     this.#running.add(running);
   }
 
-  async #drain(workspaceId: string, queue: Job[]): Promise<void> {
-    while (queue.length > 0) {
-      // Lets the sockets be read first, so that what arrived together is committed together.
-      await nextTurn();
-      await this.#commit(workspaceId, queue.splice(0, MAX_JOBS_PER_BATCH));
+  async #drain(workspaceId: string, queue: WriteQueue<Job>): Promise<void> {
+    while (queue.jobs.length > 0) {
+      await this.#commit(workspaceId, await queue.nextBatch(MAX_JOBS_PER_BATCH));
     }
     this.#queues.delete(workspaceId);
   }

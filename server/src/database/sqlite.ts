@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import { sql, Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 import Sqlite from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
@@ -37,7 +39,10 @@ function connect(file: string, pragmas: string[]): Queries {
 /** Reads have a connection of their own, so they never wait for a write or see an open one. */
 export function openSqlite(file: string, log: Logger): Storage {
   const writer = connect(file, [
+    // The default page holds only four envelopes, and a commit pays by the page.
+    'page_size = 8192',
     'journal_mode = WAL',
+    'wal_autocheckpoint = 4000',
     // In WAL mode the default does not fsync a commit.
     'synchronous = FULL',
     'secure_delete = ON',
@@ -83,7 +88,11 @@ export function openSqlite(file: string, log: Logger): Storage {
       });
     },
     async vacuum() {
-      await sql`vacuum`.execute(writer);
+      // Holding the writer makes writes wait in their queue, where they block nothing else.
+      await writer.connection().execute(async () => {
+        const workerData = { file, timeout: BUSY_TIMEOUT_MS };
+        await once(new Worker(new URL('sqliteVacuum.ts', import.meta.url), { workerData }), 'exit');
+      });
     },
     async close() {
       clearInterval(poll);

@@ -37,6 +37,7 @@ async function sweepExpired(database: Database, routing: Routing, now: number): 
     .selectFrom('mail')
     .select('workspaceId')
     .where('dropAt', '<=', now)
+    .union(read.selectFrom('parcels').select('workspaceId').where('dropAt', '<=', now))
     .union(read.selectFrom('messages').select('workspaceId').where('sweepAt', '<=', now))
     .execute();
   for (const { workspaceId } of due) {

@@ -7,10 +7,11 @@ import type { Write } from '../database/write.ts';
 import type { Caller } from '../http/access.ts';
 import { recordFaults } from '../messages/faults.ts';
 import { messageKey } from '../messages/ledger.ts';
+import { openParcels, takeFromParcels } from './parcels.ts';
 import { post } from './post.ts';
-import { type Delivered, postReceipts } from './receipts.ts';
+import { type Deliveries, postReceipts } from './receipts.ts';
 import type { Routing } from './routing.ts';
-import type { MailRow } from './tables.ts';
+import { MESSAGE_LABEL } from './rows.ts';
 
 export interface Acknowledgement {
   caller: Caller;
@@ -20,9 +21,13 @@ export interface Acknowledgement {
   failed: readonly number[];
 }
 
-type Removed = Pick<MailRow, 'deviceId' | 'kind' | 'senderId' | 'chatId' | 'messageId'>;
+interface Removed {
+  deviceId: string;
+  /** Null unless it was a message. */
+  label: string | null;
+}
 
-const RETURNED = 'returning "deviceId", kind, "senderId", "chatId", "messageId"';
+const RETURNED = `returning "deviceId", ${MESSAGE_LABEL} as label`;
 /** Each takes a JSON array of [deviceId, after, cursor], and finds every range by the key. */
 const REMOVE_RANGES = {
   sqlite: `delete from mail where rowid in (
@@ -42,27 +47,47 @@ export async function acknowledgeMail(
   routing: Routing,
   acknowledgements: readonly Acknowledgement[],
 ): Promise<void> {
-  if (acknowledgements.length === 0) return;
-  for (const acknowledgement of acknowledgements) {
-    if (acknowledgement.failed.length > 0) await reportFailures(write, routing, acknowledgement);
+  const failures = acknowledgements.filter(({ failed }) => failed.length > 0);
+  if (failures.length > 0) await openParcels(write);
+  for (const failure of failures) await reportFailures(write, routing, failure);
+
+  const cursors = new Map<string, number>();
+  const owners = new Map<string, string>();
+  for (const {
+    caller: { deviceId, userId },
+    cursor,
+  } of acknowledgements) {
+    cursors.set(deviceId, Math.max(cursor, cursors.get(deviceId) ?? 0));
+    owners.set(deviceId, userId);
   }
+  const deliveries: Deliveries = new Map();
+  function note(label: string | null, deviceId: string): void {
+    const userId = owners.get(deviceId);
+    if (!label || !userId) return;
+    const userIds = deliveries.get(label);
+    if (userIds) userIds.add(userId);
+    else deliveries.set(label, new Set([userId]));
+  }
+  for (const { label, deviceId } of await removeRows(write, acknowledgements))
+    note(label, deviceId);
+  for (const { label, deviceIds } of await takeFromParcels(write, cursors)) {
+    for (const deviceId of deviceIds) note(label, deviceId);
+  }
+  await postReceipts(write, routing, deliveries);
+}
+
+async function removeRows(
+  { db, engine }: Write,
+  acknowledgements: readonly Acknowledgement[],
+): Promise<Removed[]> {
+  if (acknowledgements.length === 0) return [];
   const ranges = acknowledgements.map(({ caller, after, cursor }) => [
     caller.deviceId,
     after,
     cursor,
   ]);
-  const { rows } = await write.db.executeQuery<Removed>(
-    CompiledQuery.raw(REMOVE_RANGES[write.engine], [JSON.stringify(ranges)]),
-  );
-
-  const owners = new Map(acknowledgements.map(({ caller }) => [caller.deviceId, caller.userId]));
-  const deliveries: Delivered[] = [];
-  for (const { deviceId, kind, senderId, chatId, messageId } of rows) {
-    const userId = owners.get(deviceId);
-    if (kind !== 'message' || !userId || !senderId || !chatId || !messageId) continue;
-    if (userId !== senderId) deliveries.push({ senderId, chatId, messageId, userId });
-  }
-  await postReceipts(write, routing, deliveries);
+  const removal = CompiledQuery.raw(REMOVE_RANGES[engine], [JSON.stringify(ranges)]);
+  return (await db.executeQuery<Removed>(removal)).rows;
 }
 
 async function reportFailures(

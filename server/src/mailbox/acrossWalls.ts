@@ -8,6 +8,7 @@ import type { Source, Write } from '../database/write.ts';
 import { messageKey } from '../messages/ledger.ts';
 import type { OrganisationChange } from '../walls/change.ts';
 import { dropSomeMail, type MailFilter, ROWS_PER_ROUND } from './dropping.ts';
+import { openParcels } from './parcels.ts';
 import { trimReceipts } from './receipts.ts';
 import type { Routing } from './routing.ts';
 import type { MailRow } from './tables.ts';
@@ -76,7 +77,9 @@ export async function dropWalledMail(
   routing: Routing,
   change: OrganisationChange,
 ): Promise<void> {
-  if (change.narrowedIds.size > 0) await trimReceipts(write, change.after);
+  if (change.narrowedIds.size === 0) return;
+  await openParcels(write);
+  await trimReceipts(write, change.after);
   const walled = await findWalledMail(write, change);
   // In the key's order, so that each round reads only its own stretch of the mailboxes.
   walled.sort((a, b) => a.deviceId.localeCompare(b.deviceId) || a.seq - b.seq);

@@ -1,4 +1,5 @@
 /** Connects mailboxes to the sessions on this node. */
+import type { Write } from '../database/write.ts';
 import type { Services } from '../services.ts';
 import type { Session } from '../socket/session.ts';
 import type { Sessions } from '../socket/sessions.ts';
@@ -49,6 +50,16 @@ export class Delivery {
   start(session: Session): void {
     session.feed = new (session.mode === 'full' ? MailFeed : WakeFeed)(session, this.#context);
     session.feed.refresh();
+  }
+
+  /** Ask before the job posts anything. It tells which devices would be sent its mail at once. */
+  listenersFor({ workspaceId, counters }: Write): (deviceId: string) => boolean {
+    const run = this.#runs.get(workspaceId);
+    if (run?.end !== counters.sequence) return () => false;
+    return (deviceId) => {
+      const feed = this.#sessions.of(deviceId)?.feed;
+      return feed instanceof MailFeed && feed.isListening(run.generation);
+    };
   }
 
   #offer({ workspaceId, from, to, rows }: Posting): void {

@@ -7,6 +7,7 @@ import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Tables } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
 import { type LostEnvelope, reportUndelivered } from '../messages/undelivered.ts';
+import { openParcels } from './parcels.ts';
 import { post } from './post.ts';
 import type { Routing } from './routing.ts';
 import type { MailKind } from './tables.ts';
@@ -26,6 +27,7 @@ export async function dropSomeMail(
   filter: MailFilter,
   reason: DropReason,
 ): Promise<boolean> {
+  await openParcels(write);
   const doomed = write.db
     .selectFrom('mail')
     .select(['deviceId', 'seq'])

@@ -1,7 +1,9 @@
 /** Sends one device its mail, in order, and no further ahead than the window. */
 import { MAIL_WINDOW_BYTES, MAIL_WINDOW_ITEMS } from '@bulkhead/protocol/limits/traffic';
+import { sql } from 'kysely';
 import type { Services } from '../services.ts';
 import type { Session } from '../socket/session.ts';
+import { openParcels, parcelsFor } from './parcels.ts';
 import type { MailRow } from './tables.ts';
 
 const ROWS_PER_READ = 250;
@@ -33,6 +35,10 @@ export abstract class Feed {
   refresh(): void {
     this.#readAgain = true;
     if (!this.isReading) void this.#readAll();
+  }
+
+  protected openParcels(): Promise<void> {
+    return this.context.database.write(this.session.caller.workspaceId, openParcels);
   }
 
   async #readAll(): Promise<void> {
@@ -70,9 +76,14 @@ export class MailFeed extends Feed {
     return this.#sentThrough;
   }
 
+  /** Whether it would send a new item at once. */
+  isListening(generation: number): boolean {
+    return !this.isReading && this.#currentIn === generation && this.#hasRoom;
+  }
+
   offer(row: MailRow, generation: number): void {
     if (row.seq <= this.#sentThrough) return;
-    if (!this.isReading && this.#currentIn === generation && this.#hasRoom) return this.#send(row);
+    if (this.isListening(generation)) return this.#send(row);
     this.#currentIn = BEHIND;
     if (this.#hasRoom || this.isReading) this.refresh();
   }
@@ -88,34 +99,48 @@ export class MailFeed extends Feed {
   }
 
   protected async read(): Promise<boolean> {
-    const { database, clock } = this.context;
-    const { workspaceId, deviceId } = this.session.caller;
-    const generation = this.context.generationOf(workspaceId);
+    const generation = this.context.generationOf(this.session.caller.workspaceId);
     this.#currentIn = BEHIND;
     if (!this.#hasRoom) return false;
-    const rows = await database.read
-      .selectFrom('mail')
-      .select(['seq', 'dropAt', 'frame'])
-      .where('deviceId', '=', deviceId)
-      .where('seq', '>', this.#sentThrough)
-      .orderBy('seq')
-      .limit(ROWS_PER_READ)
-      .execute();
-    const now = clock.now();
-    for (const row of rows) {
+    const rows = await this.#nextRows();
+    const now = this.context.clock.now();
+    for (const { seq, dropAt, frame } of rows) {
       if (!this.#hasRoom) return false;
-      if (row.dropAt !== null && row.dropAt <= now) {
+      if (frame === null) {
+        await this.openParcels();
+        return true;
+      }
+      if (dropAt !== null && dropAt <= now) {
         // Skipping it would let the next acknowledgement report it as delivered.
         await this.context.dropExpired(this.session);
         return true;
       }
-      this.#send(row);
+      this.#send({ seq, frame });
     }
     if (rows.length === ROWS_PER_READ) return true;
     this.#currentIn = generation;
     if (!this.#hasDrained) this.session.link.send({ event: 'mail.drained' });
     this.#hasDrained = true;
     return false;
+  }
+
+  /** A row with no frame stands for a parcel. One statement sees both tables at one moment. */
+  #nextRows(): Promise<(Pick<MailRow, 'seq' | 'dropAt'> & { frame: Uint8Array | null })[]> {
+    const { read } = this.context.database;
+    const { caller } = this.session;
+    const rows = read
+      .selectFrom('mail')
+      .select(['seq', 'dropAt', 'frame'])
+      .where('deviceId', '=', caller.deviceId)
+      .where('seq', '>', this.#sentThrough)
+      .orderBy('seq')
+      .limit(ROWS_PER_READ);
+    return parcelsFor(read, caller, this.#sentThrough)
+      .select(sql<Uint8Array | null>`null`.as('frame'))
+      .unionAll(read.selectFrom(rows.as('next')).selectAll())
+      .orderBy('seq')
+      .limit(ROWS_PER_READ)
+      .execute();
   }
 
   get #hasRoom(): boolean {
@@ -142,8 +167,12 @@ export class WakeFeed extends Feed {
   }
 
   protected async read(): Promise<boolean> {
-    const { userId, deviceId } = this.session.caller;
-    const latest = await this.context.database.read
+    const { read } = this.context.database;
+    const { caller } = this.session;
+    const { userId, deviceId } = caller;
+    if (await parcelsFor(read, caller, this.#wokenThrough).executeTakeFirst())
+      await this.openParcels();
+    const latest = await read
       .selectFrom('mail')
       .select('seq')
       .where('deviceId', '=', deviceId)

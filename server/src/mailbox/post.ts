@@ -4,9 +4,10 @@ import { pack } from '@bulkhead/protocol/framing';
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { Mail, MailItem } from '@bulkhead/protocol/mail';
 import { topic } from '../cluster/bus.ts';
-import { bulkInsert } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
-import type { MailKind, MailRow } from './tables.ts';
+import { insertParcels, sortIntoParcels, wrap } from './parcels.ts';
+import { insertMail, packFields, queuedAt, sealedRows } from './rows.ts';
+import type { MailKind, MailRow, ParcelRow, SealedItem } from './tables.ts';
 
 export interface Posting {
   workspaceId: string;
@@ -14,6 +15,8 @@ export interface Posting {
   from: number;
   to: number;
   rows: MailRow[];
+  /** By place. The rows in these are stored no other way. */
+  parcelled: Map<number, ParcelRow>;
 }
 
 export const MAIL_POSTED = topic<Posting>('mail.posted', 'this process');
@@ -23,44 +26,27 @@ type Sealed = Mail<'message.send' | 'control.send'>;
 type Unqueued<Item> = Item extends unknown ? Omit<Item, 'seq' | 'at' | 'ciphertext'> : never;
 export type Notice = Unqueued<Exclude<MailItem, Sealed>>;
 
-const COLUMNS = {
-  workspaceId: 'text',
-  deviceId: 'text',
-  seq: 'bigint',
-  kind: 'text',
-  senderId: 'text',
-  chatId: 'text',
-  messageId: 'text',
-  dropAt: 'bigint',
-  frame: 'bytea',
-} as const;
-const insertMixed = bulkInsert('mail', COLUMNS, { shared: ['workspaceId'] });
-const insertCopies = bulkInsert('mail', COLUMNS, {
-  shared: ['workspaceId', 'seq', 'kind', 'senderId', 'chatId', 'messageId', 'dropAt'],
-});
-/** From here on, an item's copies are cheaper in a statement of their own. */
-const WIDE_FAN_OUT = 32;
-
-async function insertMail(write: Write, rows: readonly MailRow[]): Promise<void> {
-  const mixed: MailRow[] = [];
-  for (const copies of Map.groupBy(rows, ({ seq }) => seq).values()) {
-    if (copies.length < WIDE_FAN_OUT) mixed.push(...copies);
-    else await insertCopies(write, copies);
-  }
-  await insertMixed(write, mixed);
-}
-
 const postings = new WeakMap<Write, Posting>();
 
 function postingOf(write: Write): Posting {
   const open = postings.get(write);
   if (open) return open;
   const { workspaceId, counters } = write;
-  const posting: Posting = { workspaceId, from: counters.sequence, to: 0, rows: [] };
+  const posting: Posting = {
+    workspaceId,
+    from: counters.sequence,
+    to: 0,
+    rows: [],
+    parcelled: new Map(),
+  };
   postings.set(write, posting);
   write.defer(async () => {
     posting.to = counters.sequence;
-    await insertMail(write, posting.rows);
+    await insertParcels(write, [...posting.parcelled.values()]);
+    await insertMail(
+      write,
+      posting.rows.filter(({ seq }) => !posting.parcelled.has(seq)),
+    );
     write.publish(MAIL_POSTED, posting);
     const deviceIds = new Set(posting.rows.map(({ deviceId }) => deviceId));
     if (deviceIds.size > 0) write.publish(MAIL_WAITING, [...deviceIds]);
@@ -77,8 +63,6 @@ export function nextPlace(write: Write): number {
   write.counters.sequence = Math.max(write.counters.sequence + 1, Math.floor(write.now * 1000));
   return write.counters.sequence;
 }
-
-const queuedAt = (seq: number): number => Math.floor(seq / 1000);
 
 function kindOf(notice: Notice): MailKind {
   if (notice.event === 'message.ack') return notice.state;
@@ -117,33 +101,51 @@ export function post(write: Write, deviceIds: readonly string[], notice: Notice)
   }
 }
 
-const NO_BYTES = new Uint8Array();
-const MESSAGEPACK_BIN16 = 0xc5;
-
-/**
- * Each device's own ciphertext behind the same fields. Those are packed once, with an empty
- * ciphertext last, whose two bytes are then replaced.
- */
+/** Each device's own ciphertext behind the same fields. */
 export function postEnvelopes(
   write: Write,
   envelopes: Iterable<Envelope>,
   item: Unqueued<Sealed>,
   dropAt: number | null,
-): void {
+): SealedItem {
   const { workspaceId } = write;
   const seq = nextPlace(write);
-  const fields = pack({ ...item, seq, at: queuedAt(seq), ciphertext: NO_BYTES }).subarray(0, -2);
   const { senderId } = item;
   const header = item.event === 'message.send' ? item.header : undefined;
   const { kind = 'control', chatId = null, messageId = null } = header ?? {};
+  const fields = packFields(item, seq);
+  const sealed: SealedItem = {
+    workspaceId,
+    seq,
+    kind,
+    senderId,
+    chatId,
+    messageId,
+    dropAt,
+    fields,
+  };
   const { rows } = postingOf(write);
-  for (const [deviceId, ciphertext] of envelopes) {
-    const frame = Buffer.allocUnsafe(fields.length + 3 + ciphertext.length);
-    frame.set(fields);
-    frame[fields.length] = MESSAGEPACK_BIN16;
-    frame.writeUInt16BE(ciphertext.length, fields.length + 1);
-    frame.set(ciphertext, fields.length + 3);
-    rows.push({ workspaceId, deviceId, seq, kind, senderId, chatId, messageId, dropAt, frame });
+  for (const row of sealedRows(sealed, [...envelopes])) rows.push(row);
+  return sealed;
+}
+
+/** The same, with the copies for listening devices in parcels. These cannot be taken back. */
+export function postMessage(
+  write: Write,
+  envelopes: readonly Envelope[],
+  item: Unqueued<Mail<'message.send'>>,
+  dropAt: number | null,
+  isListening: (deviceId: string) => boolean,
+): void {
+  // A title must be seen by the check that a device has caught up, which reads only rows.
+  const { parcels, loose } =
+    item.header.kind === 'message'
+      ? sortIntoParcels(envelopes, isListening)
+      : { parcels: [], loose: envelopes };
+  if (loose.length > 0) postEnvelopes(write, loose, item, dropAt);
+  for (const copies of parcels) {
+    const sealed = postEnvelopes(write, copies, item, dropAt);
+    postingOf(write).parcelled.set(sealed.seq, wrap(sealed, copies));
   }
 }
 

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isOneOf } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
+import { openParcels } from './parcels.ts';
 
 const ROW_OVERHEAD_BYTES = 400;
 const TRACKED_MAILBOXES = 500_000;
@@ -60,12 +61,15 @@ export class MailboxQuota {
   ): Promise<void> {
     const key = senderId + stream;
     const tally = this.#unmeasured.get(key) ?? tallyAfter([]);
+    const tracked = tally.deviceIds.size;
     for (const deviceId of deviceIds) tally.deviceIds.add(deviceId);
-    const bytes = tally.bytes + bytesEach + ROW_OVERHEAD_BYTES;
-    this.#unmeasured.set(key, { ...tally, bytes });
+    tally.bytes += bytesEach + ROW_OVERHEAD_BYTES;
+    // The cache weighs a value only when it is given a new object.
+    if (tracked === 0 || tally.deviceIds.size > tracked) this.#unmeasured.set(key, { ...tally });
     const meetsFull = ({ fullIds }: Tally): boolean =>
       fullIds.size > 0 && deviceIds.some((deviceId) => fullIds.has(deviceId));
-    if (bytes < MAILBOX_AUDIT_BYTES && !meetsFull(tally)) return;
+    if (tally.bytes < MAILBOX_AUDIT_BYTES && !meetsFull(tally)) return;
+    await openParcels(write);
     const full = await write.db
       .selectFrom('mail')
       .select('deviceId')

@@ -10,12 +10,8 @@ import type { MailFilter } from './dropping.ts';
 import { post } from './post.ts';
 import type { Routing } from './routing.ts';
 
-export interface Delivered {
-  senderId: string;
-  chatId: string;
-  messageId: string;
-  userId: string;
-}
+/** Who has just received each message, by its `MESSAGE_LABEL`. */
+export type Deliveries = Map<string, Set<string>>;
 
 interface Receipt {
   senderId: string;
@@ -29,19 +25,17 @@ function* slices<Item>(items: Item[], size: number): Generator<Item[]> {
 }
 
 /** One receipt for each set of messages that exactly the same people have just received. */
-function merge(deliveries: readonly Delivered[]): Iterable<Receipt> {
+function merge(deliveries: Deliveries): Iterable<Receipt> {
   const receipts = new Map<string, Receipt>();
-  for (const sameId of Map.groupBy(deliveries, ({ messageId }) => messageId).values()) {
-    // Ids are unique only per sender.
-    for (const [senderId, copies] of Map.groupBy(sameId, (delivery) => delivery.senderId)) {
-      const [{ chatId, messageId }] = copies as [Delivered];
-      if (addressOf(chatId).type === 'broadcast') continue;
-      const userIds = [...new Set(copies.map(({ userId }) => userId))];
-      const key = senderId + chatId + userIds.join();
-      const receipt = receipts.get(key);
-      if (receipt) receipt.messageIds.push(messageId);
-      else receipts.set(key, { senderId, chatId, messageIds: [messageId], userIds });
-    }
+  for (const [label, recipientIds] of deliveries) {
+    const [senderId, chatId, messageId] = label.split(' ') as [string, string, string];
+    recipientIds.delete(senderId);
+    if (recipientIds.size === 0 || addressOf(chatId).type === 'broadcast') continue;
+    const userIds = [...recipientIds];
+    const key = senderId + chatId + userIds.join();
+    const receipt = receipts.get(key);
+    if (receipt) receipt.messageIds.push(messageId);
+    else receipts.set(key, { senderId, chatId, messageIds: [messageId], userIds });
   }
   return receipts.values();
 }
@@ -49,14 +43,15 @@ function merge(deliveries: readonly Delivered[]): Iterable<Receipt> {
 export async function postReceipts(
   write: Write,
   routing: Routing,
-  deliveries: readonly Delivered[],
+  deliveries: Deliveries,
 ): Promise<void> {
   const receipts = [...merge(deliveries)];
   const senders = await routing.devicesOf(write, new Set(receipts.map(({ senderId }) => senderId)));
-  for (const { senderId, chatId, ...whole } of receipts) {
+  for (const receipt of receipts) {
+    const { senderId, chatId } = receipt;
     const deviceIds = senders.get(senderId)?.all ?? [];
-    for (const messageIds of slices(whole.messageIds, MAX_IDS_PER_FRAME)) {
-      for (const userIds of slices(whole.userIds, MAX_CHAT_MEMBERS)) {
+    for (const messageIds of slices(receipt.messageIds, MAX_IDS_PER_FRAME)) {
+      for (const userIds of slices(receipt.userIds, MAX_CHAT_MEMBERS)) {
         post(write, deviceIds, {
           event: 'message.ack',
           chatId,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type CreateTableBuilder, sql } from 'kysely';
 import { required, type SchemaTools } from '../database/columns.ts';
 
 /**
@@ -23,22 +23,46 @@ export interface MailRow {
   frame: Uint8Array;
 }
 
-export interface MailboxTables {
-  mail: MailRow;
+/** What is the same in each device's copy of an item that carries a ciphertext. */
+export interface SealedItem extends Omit<MailRow, 'deviceId' | 'frame'> {
+  /** The frame up to its last value, the ciphertext. */
+  fields: Uint8Array;
 }
 
-/** Every delivery pays for each index twice, so there are only two. */
+/** Several devices' copies of one message. See parcels.ts. */
+export interface ParcelRow extends SealedItem {
+  /** Separated by spaces. */
+  deviceIds: string;
+  /** A packed array, in the same order. */
+  ciphertexts: Uint8Array;
+}
+
+export interface MailboxTables {
+  mail: MailRow;
+  parcels: ParcelRow;
+}
+
 export async function createMailboxTables({ schema, bytes }: SchemaTools): Promise<void> {
-  await schema
-    .createTable('mail')
-    .addColumn('workspaceId', 'text', required)
+  const createItemTable = (name: keyof MailboxTables): CreateTableBuilder<string, string> =>
+    schema
+      .createTable(name)
+      .addColumn('workspaceId', 'text', required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('kind', 'text', required)
+      .addColumn('senderId', 'text')
+      .addColumn('chatId', 'text')
+      .addColumn('messageId', 'text')
+      .addColumn('dropAt', 'bigint');
+
+  await createItemTable('parcels')
+    .addColumn('deviceIds', 'text', required)
+    .addColumn('fields', bytes, required)
+    .addColumn('ciphertexts', bytes, required)
+    .addPrimaryKeyConstraint('parcelsKey', ['workspaceId', 'seq'])
+    .execute();
+  // Every delivery pays for each index twice, so there are only two.
+  await createItemTable('mail')
     .addColumn('deviceId', 'text', required)
-    .addColumn('seq', 'bigint', required)
-    .addColumn('kind', 'text', required)
-    .addColumn('senderId', 'text')
-    .addColumn('chatId', 'text')
-    .addColumn('messageId', 'text')
-    .addColumn('dropAt', 'bigint')
     .addColumn('frame', bytes, required)
     .addPrimaryKeyConstraint('mailKey', ['deviceId', 'seq'])
     .execute();

@@ -7,7 +7,7 @@ import { type Chat, createChat, requireOpenChat, staleRefusal } from '../chats/c
 import type { Write } from '../database/write.ts';
 import { refusalForRevoked, requireGoodStanding } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
-import { nextPlace, postEnvelopes } from '../mailbox/post.ts';
+import { nextPlace, postMessage } from '../mailbox/post.ts';
 import type { MailboxQuota } from '../mailbox/quota.ts';
 import type { Route, Routing } from '../mailbox/routing.ts';
 import { forbidden } from '../walls/gate.ts';
@@ -30,6 +30,7 @@ export interface SendContext {
   routing: Routing;
   quota: MailboxQuota;
   hooks: MessageHooks;
+  isListening(deviceId: string): boolean;
 }
 
 /** The outcome of each send, in their order. */
@@ -114,11 +115,12 @@ async function accept(context: SendContext, send: Send, key: string): Promise<Me
     retentionSeconds,
     sweepAt: sweepTimeOf(sentAt, expiresAt, organisation.policy),
   };
-  postEnvelopes(
+  postMessage(
     write,
     envelopes,
     { event: 'message.send', header, senderId, senderDeviceId, sentAt, order },
     dropTimeOf(message, header.kind),
+    context.isListening,
   );
   return message;
 }

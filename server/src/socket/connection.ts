@@ -1,7 +1,7 @@
 /** The receiving half of one WebSocket: checks each request, runs them in order and answers. */
 import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import { hello, type SocketRequest, type RequestFields } from '@bulkhead/protocol/frames';
-import { type Frame, unpackFrames } from '@bulkhead/protocol/framing';
+import { type Frame, unpackRequests } from '@bulkhead/protocol/framing';
 import { MAX_UNANSWERED_BYTES, MAX_UNANSWERED_REQUESTS } from '@bulkhead/protocol/limits/traffic';
 import type { LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
@@ -61,8 +61,9 @@ export class Connection {
     if (!this.link.isOpen) return;
     if (this.session) this.heardAt = performance.now();
     let frames: Frame[];
+    let values: number;
     try {
-      frames = unpackFrames(bytes);
+      ({ frames, values } = unpackRequests(bytes));
       if (!frames.every(({ ref }) => Number.isSafeInteger(ref))) {
         throw new Refusal('invalid_request', 'Every request needs a whole number as its ref.');
       }
@@ -71,7 +72,7 @@ export class Connection {
       return this.link.close('refused');
     }
     const now = this.#context.services.clock.now();
-    const retryAfterMs = this.#budget.spend(now, frames.length, bytes.length);
+    const retryAfterMs = this.#budget.spend(now, frames.length, bytes.length, values);
     if (retryAfterMs > 0) {
       const refusal = rateLimited(retryAfterMs);
       for (const { ref } of frames) this.#refuse(ref as number, refusal);
@@ -92,7 +93,11 @@ export class Connection {
       if (!request) break;
       const handler = this.#context.handlers.get(request.frame.event);
       const pipelined = this.session !== undefined && handler?.pipelined === true;
-      if (!pipelined && this.#running > 0) break;
+      if (!pipelined && this.#running > 0) {
+        // It may be behind an acknowledgement, which would otherwise linger.
+        if (this.session) this.#context.services.database.hurry(this.session.caller.workspaceId);
+        break;
+      }
       this.#waiting.shift();
       this.#running++;
       this.#runsAlone = !pipelined;

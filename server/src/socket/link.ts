@@ -1,5 +1,5 @@
 /** The sending half of one WebSocket. Frames queued in one turn of the event loop leave together. */
-import { type Frame, joinFrames, pack } from '@bulkhead/protocol/framing';
+import { type Frame, framesHeader, pack } from '@bulkhead/protocol/framing';
 import {
   MAX_FRAMES_PER_SOCKET_MESSAGE,
   MAX_SOCKET_MESSAGE_BYTES,
@@ -50,7 +50,8 @@ export class Link {
     this.#frames = [];
     this.#bytes = 0;
     if (this.#socket.bufferedAmount > MAX_UNREAD_BYTES) this.#socket.terminate();
-    else if (this.isOpen) this.#socket.send(joinFrames(frames));
+    else if (this.isOpen)
+      this.#socket.send(Buffer.concat([framesHeader(frames.length), ...frames]));
   }
 
   close(reason: keyof typeof CLOSE_CODES): void {

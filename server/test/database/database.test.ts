@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { sql } from 'kysely';
 import { pino } from 'pino';
@@ -33,6 +34,35 @@ const stored = async ({ read }: Database) =>
   (await read.selectFrom('jobRuns').select('name').orderBy('name').execute()).map(
     ({ name }) => name,
   );
+
+test('a write that lingers keeps its place, and commits with the next one or alone', async () => {
+  const { database } = await setUp();
+  const order: string[] = [];
+  const job = (name: string) => async (write: Write) => (order.push(name), write.db);
+  const [first, second] = await Promise.all([
+    database.writeSoon('firm', job('lingering')),
+    database.write('firm', job('urgent')),
+  ]);
+  expect(order).toEqual(['lingering', 'urgent']);
+  expect(first).toBe(second);
+  await database.writeSoon('firm', (write) => store(write, 'alone'));
+  expect(await stored(database)).toEqual(['alone']);
+});
+
+test('reads go on during a vacuum, and a write waits for it', async () => {
+  const { database } = await setUp(null);
+  await database.write('firm', (write) => store(write, 'before'));
+  const happened: string[] = [];
+  const vacuum = database.vacuum().then(() => happened.push('vacuumed'));
+  const write = database
+    .write('firm', (it) => store(it, 'during'))
+    .then(() => happened.push('written'));
+  await setImmediate();
+  expect(await stored(database)).toEqual(['before']);
+  expect(happened).toEqual([]);
+  await Promise.all([vacuum, write]);
+  expect(await stored(database)).toEqual(['before', 'during']);
+});
 
 test('a job that fails leaves no trace and harms no other job of its batch', async () => {
   const { database } = await setUp();

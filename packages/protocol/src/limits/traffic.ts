@@ -29,6 +29,9 @@ export const MAX_UNANSWERED_BYTES = 2 * MIB;
 /** Mail that a device may have been sent without acknowledging it. */
 export const MAIL_WINDOW_ITEMS = 1000;
 export const MAIL_WINDOW_BYTES = MIB;
+/** Nobody waits for a receipt's acknowledgement, so fewer than this wait that long for the next. */
+export const LAZY_RECEIPTS = 20;
+export const LAZY_ACK_MS = 1000;
 /** A connection that leaves this much unread is closed. Its mail stays in its mailbox. */
 export const MAX_UNREAD_BYTES = 8 * MIB;
 /** What one sender may have waiting in one mailbox, measured after every `MAILBOX_AUDIT_BYTES`. */
