@@ -2,7 +2,11 @@
 import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import { hello, type SocketRequest, type RequestFields } from '@bulkhead/protocol/frames';
 import { type Frame, unpackRequests } from '@bulkhead/protocol/framing';
-import { MAX_UNANSWERED_BYTES, MAX_UNANSWERED_REQUESTS } from '@bulkhead/protocol/limits/traffic';
+import {
+  MAX_RUNNING_BYTES,
+  MAX_UNANSWERED_BYTES,
+  MAX_UNANSWERED_REQUESTS,
+} from '@bulkhead/protocol/limits/traffic';
 import type { LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
 import { rateLimited } from '../database/allowances.ts';
@@ -48,6 +52,7 @@ export class Connection {
   readonly #budget = new FrameBudget();
   readonly #waiting: Request[] = [];
   #running = 0;
+  #runningBytes = 0;
   #runsAlone = false;
   #unansweredBytes = 0;
 
@@ -93,16 +98,18 @@ export class Connection {
       if (!request) break;
       const handler = this.#context.handlers.get(request.frame.event);
       const pipelined = this.session !== undefined && handler?.pipelined === true;
-      if (!pipelined && this.#running > 0) {
-        // It may be behind an acknowledgement, which would otherwise linger.
+      if (pipelined ? this.#runningBytes > MAX_RUNNING_BYTES : this.#running > 0) {
+        // What it waits for may be lingering.
         if (this.session) this.#context.services.database.hurry(this.session.caller.workspaceId);
         break;
       }
       this.#waiting.shift();
       this.#running++;
+      this.#runningBytes += request.bytes;
       this.#runsAlone = !pipelined;
       void this.#run(request, handler).then(() => {
         this.#running--;
+        this.#runningBytes -= request.bytes;
         this.#runsAlone = false;
         this.#unansweredBytes -= request.bytes;
         this.#advance();

@@ -25,6 +25,8 @@ export const FRAME_PENALTY_MS = 1000;
 /** Past either of these, the server stops reading a socket until it has answered some. */
 export const MAX_UNANSWERED_REQUESTS = 256;
 export const MAX_UNANSWERED_BYTES = 2 * MIB;
+/** Past this much in progress, a connection's next request waits, so that others get between. */
+export const MAX_RUNNING_BYTES = 64 * KIB;
 
 /** Mail that a device may have been sent without acknowledging it. */
 export const MAIL_WINDOW_ITEMS = 1000;
