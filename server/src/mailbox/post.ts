@@ -41,6 +41,8 @@ function postingOf(write: Write): Posting {
   };
   postings.set(write, posting);
   write.defer(async () => {
+    // The quick collections keep a weak map's values, which would carry every frame into old age.
+    postings.delete(write);
     posting.to = counters.sequence;
     await insertParcels(write, [...posting.parcelled.values()]);
     await insertMail(
