@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DEFAULT_POLICY, type Policy } from '@bulkhead/protocol/workspace';
-import { seedWorkspace } from '../server/test/support/seed.ts';
+import { seedDevice, seedWorkspace } from '../server/test/support/seed.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   actOnMessage,
@@ -15,6 +15,7 @@ import {
   send,
   shown,
   startChat,
+  stateMark,
   tab,
 } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
@@ -169,6 +170,31 @@ test('before its first unlock the app announces a message and a call without a n
   await button(bob, 'Decline').click();
   await expect(chatRow(bob, 'Alice')).toBeVisible();
   await expect.poll(() => notificationsOf(bob)).not.toContain('New message');
+});
+
+test('before its first unlock the app says that messages are still to be sent', async ({
+  server,
+  join,
+}) => {
+  const { people } = await seedWorkspace(server, PREVIEWS);
+  await seedDevice(server, people.alice);
+  const bob = await join(people.bob);
+  await turnOnLock(bob);
+  await startChat(bob, 'Alice');
+  await bob.context().setOffline(true);
+  await send(bob, 'written in a tunnel');
+  await bob.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.startsWith('["')),
+  );
+  await bob.goto('about:blank');
+  await bob.context().setOffline(false);
+  await bob.goto(server.url);
+  await expect(shown(bob, '1 message has not been sent yet.')).toBeVisible();
+  await photograph(bob, 'locked-unsent');
+
+  await unlock(bob);
+  await openChat(bob, 'Alice');
+  await expect(stateMark(bob, 'written in a tunnel', 'Sent')).toBeVisible();
 });
 
 for (const [when, lock] of [

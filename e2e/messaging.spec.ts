@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join as joinPath } from 'node:path';
+import { World } from '@bulkhead/client/testing/world';
 import { getContact } from '@bulkhead/protocol/directory';
 import { getPersonKeys } from '@bulkhead/protocol/people';
 import { apiAt } from '../server/test/support/api.ts';
@@ -254,6 +255,71 @@ test('swiping a message inwards with a finger replies to it', async ({ server, j
   for (const moved of [20, 40, 60, 80, 100]) {
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(moved) });
   }
+  const moving = message(alice, 'Clause four').getByText('Clause four').last();
+  await expect.poll(async () => (await moving.boundingBox())!.x).toBeLessThan(box.x - 40);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(shown(alice, 'Replying to You')).toBeVisible();
+  await expect(message(alice, 'Clause four').getByText('Clause four')).toHaveCount(1);
+});
+
+test('a long thread scrolls back to its start, and stays put when a message arrives', async ({
+  server,
+  join,
+}) => {
+  const workspace = await seedWorkspace(server, PAIR);
+  const alice = await join(workspace.people.alice);
+  await using cleanUp = new AsyncDisposableStack();
+  const world = cleanUp.adopt(new World(server), (each) => each.close());
+  const bob = await world.join(workspace, workspace.people.bob);
+  const chatId = await bob.chats.createGroup('Minutes', [workspace.people.alice.id]);
+  for (let item = 1; item <= 120; item++) {
+    await bob.chats.send(chatId, {
+      text: `Item ${item}. ${'Agreed as drafted. '.repeat(item % 5)}`,
+    });
+  }
+  await expect(chatRow(alice, 'Minutes')).toContainText('Item 120.');
+  await openChat(alice, 'Minutes');
+  await expect(message(alice, 'Item 120.')).toBeInViewport();
+
+  const wheelTo = (text: string, step: number) =>
+    expect(async () => {
+      await alice.mouse.wheel(0, step);
+      await expect(message(alice, text)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  await alice.getByTestId('thread').hover();
+  await wheelTo('Item 1.', -600);
+  await expect(message(alice, 'Item 120.')).toHaveCount(0);
+  await wheelTo('Item 60.', 300);
+  await photograph(alice, 'scrolled-back', ['phone']);
+
+  const heightOf = async (text: string) => (await message(alice, text).boundingBox())!.y;
+  const before = await heightOf('Item 60.');
+  const { key } = await bob.say(chatId, 'Any other business');
+  await bob.sees(chatId, (each) => each.key === key && each.state === 'read');
+  expect(await heightOf('Item 60.')).toBeCloseTo(before, -1);
+
+  await button(alice, 'Go to the latest message').click();
+  await expect(message(alice, 'Any other business')).toBeInViewport();
+});
+
+test('a message that cannot be saved goes back to the composer', async ({ server, join }) => {
+  const { people } = await seedWorkspace(server, PAIR);
+  await seedDevice(server, people.bob);
+  const alice = await join(people.alice);
+  await startChat(alice, 'Bob');
+  await alice.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = function (value, key) {
+      if (!String(key).includes('/outbox/')) return put.call(this, value, key);
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await send(alice, 'Clause four needs another look');
+  await expect(alice.getByRole('status')).not.toBeEmpty();
+  await expect(composer(alice)).toHaveValue('Clause four needs another look');
+  await expect(message(alice, 'Clause four')).toHaveCount(0);
+
+  await button(alice, 'Send').click();
+  await expect(stateMark(alice, 'Clause four', 'Sent')).toBeVisible();
 });

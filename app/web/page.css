@@ -20,6 +20,11 @@ body {
   scrollbar-color: #8e8e9366 transparent;
 }
 
+/* An icon keeps its size in a crowded row, as every view does on a phone. */
+svg {
+  flex: none;
+}
+
 /* Inside the edge, where a card's clipping cannot cut it. */
 :focus-visible {
   outline-offset: -2px;

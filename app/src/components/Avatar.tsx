@@ -18,7 +18,7 @@ const initialOf = (name: string): string => ([...name.trim()][0] ?? '').toUpperC
 
 export function Avatar({ name, size = 44, icon, imageUrl, ringed }: Props): ReactElement {
   const { tw } = useTheme();
-  const box = { width: size, height: size };
+  const box = `h-[${size}px] w-[${size}px] rounded-full`;
   if (imageUrl) {
     return (
       <Image
@@ -26,24 +26,20 @@ export function Avatar({ name, size = 44, icon, imageUrl, ringed }: Props): Reac
         testID="logo"
         source={{ uri: imageUrl }}
         resizeMode="contain"
-        style={[tw`rounded-full bg-white`, box]}
+        style={tw`${box} bg-white`}
       />
     );
   }
   const fill = ringed ? 'border-2 border-on-brand bg-brand-inset' : 'bg-brand';
   return (
-    <View
-      aria-hidden
-      testID="avatar"
-      style={[tw`items-center justify-center rounded-full ${fill}`, box]}
-    >
+    <View aria-hidden testID="avatar" style={tw`${box} items-center justify-center ${fill}`}>
       {icon ? (
         <Icon glyph={icon} size={Math.round(size * 0.46)} color="on-brand" />
       ) : (
         <Text
           allowFontScaling={false}
           selectable={false}
-          style={[tw`font-bold text-on-brand`, { fontSize: Math.max(10, Math.round(size * 0.4)) }]}
+          style={tw`font-bold text-on-brand text-[${Math.max(10, Math.round(size * 0.4))}px]`}
         >
           {initialOf(name)}
         </Text>

@@ -1,9 +1,9 @@
 import { useRef, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
 import { useDialogKeys } from '../services/dialogKeys';
+import { KeyboardAvoidingView } from '../services/platform/keyboard';
 import { Overlay } from './Overlay';
 
 const APPEAR = FadeIn.duration(140);

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../theme';
@@ -14,18 +14,17 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ glyph: Shape, size = 20, color = 'ink', label }: Props): ReactElement {
+export const Icon = memo(function Icon(props: Props): ReactElement {
+  const { glyph: Shape, size = 20, color = 'ink', label } = props;
   const { colors } = useTheme();
+  const shape = <Shape aria-hidden size={size} color={colors[color]} />;
+  if (!label) return shape;
   return (
-    <View
-      {...(label
-        ? { accessible: true, role: 'img', 'aria-label': label }
-        : { 'aria-hidden': true })}
-    >
-      <Shape size={size} color={colors[color]} />
+    <View accessible role="img" aria-label={label}>
+      {shape}
     </View>
   );
-}
+});
 
 export type Tone = 'brand' | 'success' | 'warning' | 'danger';
 

@@ -1,45 +1,20 @@
-import { useCallback, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import type { ReactElement } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { RowList } from '../services/lists/RowList';
+import type { RowListProps } from '../services/lists/types';
 import type { Loadable } from './Loaded';
 import { ErrorState, LoadingState } from './States';
 
-interface ListProps<Item> {
-  items: readonly Item[];
-  keyOf: (item: Item) => string;
-  renderItem: (item: Item) => ReactElement;
-  empty: ReactElement;
-  header?: ReactElement;
-  footer?: ReactElement;
-  onEndReached?: () => void;
-}
+type ListProps<Item> = Pick<
+  RowListProps<Item>,
+  'items' | 'keyOf' | 'renderItem' | 'header' | 'footer' | 'onEndReached' | 'onScroll'
+> & { empty: ReactElement };
 
-/**
- * Draws only the rows near the view. Not FlashList: in a browser it measures the rows of a covered
- * screen as having no height, and then draws every one of them.
- */
+export const USUAL_ROW_HEIGHT = 68;
+
 export function List<Item>(props: ListProps<Item>): ReactElement {
   const { tw } = useTheme();
-  const { renderItem } = props;
-  const renderCell = useCallback(({ item }: { item: Item }) => renderItem(item), [renderItem]);
-  return (
-    <FlatList
-      strictMode
-      data={props.items}
-      keyExtractor={props.keyOf}
-      renderItem={renderCell}
-      ListEmptyComponent={props.empty}
-      ListHeaderComponent={props.header}
-      ListFooterComponent={props.footer}
-      onEndReached={props.onEndReached}
-      onEndReachedThreshold={1}
-      initialNumToRender={12}
-      maxToRenderPerBatch={4}
-      windowSize={5}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={tw`pb-4`}
-    />
-  );
+  return <RowList {...props} guessHeight={() => USUAL_ROW_HEIGHT} contentStyle={tw`pb-4`} />;
 }
 
 /** What `usePagedEndpoint` returns: the pages so far, flattened. */

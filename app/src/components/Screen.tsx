@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
+import { KeyboardAvoidingView } from '../services/platform/keyboard';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Header, type HeaderProps } from './Header';
 

@@ -9,6 +9,6 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'ink', style, ...rest }: Props): ReactElement {
-  const { colors } = useTheme();
-  return <NativeText {...rest} style={[TYPE[variant], { color: colors[color] }, style]} />;
+  const { tw } = useTheme();
+  return <NativeText {...rest} style={[TYPE[variant], tw`text-${color}`, style]} />;
 }

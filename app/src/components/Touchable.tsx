@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { PRESSED_OPACITY } from '../theme';
 
-const PRESSED = { opacity: PRESSED_OPACITY };
-const DISABLED = { opacity: 0.45 };
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: 0.45 },
+});
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -15,7 +23,7 @@ export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
     <Pressable
       role="button"
       {...rest}
-      style={({ pressed }) => [style, pressed && PRESSED, rest.disabled && DISABLED]}
+      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
     />
   );
 }

@@ -13,7 +13,7 @@ export function useChat(chatId: string): ChatDetail | null | undefined {
   return useObservable(useMemo(() => engine.chats.detail(chatId), [engine, chatId]));
 }
 
-export function useLatestMessage(chatId: string): MessageView | null {
+export function useLatestMessage(chatId: string): MessageView | null | undefined {
   const engine = useEngine();
   return useObservable(useMemo(() => engine.chats.latest(chatId), [engine, chatId]));
 }

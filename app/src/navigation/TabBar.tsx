@@ -61,11 +61,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={selected}
             onPress={() => navigation.navigate(route.name, route.params)}
-            style={tw.style(
-              'items-center gap-1 py-2.5',
-              wide ? 'w-19 rounded-2xl' : 'flex-1',
-              wide && selected && 'bg-brand-tint',
-            )}
+            style={[
+              tw`items-center gap-1 py-2.5 ${wide ? 'w-19 rounded-2xl' : 'flex-1'}`,
+              wide && selected && tw`bg-brand-tint`,
+            ]}
           >
             <View>
               <Icon glyph={ICONS[name]} size={24} color={color} />

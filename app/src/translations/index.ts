@@ -16,5 +16,5 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components, which use `useTranslation`. */
+/** For code outside components, and for chats and threads, where `useTranslation` in each part is slow. */
 export const { t } = i18next;

@@ -3,11 +3,15 @@ import moment from 'moment';
 import { t } from '../translations';
 
 const DAYS_NAMED_BY_WEEKDAY = 6;
+const DAY_MS = 86_400_000;
 
 export const clockTime = (at: number): string => moment(at).format('LT');
 
+const midnightOf = (at: number): number => new Date(at).setHours(0, 0, 0, 0);
+
+/** Rounded, because a day on which the clocks change is an hour longer or shorter. */
 const daysBetween = (at: number, now: number): number =>
-  moment(now).startOf('day').diff(moment(at).startOf('day'), 'days');
+  Math.round((midnightOf(now) - midnightOf(at)) / DAY_MS);
 
 function dayName(at: number, now: number, weekday: string, date: string): string {
   const daysAgo = daysBetween(at, now);
@@ -37,7 +41,7 @@ export const retentionLabel = (seconds: RetentionSeconds): string =>
   t(seconds === null ? 'common.retention.off' : `common.retention.${seconds}s`);
 
 export const isSameDay = (first: number, second: number): boolean =>
-  new Date(first).setHours(0, 0, 0, 0) === new Date(second).setHours(0, 0, 0, 0);
+  midnightOf(first) === midnightOf(second);
 
 /** "4:59" in the last hour, and before that whole hours or days. */
 export function countdownText(msLeft: number): string {

@@ -96,8 +96,8 @@ export interface ChatsApi {
   /** Undefined while loading, null for a chat that this device does not know. */
   detail(chatId: string): Observable<ChatDetail | null | undefined>;
   thread(chatId: string): ThreadView;
-  /** For a row's preview. */
-  latest(chatId: string): Observable<MessageView | null>;
+  /** For a row's preview. Undefined while loading. */
+  latest(chatId: string): Observable<MessageView | null | undefined>;
   message(key: string): Promise<MessageView | null>;
 
   /** Resolves with the chat's id. Works offline. */

@@ -6,8 +6,8 @@ import { createDevicesApi } from './account/devices.ts';
 import type { SavedSession } from './account/records.ts';
 import { Attachments } from './attachments/index.ts';
 import { Calls } from './calls/index.ts';
-import { chats } from './chats/chatRow.ts';
 import { createChatsApi } from './chats/chatsApi.ts';
+import { loadChats } from './chats/recentChats.ts';
 import { Connection, type Welcome } from './connection/connection.ts';
 import type { SessionEndCode } from './connection/refusals.ts';
 import type { Context, Core, Self } from './context.ts';
@@ -66,10 +66,10 @@ export async function startSignedIn(core: Core, options: SignedInOptions): Promi
   const context: Context = { ...core, me, membership, connection, lifetime };
 
   await new Expiry(context).start();
-  const [chatRows, queue, mailbox] = await Promise.all([
-    Mirror.load(store, chats),
+  const [queue, mailbox, { mirror: chatRows, complete: chatsLoaded }] = await Promise.all([
     Mirror.load(store, jobs),
     store.get(mailboxState, 'state'),
+    loadChats(context),
   ]);
   const directory = new Directory(context);
   const inbox = new Inbox(context, directory, mailbox ?? EMPTY_MAILBOX);
@@ -124,7 +124,8 @@ export async function startSignedIn(core: Core, options: SignedInOptions): Promi
   connection.state.subscribe(() => connection.online || inbox.end());
   const perform = jobPerformer(context, directory, (attachment) => attachments.upload(attachment));
   new Outbox(context, queue, recovery.ready, perform).start();
-  if (options.connect) connection.start();
+  // Mail and calls may be about any chat.
+  void chatsLoaded.then(() => options.connect && !lifetime.ended && connection.start());
 
   return {
     connection,

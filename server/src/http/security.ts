@@ -23,7 +23,8 @@ export async function registerSecurity(app: FastifyInstance, config: Config): Pr
       useDefaults: false,
       directives: {
         defaultSrc: ["'none'"],
-        scriptSrc: ["'self'"],
+        // The app lock's scrypt is WebAssembly. JavaScript's eval stays forbidden.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // react-native-web and Reanimated write their styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:', ...servers],

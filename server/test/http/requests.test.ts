@@ -125,7 +125,11 @@ test('any screen address opens the app, under a policy that runs only its own sc
     expect(await page.text()).toContain('The app');
     expect(page.headers.get('cache-control')).toBe('no-cache');
     expect(page.headers.get('content-security-policy')?.split(';')).toEqual(
-      expect.arrayContaining(["default-src 'none'", "script-src 'self'", "frame-ancestors 'none'"]),
+      expect.arrayContaining([
+        "default-src 'none'",
+        "script-src 'self' 'wasm-unsafe-eval'",
+        "frame-ancestors 'none'",
+      ]),
     );
   }
   const script = await fetch(`${server.url}/assets/main-1234.js`);

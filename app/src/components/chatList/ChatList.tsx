@@ -4,13 +4,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation, useOpenChat } from '../../hooks/useAppNavigation';
 import { useObservable } from '../../hooks/useObservable';
 import { useDevices } from '../../hooks/useViews';
+import { t } from '../../translations';
 import { titleOf } from '../../utils/chatText';
 import { mayBroadcast } from '../../utils/rights';
 import { Avatar } from '../Avatar';
@@ -21,6 +21,7 @@ import { Screen } from '../Screen';
 import { SearchField } from '../SearchField';
 import { EmptyState, NoMatches } from '../States';
 import { ChatRow } from './ChatRow';
+import { usePreviewsAhead } from './previews';
 
 const folded = (text: string): string =>
   text
@@ -30,7 +31,6 @@ const folded = (text: string): string =>
 
 function WaitingDeviceBanner(): ReactElement | null {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (!useDevices().data?.some(({ status }) => status === 'pending')) return null;
   return (
@@ -45,9 +45,8 @@ function WaitingDeviceBanner(): ReactElement | null {
 }
 
 export function ChatList({ selectedId }: { selectedId?: string }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const openChat = useOpenChat();
+  const openChat = useOpenChat({ fromChats: true });
   const { workspace, me } = useMembership();
   const chats = useObservable(useEngine().chats.list);
   const [search, setSearch] = useState('');
@@ -62,6 +61,7 @@ export function ChatList({ selectedId }: { selectedId?: string }): ReactElement 
     ),
     [selectedId, openChat],
   );
+  const readPreviewsAhead = usePreviewsAhead(shown);
   const newChat = { label: t('chats.newChat'), onPress: () => navigation.navigate('NewChat') };
 
   return (
@@ -89,6 +89,7 @@ export function ChatList({ selectedId }: { selectedId?: string }): ReactElement 
         items={shown}
         keyOf={({ id }) => id}
         renderItem={renderChat}
+        onScroll={readPreviewsAhead}
         empty={
           wanted ? (
             <NoMatches />

@@ -1,12 +1,12 @@
 import type { ChatSummary } from '@bulkhead/client';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useLatestMessage } from '../../hooks/useViews';
+import { t } from '../../translations';
 import { authorOf, excerptOf, titleOf } from '../../utils/chatText';
 import { retentionLabel, shortTime } from '../../utils/time';
 import { CountBadge } from '../Badge';
@@ -17,12 +17,11 @@ import { Touchable } from '../Touchable';
 import { ChatAvatar } from './ChatAvatar';
 
 /** More than a line can show, and little enough to lay out quickly. */
-const PREVIEW_LENGTH = 200;
+const PREVIEW_LENGTH = 140;
 
 const CallPreview = ({ callId }: { callId: string }): string => useCallSummary(callId);
 
 function Preview({ chat }: { chat: ChatSummary }): ReactElement | string {
-  const { t } = useTranslation();
   const { me } = useMembership();
   const latest = useLatestMessage(chat.id);
   if (!latest) return ' ';
@@ -46,7 +45,6 @@ interface Props {
 
 export const ChatRow = memo(function ChatRow({ chat, selected, onOpen }: Props): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const { me, policy } = useMembership();
   const unread = chat.unread > 0;

@@ -3,10 +3,10 @@ import { safeFileName } from '@bulkhead/protocol/attachments';
 import Ban from 'lucide-react-native/icons/ban';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
+import { t } from '../../translations';
 import { authorOf } from '../../utils/chatText';
 import { nameOf } from '../../utils/names';
 import { AttachmentTile } from '../files/AttachmentTile';
@@ -17,6 +17,8 @@ import { MessageText } from './MessageText';
 
 const LONG_PRESS_MS = 350;
 
+const styles = StyleSheet.create({ plainCursor: { cursor: 'auto' } });
+
 function QuotedMessage({
   quote: { original },
   mine,
@@ -25,7 +27,6 @@ function QuotedMessage({
   mine: boolean;
 }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const { me } = useMembership();
   return (
     <Excerpt
@@ -44,7 +45,6 @@ function QuotedMessage({
 /** What is left where a message was deleted or could not be read. */
 function Placeholder({ content }: { content: MessageContent }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const deleted = content.type === 'deleted';
   return (
     <View style={tw`flex-row items-center gap-2`}>
@@ -85,7 +85,7 @@ export function Bubble({ message, onLongPress }: Props): ReactElement {
       tabIndex={-1}
       delayLongPress={LONG_PRESS_MS}
       onLongPress={onLongPress}
-      style={tw.style(shape, mine ? 'bg-brand' : 'bg-bubble', { cursor: 'auto' })}
+      style={[tw`${shape} ${mine ? 'bg-brand' : 'bg-bubble'}`, styles.plainCursor]}
     >
       {quote && <QuotedMessage quote={quote} mine={mine} />}
       {content.attachment && (

@@ -4,7 +4,6 @@ import { characterCount } from '@bulkhead/protocol/payloads';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
@@ -12,6 +11,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { useDraft } from '../../hooks/useDraft';
 import { useIsWide } from '../../hooks/useIsWide';
+import { LEAVES_FOCUS } from '../../services/platform/keyboard';
+import { t } from '../../translations';
 import { authorOf, excerptOf } from '../../utils/chatText';
 import { AttachButton } from '../files/AttachButton';
 import { IconButton } from '../IconButton';
@@ -39,7 +40,6 @@ interface Props {
 export const Composer = memo(function Composer(props: Props): ReactElement {
   const { chatId, replyTo, onReplyDone } = props;
   const { tw, colors } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const toast = useToast();
   const { me } = useMembership();
@@ -64,7 +64,7 @@ export const Composer = memo(function Composer(props: Props): ReactElement {
     });
     changeTyped(() => '');
     onReplyDone();
-    field.current?.focus();
+    if (!focused) field.current?.focus();
   };
 
   return (
@@ -112,7 +112,7 @@ export const Composer = memo(function Composer(props: Props): ReactElement {
             style={tw`max-h-33 py-3.5 text-[16px] leading-[21px] text-ink`}
           />
         </View>
-        <View style={tw`pb-1`}>
+        <View {...LEAVES_FOCUS} style={tw`pb-1`}>
           <IconButton
             kind="solid"
             icon={SendHorizontal}

@@ -1,14 +1,20 @@
-import type { ChatDetail, Thread as ThreadState } from '@bulkhead/client';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import type { ChatDetail, MessageView, ThreadView } from '@bulkhead/client';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
-import { useObservable } from '../../hooks/useObservable';
 import { useOnScreen } from '../../hooks/useOnScreen';
 import { useCaptureReports } from '../../services/capture/useCaptureReports';
+import { KeyboardAvoidingView } from '../../services/platform/keyboard';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
@@ -32,26 +38,30 @@ function useMarkRead({ id, unread }: ChatDetail): void {
   }, [engine, toast, id, unread, onScreen]);
 }
 
-interface OpenProps extends Props {
-  chat: ChatDetail;
-  thread: ThreadState;
-  onLoadEarlier: () => void;
+/** By key, so that text which expires or is deleted leaves whatever shows it. */
+function useChosenMessage(
+  thread: ThreadView,
+): [MessageView | undefined, (key: string | null) => void] {
+  const [chosenKey, choose] = useState<string | null>(null);
+  const chosen = useSyncExternalStore(thread.subscribe, () =>
+    thread.get().messages.find(({ key, content }) => key === chosenKey && content.type === 'text'),
+  );
+  return [chosen, choose];
 }
 
-function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): ReactElement {
+interface OpenProps extends Props {
+  chat: ChatDetail;
+  thread: ThreadView;
+}
+
+function OpenConversation({ chat, thread, onBack }: OpenProps): ReactElement {
   const { tw } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  // Keys rather than messages, so that text which expires or is deleted leaves these too.
-  const [replyKey, setReplyKey] = useState<string | null>(null);
-  const [pressedKey, setPressedKey] = useState<string | null>(null);
-  const [replyTo, pressed] = [replyKey, pressedKey].map((wanted) =>
-    wanted
-      ? thread.messages.find(({ key, content }) => key === wanted && content.type === 'text')
-      : undefined,
-  );
+  const [replyTo, setReplyKey] = useChosenMessage(thread);
+  const [pressed, setPressedKey] = useChosenMessage(thread);
   const writable = chat.readOnly === null && chat.type !== 'broadcast';
   const onReply = writable ? setReplyKey : undefined;
-  const endReply = useCallback(() => setReplyKey(null), []);
+  const endReply = useCallback(() => setReplyKey(null), [setReplyKey]);
   useMarkRead(chat);
   useCaptureReports(chat.id);
 
@@ -67,7 +77,6 @@ function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): R
       <Thread
         thread={thread}
         showsSenders={chat.type === 'group'}
-        onLoadEarlier={onLoadEarlier}
         onReply={onReply}
         onOptions={setPressedKey}
       />
@@ -89,19 +98,12 @@ function OpenConversation({ chat, thread, onLoadEarlier, onBack }: OpenProps): R
 
 export function Conversation({ chatId, onBack }: Props & { chatId: string }): ReactElement {
   const engine = useEngine();
-  // Watched out here, so that the messages are read while the chat's details are.
-  const view = useMemo(() => engine.chats.thread(chatId), [engine, chatId]);
-  const thread = useObservable(view);
+  const thread = useMemo(() => engine.chats.thread(chatId), [engine, chatId]);
+  // Watched from out here too, so that the messages are read while the chat's details are.
+  useEffect(() => thread.subscribe(() => undefined), [thread]);
   return (
     <WithChat chatId={chatId}>
-      {(chat) => (
-        <OpenConversation
-          chat={chat}
-          thread={thread}
-          onLoadEarlier={() => view.loadEarlier()}
-          onBack={onBack}
-        />
-      )}
+      {(chat) => <OpenConversation chat={chat} thread={thread} onBack={onBack} />}
     </WithChat>
   );
 }

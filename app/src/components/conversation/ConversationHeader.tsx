@@ -5,7 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine } from '../../context/EngineContext';
@@ -13,6 +12,7 @@ import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePresence } from '../../hooks/useViews';
+import { t } from '../../translations';
 import { titleOf } from '../../utils/chatText';
 import { whenPhrase, retentionLabel } from '../../utils/time';
 import { CallButton } from '../calls/CallButton';
@@ -23,7 +23,6 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 function PeerStatus({ userId }: { userId: string }): string {
-  const { t } = useTranslation();
   const engine = useEngine();
   const presence = usePresence(userId);
   if (presence?.online) return t('conversation.online');
@@ -32,7 +31,6 @@ function PeerStatus({ userId }: { userId: string }): string {
 }
 
 function Status({ chat }: { chat: ChatDetail }): ReactElement | string {
-  const { t } = useTranslation();
   const { policy } = useMembership();
   if (chat.type === 'broadcast') return t('conversation.channel');
   if (chat.type === 'group') return t('chats.info.members', { count: chat.members.length });
@@ -47,7 +45,6 @@ interface Props {
 
 export function ConversationHeader({ chat, onBack }: Props): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { me } = useMembership();
   const navigation = useAppNavigation();

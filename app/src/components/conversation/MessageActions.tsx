@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
@@ -11,6 +10,7 @@ import { useConfirm } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
 import { copyText } from '../../services/platform/clipboard';
+import { t } from '../../translations';
 import { authorOf, excerptOf } from '../../utils/chatText';
 import { mayDeleteForEveryone } from '../../utils/rights';
 import { dayAndTime } from '../../utils/time';
@@ -27,7 +27,6 @@ interface Props {
 
 export function MessageActions({ message, onReply, onClose }: Props): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const membership = useMembership();
   const confirm = useConfirm();

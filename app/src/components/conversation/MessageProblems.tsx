@@ -2,11 +2,11 @@ import type { MessageView } from '@bulkhead/client';
 import { undeliveredReason } from '@bulkhead/protocol/mail';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
+import { t } from '../../translations';
 import { listOf } from '../../utils/chatText';
 import { describeCode } from '../../utils/errors';
 import { nameOf } from '../../utils/names';
@@ -16,7 +16,6 @@ import { Text } from '../Text';
 /** Why my message was not sent, or who never got it. */
 export function MessageProblems({ message }: { message: MessageView }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const retry = useAction(() => engine.chats.retry(message.key));
   return (

@@ -58,37 +58,31 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
   const named = showsSenders && !mine && (newDay || earlier.sender?.id !== sender?.id);
   const openOptions = content.type === 'text' ? () => onOptions(key) : undefined;
   return (
-    <View>
+    <>
       {newDay && <DaySeparator at={message.sentAt} />}
       {content.type === 'notice' ? (
         <NoticeLine notice={content.notice} />
       ) : (
-        <SwipeRow messageKey={content.type === 'text' ? key : null} leftwards={mine}>
-          <View
-            testID="message"
-            style={tw`gap-0.5 px-5 py-1 ${mine ? 'items-end' : 'items-start'}`}
-          >
-            {named && (
-              <View style={tw`mb-0.5 max-w-[78%] flex-row items-center gap-1.5`}>
-                <Avatar name={nameOf(sender)} size={20} />
-                <Text
-                  variant="hint"
-                  color="muted"
-                  numberOfLines={1}
-                  style={tw`shrink font-semibold`}
-                >
-                  {nameOf(sender)}
-                </Text>
-              </View>
-            )}
-            <Bubble message={message} onLongPress={openOptions} />
-            <MessageStamp message={message} onPress={openOptions} />
-            {(message.state === 'failed' || message.undelivered.length > 0) && (
-              <MessageProblems message={message} />
-            )}
-          </View>
+        <SwipeRow
+          messageKey={content.type === 'text' ? key : null}
+          leftwards={mine}
+          style={tw`gap-0.5 px-5 py-1 ${mine ? 'items-end' : 'items-start'}`}
+        >
+          {named && (
+            <View style={tw`mb-0.5 max-w-[78%] flex-row items-center gap-1.5`}>
+              <Avatar name={nameOf(sender)} size={20} />
+              <Text variant="hint" color="muted" numberOfLines={1} style={tw`shrink font-semibold`}>
+                {nameOf(sender)}
+              </Text>
+            </View>
+          )}
+          <Bubble message={message} onLongPress={openOptions} />
+          <MessageStamp message={message} onPress={openOptions} />
+          {(message.state === 'failed' || message.undelivered.length > 0) && (
+            <MessageProblems message={message} />
+          )}
         </SwipeRow>
       )}
-    </View>
+    </>
   );
 });

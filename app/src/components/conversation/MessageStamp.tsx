@@ -5,11 +5,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Timer from 'lucide-react-native/icons/timer';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { ColorName } from '../../theme';
+import { t } from '../../translations';
 import { clockTime, countdownText } from '../../utils/time';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
@@ -26,7 +26,6 @@ const TICK_MS = 1000;
 
 function Countdown({ expiresAt }: { expiresAt: number }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const [left, setLeft] = useState(() => countdownText(expiresAt - engine.now()));
   useEffect(() => {
@@ -56,7 +55,6 @@ interface Props {
 /** The line under a bubble. It is also the way to its options for a keyboard or a screen reader. */
 export function MessageStamp({ message, onPress }: Props): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const { state, progress, expiresAt } = message;
   return (
     <Pressable

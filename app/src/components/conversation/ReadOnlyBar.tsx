@@ -1,13 +1,13 @@
 import type { ChatDetail } from '@bulkhead/client';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { t } from '../../translations';
 import { isMyChannel } from '../../utils/chatText';
 import { mayBroadcast } from '../../utils/rights';
 import { Button } from '../Button';
@@ -16,7 +16,6 @@ import { Text } from '../Text';
 /** Stands where the composer would, and says why there is none. */
 export function ReadOnlyBar({ chat }: { chat: ChatDetail }): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const { me } = useMembership();
   const navigation = useAppNavigation();
   const engine = useEngine();

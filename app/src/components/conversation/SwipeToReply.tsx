@@ -1,6 +1,18 @@
-/** One gesture serves the whole thread, because setting one up per row makes scrolling stutter. */
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+/**
+ * One gesture serves the whole thread, and only the row under the finger is animated. Setting up
+ * either for every row makes scrolling stutter.
+ */
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -23,14 +35,22 @@ interface Touched {
   key: string;
   /** 1 or -1. The swipe goes inwards, away from the bubble's own side. */
   direction: number;
+  setLifted: (lifted: boolean) => void;
 }
 
 interface Swipe {
-  touched: SharedValue<Touched | null>;
+  touched: RefObject<Touched | null>;
+  /** How far the finger has moved to the right. */
   pulled: SharedValue<number>;
 }
 
 const SwipeContext = createContext<Swipe | null>(null);
+
+function useSwipe(): Swipe {
+  const swipe = useContext(SwipeContext);
+  if (!swipe) throw new Error('SwipeRow needs a SwipeArea');
+  return swipe;
+}
 
 interface AreaProps {
   onReply: ((key: string) => void) | undefined;
@@ -39,38 +59,58 @@ interface AreaProps {
 
 export function SwipeArea({ onReply, children }: AreaProps): ReactElement {
   const { tw } = useTheme();
-  const touched = useSharedValue<Touched | null>(null);
+  const touched = useRef<Touched | null>(null);
   const pulled = useSharedValue(0);
-  const swipe = useMemo(() => ({ touched, pulled }), [touched, pulled]);
-  // A new configuration forces a style pass in a browser, so it must not come with each message.
-  const config = useMemo<PanGestureConfig>(
-    () => ({
+  const swipe = useMemo(() => ({ touched, pulled }), [pulled]);
+  const config = useMemo((): PanGestureConfig => {
+    let lifted: Touched | null = null;
+    const putDown = (): void => lifted?.setLifted(false);
+    const lift = (): void => {
+      putDown();
+      lifted = touched.current;
+      lifted?.setLifted(true);
+    };
+    const release = (distance: number): void => {
+      touched.current = null;
+      if (lifted && distance * lifted.direction >= REPLY_AT) onReply?.(lifted.key);
+    };
+    return {
       enabled: onReply !== undefined,
       activeOffsetX: [-STARTS_AT, STARTS_AT],
       failOffsetY: [-STARTS_AT, STARTS_AT],
+      onActivate: () => {
+        'worklet';
+        scheduleOnRN(lift);
+      },
       onUpdate: ({ translationX }) => {
         'worklet';
-        pulled.set(Math.min(FURTHEST, Math.max(0, translationX * (touched.get()?.direction ?? 0))));
+        pulled.set(Math.max(-FURTHEST, Math.min(FURTHEST, translationX)));
       },
       onDeactivate: () => {
         'worklet';
-        const key = touched.get()?.key;
-        if (onReply && key && pulled.get() >= REPLY_AT) scheduleOnRN(onReply, key);
+        scheduleOnRN(release, pulled.get());
         pulled.set(
-          withTiming(0, undefined, () => {
+          withTiming(0, undefined, (finished) => {
             'worklet';
-            touched.set(null);
+            if (finished) scheduleOnRN(putDown);
           }),
         );
       },
-    }),
-    [onReply, touched, pulled],
-  );
+    };
+  }, [onReply, pulled]);
   const pan = usePanGesture(config);
+  // Only a finger swipes. A mouse that drags is selecting text, so no row may be left as touched.
+  const forgetRow = (): void => void (touched.current = null);
   return (
     <SwipeContext value={swipe}>
       <GestureDetector gesture={pan} touchAction="pan-y" userSelect="auto">
-        <View testID="thread" collapsable={false} style={tw`flex-1`}>
+        <View
+          testID="thread"
+          collapsable={false}
+          onTouchStartCapture={forgetRow}
+          onTouchEnd={forgetRow}
+          style={tw`flex-1`}
+        >
           {children}
         </View>
       </GestureDetector>
@@ -82,25 +122,36 @@ interface RowProps {
   /** Null for a message that cannot be answered. */
   messageKey: string | null;
   leftwards: boolean;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Only a finger swipes. A mouse that drags is selecting text. */
-export function SwipeRow({ messageKey: key, leftwards, children }: RowProps): ReactElement {
-  const swipe = useContext(SwipeContext);
-  if (!swipe) throw new Error('SwipeRow needs a SwipeArea');
-  const { touched, pulled } = swipe;
-  const direction = leftwards ? -1 : 1;
+/** A copy follows the finger, because remounting the row itself would end the touch. */
+function LiftedCopy({ leftwards, style, children }: Omit<RowProps, 'messageKey'>): ReactElement {
+  const { tw } = useTheme();
+  const { pulled } = useSwipe();
   const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: touched.get()?.key === key ? pulled.get() * direction : 0 }],
+    transform: [{ translateX: leftwards ? Math.min(0, pulled.get()) : Math.max(0, pulled.get()) }],
   }));
   return (
-    <Animated.View
-      style={shifted}
-      onTouchStart={() => touched.set(key ? { key, direction } : null)}
-      onTouchEnd={() => pulled.get() === 0 && touched.set(null)}
+    <View aria-hidden style={tw`pointer-events-none absolute inset-0 bg-ground`}>
+      <Animated.View style={[style, shifted]}>{children}</Animated.View>
+    </View>
+  );
+}
+
+export function SwipeRow({ messageKey: key, ...row }: RowProps): ReactElement {
+  const { touched } = useSwipe();
+  const [lifted, setLifted] = useState(false);
+  const direction = row.leftwards ? -1 : 1;
+  return (
+    <View
+      testID="message"
+      style={row.style}
+      onTouchStart={() => (touched.current = key ? { key, direction, setLifted } : null)}
     >
-      {children}
-    </Animated.View>
+      {row.children}
+      {lifted && <LiftedCopy {...row} />}
+    </View>
   );
 }

@@ -1,10 +1,15 @@
-import type { MessageView, Thread as ThreadState } from '@bulkhead/client';
+import type { MessageView, ThreadView } from '@bulkhead/client';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useObservable } from '../../hooks/useObservable';
+import { RowList } from '../../services/lists/RowList';
+import type { RowListHandle } from '../../services/lists/types';
+import { TYPE } from '../../theme';
+import { t } from '../../translations';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { LoadingState } from '../States';
@@ -14,92 +19,79 @@ import { SwipeArea } from './SwipeToReply';
 
 /** Scrolled further back than this, the way down is offered. */
 const FAR_FROM_LATEST = 400;
-const SCROLL_REPORT_MS = 50;
+/** A row without its lines of text: padding and stamp. */
+const BARE_ROW_HEIGHT = 40;
+const LINE_CHARACTERS = { narrow: 38, wide: 100 };
 
 interface Entry {
-  view: MessageView;
+  message: MessageView;
   earlier: MessageView | undefined;
 }
 
-const keyOf = ({ view }: Entry): string => view.key;
+const keyOf = ({ message }: Entry): string => message.key;
 
-interface Props extends RowActions {
-  thread: ThreadState;
-  showsSenders: boolean;
-  onLoadEarlier: () => void;
+function guessRowHeight({ content }: MessageView, wide: boolean): number {
+  const characters = content.type === 'text' ? content.text.length : 0;
+  const lines = Math.ceil(characters / LINE_CHARACTERS[wide ? 'wide' : 'narrow']);
+  return BARE_ROW_HEIGHT + lines * TYPE.message.lineHeight;
 }
 
-export function Thread(props: Props): ReactElement {
-  const { thread, showsSenders, onLoadEarlier, onReply, onOptions } = props;
+function Beginning(): ReactElement {
   const { tw } = useTheme();
-  const { t } = useTranslation();
-  const list = useRef<FlatList<Entry>>(null);
+  return (
+    <View style={tw`max-w-80 items-center gap-1.5 self-center px-4 pt-6`}>
+      <Icon glyph={Lock} size={16} color="muted" />
+      <Text variant="hint" color="muted" style={tw`text-center`}>
+        {t('conversation.intro')}
+      </Text>
+    </View>
+  );
+}
+
+interface Props extends RowActions {
+  thread: ThreadView;
+  showsSenders: boolean;
+}
+
+function Messages({ thread, showsSenders, onOptions }: Omit<Props, 'onReply'>): ReactElement {
+  const { tw } = useTheme();
+  const wide = useIsWide();
+  const list = useRef<RowListHandle>(null);
   const offset = useRef(0);
   const [farBack, setFarBack] = useState(false);
-  const { messages, hasEarlier, status } = thread;
+  const { messages, hasEarlier, status } = useObservable(thread);
   const entries = useMemo(
-    () =>
-      messages.map((view, index): Entry => ({
-        view,
-        earlier: messages[index + 1],
-      })),
+    () => messages.map((message, index): Entry => ({ message, earlier: messages[index + 1] })),
     [messages],
   );
-  const renderItem = useCallback(
-    ({ item }: { item: Entry }) => (
-      <MessageRow
-        message={item.view}
-        earlier={item.earlier}
-        showsSenders={showsSenders}
-        onOptions={onOptions}
-      />
-    ),
+  const renderEntry = useCallback(
+    (entry: Entry) => <MessageRow {...entry} showsSenders={showsSenders} onOptions={onOptions} />,
     [showsSenders, onOptions],
   );
+  const loadEarlier = useCallback(() => thread.loadEarlier(), [thread]);
 
   const justWritten = messages[0]?.state === 'sending' ? messages[0].key : null;
   useEffect(() => {
-    if (justWritten && offset.current > 0)
-      list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (justWritten && offset.current > 0) list.current?.scrollToStart({ animated: false });
   }, [justWritten]);
 
-  const top =
-    hasEarlier || status === 'loading' ? (
-      <LoadingState />
-    ) : (
-      <View style={tw`max-w-80 items-center gap-1.5 self-center px-4 pt-6`}>
-        <Icon glyph={Lock} size={16} color="muted" />
-        <Text variant="hint" color="muted" style={tw`text-center`}>
-          {t('conversation.intro')}
-        </Text>
-      </View>
-    );
-
+  const top = hasEarlier ? <LoadingState /> : <Beginning />;
   return (
-    <SwipeArea onReply={onReply}>
-      <FlatList
+    <>
+      <RowList
         ref={list}
         inverted
-        strictMode
-        data={entries}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        ListFooterComponent={top}
-        initialNumToRender={10}
-        maxToRenderPerBatch={3}
-        windowSize={4}
-        onEndReached={hasEarlier ? onLoadEarlier : undefined}
-        onEndReachedThreshold={2}
-        onScroll={({ nativeEvent }) => {
-          offset.current = nativeEvent.contentOffset.y;
-          setFarBack(offset.current > FAR_FROM_LATEST);
+        items={entries}
+        keyOf={keyOf}
+        renderItem={renderEntry}
+        guessHeight={({ message }) => guessRowHeight(message, wide)}
+        footer={status === 'ready' ? top : undefined}
+        onEndReached={hasEarlier ? loadEarlier : undefined}
+        onScroll={(scrolled) => {
+          offset.current = scrolled;
+          setFarBack(scrolled > FAR_FROM_LATEST);
         }}
-        scrollEventThrottle={SCROLL_REPORT_MS}
-        automaticallyAdjustContentInsets={false}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        style={tw`flex-1`}
-        contentContainerStyle={tw`w-full max-w-thread self-center py-2`}
+        contentStyle={tw`w-full max-w-thread self-center py-2`}
       />
       {farBack && (
         <View style={tw`absolute bottom-3 right-3`}>
@@ -107,10 +99,19 @@ export function Thread(props: Props): ReactElement {
             kind="disc"
             icon={ChevronDown}
             label={t('conversation.toLatest')}
-            onPress={() => list.current?.scrollToOffset({ offset: 0 })}
+            onPress={() => list.current?.scrollToStart({ animated: true })}
           />
         </View>
       )}
-    </SwipeArea>
+    </>
   );
 }
+
+/** Only `Messages` watches the thread, so that a new message draws nothing around it again. */
+export const Thread = memo(function Thread({ onReply, ...props }: Props): ReactElement {
+  return (
+    <SwipeArea onReply={onReply}>
+      <Messages {...props} />
+    </SwipeArea>
+  );
+});

@@ -2,19 +2,18 @@ import type { ChatDetail } from '@bulkhead/client';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { t } from '../../translations';
 import { nameOf } from '../../utils/names';
 import { Banner } from '../Banner';
 
 /** What has changed about the keys of the people in a chat, and what to do about it. */
 export function TrustWarnings({ chat }: { chat: ChatDetail }): ReactElement | null {
   const { tw } = useTheme();
-  const { t } = useTranslation();
   const engine = useEngine();
   const navigation = useAppNavigation();
   const accept = useAction((userId: string) => engine.people.acknowledgeKeyChange(userId));

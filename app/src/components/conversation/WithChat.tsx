@@ -1,10 +1,10 @@
 import type { ChatDetail } from '@bulkhead/client';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useChat } from '../../hooks/useViews';
+import { t } from '../../translations';
 import { FullPage } from '../FullPage';
-import { EmptyState, LoadingState } from '../States';
+import { EmptyState } from '../States';
 
 interface Props {
   chatId: string;
@@ -12,7 +12,6 @@ interface Props {
 }
 
 export function WithChat({ chatId, children }: Props): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const chat = useChat(chatId);
   if (chat) return children(chat);
@@ -22,7 +21,7 @@ export function WithChat({ chatId, children }: Props): ReactElement {
   };
   return (
     <FullPage>
-      {chat === null ? <EmptyState title={t('chats.info.gone')} action={back} /> : <LoadingState />}
+      {chat === null && <EmptyState title={t('chats.info.gone')} action={back} />}
     </FullPage>
   );
 }

@@ -12,6 +12,7 @@ import { runningEngine, startEngine } from '../../services/platform/engine';
 import { reportFault } from '../../services/platform/faults';
 import { profileOpenElsewhere, takeOverProfile } from '../../services/platform/profileOwner';
 import { hideSplash } from '../../services/platform/splash';
+import { useFirstPreviews } from '../chatList/previews';
 import { EmptyState, LoadingState } from '../States';
 
 function Starting({ failed, onRetry }: { failed: boolean; onRetry: () => void }): ReactElement {
@@ -46,11 +47,14 @@ function Starting({ failed, onRetry }: { failed: boolean; onRetry: () => void })
  */
 export function DeviceGate({ children }: { children: ReactNode }): ReactElement {
   const { tw } = useTheme();
-  const engine = useObservable(runningEngine);
+  const running = useObservable(runningEngine);
+  const engine = useFirstPreviews(running) ? running : null;
   const lock = useLockState();
   const inView = useAppInView();
   const [failed, setFailed] = useState(false);
   const locked = lock.status === 'locked';
+  // The first unlock also starts the engine. Its button spins until then, with no screen between.
+  const opening = lock.status === 'unlocked' && !engine && !failed;
 
   useEffect(() => {
     if (engine || failed) return;
@@ -81,8 +85,10 @@ export function DeviceGate({ children }: { children: ReactNode }): ReactElement 
           <EngineContext value={engine}>{children}</EngineContext>
         </View>
       )}
-      {locked && <LockScreen engine={engine} biometrics={lock.biometrics} />}
-      {!engine && !locked && <Starting failed={failed} onRetry={() => setFailed(false)} />}
+      {(locked || opening) && <LockScreen engine={engine} biometrics={lock.biometrics} />}
+      {!engine && !locked && !opening && (
+        <Starting failed={failed} onRetry={() => setFailed(false)} />
+      )}
     </View>
   );
 }

@@ -1,13 +1,14 @@
 import type { Engine } from '@bulkhead/client';
+import Clock from 'lucide-react-native/icons/clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { object, string } from 'yup';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { LockedCallBanner } from '../../components/device/LockedCallBanner';
 import { PasscodeField } from '../../components/device/PasscodeField';
@@ -20,11 +21,17 @@ import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
 import { appLock } from '../../services/lock/appLock';
 import { explainRefusal } from '../../services/lock/refusals';
+import { startEngine } from '../../services/platform/engine';
 import { reportFault } from '../../services/platform/faults';
 import { inForeground } from '../../services/platform/foreground';
+import { KeyboardAvoidingView } from '../../services/platform/keyboard';
+import { useUnsentCount } from '../../services/platform/settings';
 
 // A closed or failed prompt needs no message: the passcode field is right there.
 const tryBiometrics = (): void => void appLock.unlockWithBiometrics().catch(() => undefined);
+
+/** A failure to start has a screen of its own. */
+const untilStarted = (): Promise<void> => startEngine().catch(() => undefined);
 
 function BiometricsButton(): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +51,13 @@ function BiometricsButton(): ReactElement {
       onPress={tryBiometrics}
     />
   );
+}
+
+/** Nothing leaves until the first unlock, which whoever wrote it would not expect. */
+function UnsentBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const count = useUnsentCount();
+  return count > 0 ? <Banner icon={Clock} text={t('device.lock.unsent', { count })} /> : null;
 }
 
 function ForgotButton(): ReactElement {
@@ -90,6 +104,7 @@ export function LockScreen({ engine, biometrics }: Props): ReactElement {
             contentContainerStyle={tw`w-full max-w-form grow justify-center gap-4 self-center p-6`}
           >
             <LockedCallBanner engine={engine} />
+            {!engine && <UnsentBanner />}
             <View style={tw`mb-2 items-center gap-2`}>
               <IconDisc glyph={LockKeyhole} size={88} />
               <Text role="heading" variant="headline" style={tw`mt-2`}>
@@ -101,7 +116,7 @@ export function LockScreen({ engine, biometrics }: Props): ReactElement {
               initialValues={{ passcode: '' }}
               validationSchema={object({ passcode: string().required(t('common.required')) })}
               onSubmit={({ passcode }, { resetForm }) =>
-                appLock.unlock(passcode).catch((error: unknown) => {
+                appLock.unlock(passcode).then(untilStarted, (error: unknown) => {
                   resetForm();
                   explainRefusal(error);
                 })

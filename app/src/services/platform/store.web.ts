@@ -10,12 +10,19 @@ type Entries = IDBPObjectStore<Schema, ['entries'], 'entries'>;
 const withOwnBuffer = (value: Uint8Array): Uint8Array =>
   value.byteLength === value.buffer.byteLength ? value : new Uint8Array(value);
 
+const boundsOf = ({ from, to }: KeyRange): IDBKeyRange => IDBKeyRange.bound(from, to, false, true);
+
 /** `getAll` only reads upwards, so a page read downwards first finds its lowest key. */
 async function lowestKeyOfPage(entries: Entries, range: KeyRange, limit: number): Promise<string> {
-  const bounds = IDBKeyRange.bound(range.from, range.to, false, true);
-  const highest = await entries.openKeyCursor(bounds, 'prev');
-  const lowest = limit > 1 ? await highest?.advance(limit - 1) : highest;
+  const highest = await entries.openKeyCursor(boundsOf(range), 'prev');
+  const lowest = await highest?.advance(limit - 1);
   return lowest?.key ?? range.from;
+}
+
+/** In one request, because every row of the Chats list asks for its latest message. */
+async function lastEntry(entries: Entries, range: KeyRange): Promise<[string, Uint8Array][]> {
+  const last = await entries.openCursor(boundsOf(range), 'prev');
+  return last ? [[last.key, last.value]] : [];
 }
 
 export async function openStore(): Promise<OrderedStore> {
@@ -33,8 +40,9 @@ export async function openStore(): Promise<OrderedStore> {
       const { to, limit, reverse } = range;
       if (range.from >= to || limit === 0) return [];
       const { store } = database.transaction('entries');
+      if (reverse && limit === 1) return lastEntry(store, range);
       const from = reverse && limit ? await lowestKeyOfPage(store, range, limit) : range.from;
-      const bounds = IDBKeyRange.bound(from, to, false, true);
+      const bounds = boundsOf({ from, to });
       const [keys, values] = await Promise.all([
         store.getAllKeys(bounds, limit),
         store.getAll(bounds, limit),

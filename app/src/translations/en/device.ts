@@ -15,6 +15,8 @@ export const device = {
     require: 'Require a passcode',
     change: 'Change passcode',
     biometrics: 'Unlock with fingerprint or face',
+    unsent_one: '1 message has not been sent yet. Unlock to send it.',
+    unsent_other: '{{count}} messages have not been sent yet. Unlock to send them.',
     lockNow: 'Lock now',
     timeout: 'Lock after leaving the app',
     timeouts: {

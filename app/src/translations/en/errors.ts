@@ -18,6 +18,8 @@ export const errors = {
   account_removed: 'Your account was removed, and its data was erased from this device.',
   device_revoked: 'This device was unlinked from your account, and its data was erased.',
   not_found: 'That could not be found.',
+  workspace_full:
+    'This workspace holds as many people, groups, memberships or separations as it can.',
   too_large: 'That is too large to send.',
   rate_limited: 'Too many tries. Wait a little, then try again.',
   internal: 'The server had a problem. Try again.',

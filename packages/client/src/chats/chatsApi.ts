@@ -7,6 +7,7 @@ import { chatDetail, chatList } from '../queries/chatViews.ts';
 import { findEntry, messageViewOf } from '../queries/messageViews.ts';
 import { Query, sharedByKey } from '../queries/query.ts';
 import { ThreadWindow } from '../queries/threadWindow.ts';
+import { Unsaved } from '../queries/unsaved.ts';
 import type { Mirror } from '../store/mirror.ts';
 import type { Directory } from '../trust/directory.ts';
 import type { MessageView } from '../views.ts';
@@ -14,7 +15,7 @@ import { chats, drafts, ensureChat, updateChat, type ChatRow } from './chatRow.t
 import * as composing from './composing.ts';
 import { Groups } from './groups.ts';
 
-const THREAD_PAGE_MESSAGES = 40;
+const THREAD_PAGE_MESSAGES = 20;
 
 export function createChatsApi(
   context: Context,
@@ -24,6 +25,7 @@ export function createChatsApi(
 ): ChatsApi {
   const { store, connection, lifetime, me } = context;
   const groups = new Groups(context, directory);
+  const unsaved = new Unsaved();
 
   return {
     list: chatList(context, chatRows),
@@ -31,7 +33,11 @@ export function createChatsApi(
       (chatId) => new Query(lifetime, chatDetail(context, directory, chatRows, chatId)),
     ),
     thread: sharedByKey((chatId) => {
-      const window = new ThreadWindow(context, queue, chatId, THREAD_PAGE_MESSAGES);
+      const window = new ThreadWindow(context, queue, chatId, {
+        size: THREAD_PAGE_MESSAGES,
+        spareRows: 1,
+        unsaved,
+      });
       const query = new Query(lifetime, window);
       return Object.assign(query, {
         loadEarlier(): void {
@@ -42,9 +48,9 @@ export function createChatsApi(
       });
     }),
     latest: sharedByKey((chatId) => {
-      const window = new ThreadWindow(context, queue, chatId, 1);
-      return new Query<MessageView | null>(lifetime, {
-        initial: null,
+      const window = new ThreadWindow(context, queue, chatId, { size: 1, spareRows: 0 });
+      return new Query<MessageView | null | undefined>(lifetime, {
+        initial: undefined,
         watch: (invalidate) => window.watch(invalidate),
         compute: async () => (await window.compute()).messages[0] ?? null,
       });
@@ -83,8 +89,8 @@ export function createChatsApi(
       );
     },
 
-    send: (chatId, draft) => composing.send(context, chatId, draft),
-    broadcast: (groupIds, text) => composing.broadcast(context, groupIds, text),
+    send: (chatId, draft) => composing.send(context, unsaved, chatId, draft),
+    broadcast: (groupIds, text) => composing.broadcast(context, unsaved, groupIds, text),
     retry: (key) => composing.retry(context, key),
     discard: (key) => composing.discard(context, key),
     deleteForEveryone: (key) => composing.deleteForEveryone(context, key),

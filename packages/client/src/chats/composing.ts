@@ -15,45 +15,59 @@ import {
   enqueueDeletion,
   enqueueMessage,
   findMessageJob,
+  newMessageKey,
   type MessageJob,
 } from '../outbox/jobs.ts';
+import type { Unsaved } from '../queries/unsaved.ts';
 import type { Transaction } from '../store/transaction.ts';
 import { people } from '../trust/personRow.ts';
 import { chats, drafts, updateChat } from './chatRow.ts';
 
-function queueText(
+async function queueText(
   context: Context,
+  unsaved: Unsaved,
   chatId: string,
   draft: Draft,
   broadcast?: MessageJob['broadcast'],
 ): Promise<string> {
-  return context.store.transact(async (transaction) => {
-    if (!messageText.safeParse(draft.text).success) {
-      throw new Refusal('too_large', `A message has at most ${MAX_MESSAGE_CHARACTERS} characters.`);
-    }
-    if (!draft.text.trim() && !draft.attachment) {
-      throw new Refusal('invalid_request', 'The message is empty.');
-    }
-    const content = { ...draft, type: 'text' } as const;
-    const key = await enqueueMessage(context, transaction, { chatId, content, broadcast });
-    await updateChat(transaction, chatId, () => ({ activeAt: context.time.now() }));
-    if (!draft.attachment) transaction.delete(drafts, chatId);
-    return key;
-  });
+  if (!messageText.safeParse(draft.text).success) {
+    throw new Refusal('too_large', `A message has at most ${MAX_MESSAGE_CHARACTERS} characters.`);
+  }
+  if (!draft.text.trim() && !draft.attachment) {
+    throw new Refusal('invalid_request', 'The message is empty.');
+  }
+  const { store, time } = context;
+  const content = { ...draft, type: 'text' } as const;
+  const id = newMessageKey(context);
+  await unsaved.showDuring({ id, chatId, content, queuedAt: time.now() }, () =>
+    store.transact(async (transaction) => {
+      await enqueueMessage(context, transaction, { chatId, content, broadcast }, id);
+      await updateChat(transaction, chatId, () => ({ activeAt: time.now() }));
+      if (!draft.attachment) transaction.delete(drafts, chatId);
+    }),
+  );
+  return id;
 }
 
-export function send(context: Context, chatId: string, draft: Draft): Promise<string> {
+export function send(
+  context: Context,
+  unsaved: Unsaved,
+  chatId: string,
+  draft: Draft,
+): Promise<string> {
   if (addressOf(chatId).type === 'broadcast') return Promise.reject(new Refusal('forbidden'));
-  return queueText(context, chatId, draft);
+  return queueText(context, unsaved, chatId, draft);
 }
 
 export const broadcast = (
   context: Context,
+  unsaved: Unsaved,
   groupIds: readonly string[],
   text: string,
 ): Promise<string> =>
   queueText(
     context,
+    unsaved,
     broadcastChatIdOf(context.me.userId),
     { text },
     { groupIds: [...groupIds], done: 0, total: 0, audienceIds: [] },

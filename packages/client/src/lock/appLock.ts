@@ -193,9 +193,11 @@ export class AppLock {
     const attemptsLeft = MAX_UNLOCK_ATTEMPTS - record.failures;
     if (waits >= 0 && waitMs > 0) throw new PasscodeRefused(attemptsLeft, waitMs);
 
-    // Counted before it is tried, so that killing the app does not take an attempt back.
+    // Counted before the answer is given, so that killing the app does not take an attempt back.
+    const unwrapping = unwrapKey(primitives, record, passcode);
+    unwrapping.catch(() => undefined);
     await this.#update({ failures: record.failures + 1 });
-    const storeKey = await unwrapKey(primitives, record, passcode);
+    const storeKey = await unwrapping;
     if (storeKey) {
       await this.#update({ failures: 0 });
       return storeKey;
@@ -250,7 +252,9 @@ export class AppLock {
   #publish(): void {
     if (!this.#record) return this.#state.set({ status: 'off' });
     const { timeoutSeconds, biometrics } = this.#record;
-    this.#state.set({ status: this.#locked ? 'locked' : 'unlocked', timeoutSeconds, biometrics });
+    const status = this.#locked ? 'locked' : 'unlocked';
+    const state: LockState = { status, timeoutSeconds, biometrics };
+    if (JSON.stringify(state) !== JSON.stringify(this.#state.get())) this.#state.set(state);
   }
 
   #inTurn(work: () => Promise<void>): Promise<void> {

@@ -1,7 +1,12 @@
 /** What the keystore holds in place of the store's key while the app lock is on. */
 import { CryptoError, seal, unseal, utf8, type Primitives } from '@bulkhead/crypto';
+import { Refusal } from '@bulkhead/protocol/errors';
 import { pack, unpackTrusted } from '@bulkhead/protocol/framing';
-import type { LockTimeout } from '@bulkhead/protocol/limits/lock';
+import {
+  MAX_APP_PASSCODE_CHARACTERS,
+  MIN_APP_PASSCODE_CHARACTERS,
+  type LockTimeout,
+} from '@bulkhead/protocol/limits/lock';
 import type { Secrets } from '../platform.ts';
 
 const LOCK_SECRET = 'appLock';
@@ -32,6 +37,10 @@ export async function wrapKey(
   storeKey: Uint8Array,
   passcode: string,
 ): Promise<WrappedKey> {
+  const [least, most] = [MIN_APP_PASSCODE_CHARACTERS, MAX_APP_PASSCODE_CHARACTERS];
+  if (passcode.length < least || passcode.length > most) {
+    throw new Refusal('invalid_request', `A passcode has ${least} to ${most} characters.`);
+  }
   const salt = primitives.randomBytes(SALT_BYTES);
   const passcodeKey = await primitives.derivePasscodeKey(passcode, salt);
   return { salt, sealedKey: await seal(primitives, passcodeKey, storeKey, utf8(LOCK_SECRET)) };

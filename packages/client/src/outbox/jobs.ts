@@ -75,14 +75,18 @@ export const enqueueDeletion = (
 ): Promise<void> =>
   enqueue(transaction, { type: 'delete', chatId, ...referenceOf(key) }, `delete.${key}`);
 
+export const newMessageKey = ({ primitives, me }: Context): string =>
+  messageKeyOf({ senderId: me.userId, messageId: randomId(primitives) });
+
 /** Resolves with the message's key. */
 export async function enqueueMessage(
-  { primitives, time, me }: Context,
+  context: Context,
   transaction: Transaction,
   message: Pick<MessageJob, 'chatId' | 'content' | 'broadcast'>,
+  key = newMessageKey(context),
 ): Promise<string> {
+  const { time, me } = context;
   const { retention } = await ensureChat(transaction, message.chatId, me.userId);
-  const key = messageKeyOf({ senderId: me.userId, messageId: randomId(primitives) });
   const state = { queuedAt: time.now(), retention, dispatched: false, failure: null };
   await enqueue(transaction, { type: 'message', ...message, ...state }, key);
   return key;

@@ -1,6 +1,6 @@
 import { addressOf } from '@bulkhead/protocol/chatId';
 import { effectiveRetention } from '@bulkhead/protocol/retention';
-import { isManager, peerOf, rosters, type ChatRow } from '../chats/chatRow.ts';
+import { chats as chatTable, isManager, peerOf, rosters, type ChatRow } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
 import { Signal, type Observable } from '../observable.ts';
 import type { Mirror } from '../store/mirror.ts';
@@ -83,7 +83,7 @@ export function chatDetail(
       ];
     },
     async compute() {
-      const chat = chats.rows.get(chatId);
+      const chat = chats.rows.get(chatId) ?? (await store.get(chatTable, chatId));
       if (!chat) return null;
       const roster = await store.get(rosters, chatId);
       const members = await viewsOf(chat.memberIds);

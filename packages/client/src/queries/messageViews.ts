@@ -2,7 +2,7 @@
 import type { Context } from '../context.ts';
 import { findMessage } from '../history/history.ts';
 import type { MessageRow, StoredContent } from '../history/rows.ts';
-import { findMessageJob, type MessageJob, type Queued } from '../outbox/jobs.ts';
+import { findMessageJob, type MessageJob } from '../outbox/jobs.ts';
 import { people } from '../trust/personRow.ts';
 import type {
   MessageContent,
@@ -12,9 +12,12 @@ import type {
   PersonLabel,
   Quote,
 } from '../views.ts';
+import type { UnsavedMessage } from './unsaved.ts';
 
-/** A stored message, or a text that is still in the outbox. */
-export type Entry = MessageRow | Queued<MessageJob>;
+type Unsent = UnsavedMessage & Partial<Pick<MessageJob, 'failure' | 'broadcast'>>;
+
+/** A stored message, or a text that is in the outbox or on its way there. */
+export type Entry = MessageRow | Unsent;
 
 export const keyOfEntry = (entry: Entry): string => ('key' in entry ? entry.key : entry.id);
 
@@ -76,7 +79,7 @@ async function quoteOf(context: Context, entry: Entry): Promise<Quote | null> {
   return { key, original: { sender, text, attachmentName: attachment?.name ?? null } };
 }
 
-function rowOfJob({ me }: Context, job: Queued<MessageJob>): MessageRow {
+function rowOfJob({ me }: Context, job: Unsent): MessageRow {
   const content = job.content.type === 'text' ? job.content : { type: 'text' as const, text: '' };
   const { chatId, queuedAt: sentAt } = job;
   return { key: job.id, chatId, order: 0, senderId: me.userId, sentAt, expiresAt: null, content };

@@ -8,6 +8,7 @@ import { people } from '../trust/personRow.ts';
 import type { MessageView, Thread } from '../views.ts';
 import { keyOfEntry, messageViewOf, quotedKeyOf, type Entry } from './messageViews.ts';
 import type { QuerySource } from './query.ts';
+import type { Unsaved } from './unsaved.ts';
 
 const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
@@ -16,6 +17,13 @@ const sameItems = <T>(a: readonly T[], b: readonly T[]): boolean =>
 const looksTheSame = (a: MessageView, b: MessageView): boolean =>
   JSON.stringify(a) === JSON.stringify(b);
 
+interface WindowOptions {
+  size: number;
+  /** Reading one more than is shown tells whether there is anything earlier. */
+  spareRows: 0 | 1;
+  unsaved?: Unsaved;
+}
+
 export class ThreadWindow implements QuerySource<Thread> {
   readonly initial: Thread = { status: 'loading', messages: [], hasEarlier: false };
   /** How many stored messages to show. */
@@ -23,6 +31,8 @@ export class ThreadWindow implements QuerySource<Thread> {
   readonly #context: Context;
   readonly #queue: Mirror<Queued>;
   readonly #chatId: string;
+  readonly #spareRows: number;
+  readonly #unsaved: Unsaved | undefined;
   /** Every stored row from the oldest one here onwards, by place. */
   #rows = new Map<string, MessageRow>();
   #reachesStart = false;
@@ -32,11 +42,13 @@ export class ThreadWindow implements QuerySource<Thread> {
   #labelsStale = false;
   #thread = this.initial;
 
-  constructor(context: Context, queue: Mirror<Queued>, chatId: string, size: number) {
+  constructor(context: Context, queue: Mirror<Queued>, chatId: string, options: WindowOptions) {
     this.#context = context;
     this.#queue = queue;
     this.#chatId = chatId;
-    this.size = size;
+    this.#spareRows = options.spareRows;
+    this.#unsaved = options.unsaved;
+    this.size = options.size;
   }
 
   watch(invalidate: () => void): (() => void)[] {
@@ -59,7 +71,11 @@ export class ThreadWindow implements QuerySource<Thread> {
       this.#labelsStale = true;
       invalidate();
     };
+    const onUnsaved = (chatId: string): void => {
+      if (chatId === this.#chatId) invalidate();
+    };
     return [
+      ...(this.#unsaved ? [this.#unsaved.changes.subscribe(onUnsaved)] : []),
       store.onChange(messages, onMessages),
       this.#queue.changes.subscribe(onJobs),
       store.onChange(people, relabel),
@@ -69,14 +85,13 @@ export class ThreadWindow implements QuerySource<Thread> {
 
   async compute(): Promise<Thread> {
     const touched = new Set<string>();
-    // One more than is shown tells whether there is anything earlier.
-    for (this.#applyBacklog(touched); !this.#reachesStart && this.#rows.size <= this.size;) {
+    for (this.#applyBacklog(touched); !this.#reachesStart && this.#rows.size < this.#capacity;) {
       await this.#readEarlier();
       this.#applyBacklog(touched);
     }
     const newestFirst = [...this.#rows].sort(([a], [b]) => (a < b ? 1 : -1));
-    if (newestFirst.length > this.size + 1) {
-      this.#rows = new Map(newestFirst.slice(0, this.size + 1));
+    if (newestFirst.length > this.#capacity) {
+      this.#rows = new Map(newestFirst.slice(0, this.#capacity));
       this.#reachesStart = false;
     }
     const stored = newestFirst
@@ -84,7 +99,8 @@ export class ThreadWindow implements QuerySource<Thread> {
       .map(([, row]) => row)
       .filter(({ expiresAt }) => !this.#context.time.hides(expiresAt));
 
-    const views = await this.#viewsOf([...this.#queued(), ...stored], touched);
+    const unsaved = this.#unsaved?.in(this.#chatId).filter(({ id }) => !this.#queue.rows.has(id));
+    const views = await this.#viewsOf([...(unsaved ?? []), ...this.#queued(), ...stored], touched);
     const hasEarlier = newestFirst.length > this.size;
     const { status, messages: shown } = this.#thread;
     if (
@@ -97,6 +113,10 @@ export class ThreadWindow implements QuerySource<Thread> {
     return this.#thread;
   }
 
+  get #capacity(): number {
+    return this.size + this.#spareRows;
+  }
+
   #oldestPlace(): string | undefined {
     let oldest: string | undefined;
     for (const place of this.#rows.keys())
@@ -105,7 +125,7 @@ export class ThreadWindow implements QuerySource<Thread> {
   }
 
   async #readEarlier(): Promise<void> {
-    const limit = this.size + 1 - this.#rows.size;
+    const limit = this.#capacity - this.#rows.size;
     const range = { prefix: `${this.#chatId}/`, before: this.#oldestPlace(), limit, reverse: true };
     const page = await this.#context.store.range(messages, range);
     for (const [place, row] of page) this.#rows.set(place, row);

@@ -1,7 +1,9 @@
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import {
   FIRST_UNLOCK_WAIT_MS,
+  MAX_APP_PASSCODE_CHARACTERS,
   MAX_UNLOCK_ATTEMPTS,
+  MIN_APP_PASSCODE_CHARACTERS,
   UNLOCK_ATTEMPTS_WITHOUT_WAIT,
 } from '@bulkhead/protocol/limits/lock';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -89,6 +91,31 @@ test('a changed passcode replaces the old one, and turning the lock off takes it
   const relaunched = await device.launch();
   expect(statusOf(relaunched)).toBe('off');
   expect(await keyOf(relaunched)).toEqual(storeKey);
+});
+
+test('a passcode outside the allowed lengths is refused, and the old one stays', async () => {
+  const { device, lock } = await deviceWithLock();
+  const refused = { code: 'invalid_request' };
+  const shortest = 'a'.repeat(MIN_APP_PASSCODE_CHARACTERS);
+  const longest = 'b'.repeat(MAX_APP_PASSCODE_CHARACTERS);
+  await expect(lock.changePasscode(PASSCODE, shortest.slice(1))).rejects.toMatchObject(refused);
+  await expect(lock.changePasscode(PASSCODE, `${longest}b`)).rejects.toMatchObject(refused);
+  await lock.changePasscode(PASSCODE, shortest);
+  await lock.changePasscode(shortest, longest);
+
+  await lock.disable(longest);
+  await expect(lock.enable(shortest.slice(1))).rejects.toMatchObject(refused);
+  expect(statusOf(await device.launch())).toBe('off');
+});
+
+test('an attempt that cannot be counted gets no answer, right or wrong', async () => {
+  const { device } = await deviceWithLock();
+  const full = new Error('The keystore is full');
+  const lock = await device.launch({
+    secrets: { ...device.secrets, set: () => Promise.reject(full) },
+  });
+  expect([await guess(lock), await guess(lock, PASSCODE)]).toEqual([full, full]);
+  expect(statusOf(lock)).toBe('locked');
 });
 
 test('wrong passcodes bring a wait that neither a restart nor the clock shortens', async () => {

@@ -1,15 +1,15 @@
 /**
  * Primitives for browsers. WebCrypto has no streaming hash and no scrypt, and few browsers have
- * ML-KEM, so those three come from the noble libraries.
+ * ML-KEM, so those three come from noble and hash-wasm.
  */
-import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { ml_kem1024 as kem } from '@noble/post-quantum/ml-kem.js';
 import { fromBase64Url } from '@bulkhead/protocol/values';
-import { concatBytes, NO_BYTES, utf8 } from '../bytes.ts';
-import { KEY_BYTES, PASSCODE_SCRYPT, type Primitives } from '../primitives.ts';
+import { concatBytes, NO_BYTES } from '../bytes.ts';
+import { KEY_BYTES, type Primitives } from '../primitives.ts';
 import { importOnce, isWorthVerifying, unlessZero } from './guards.ts';
+import { derivePasscodeKey } from './wasmScrypt.ts';
 
 type Key = Awaited<ReturnType<typeof crypto.subtle.importKey>>;
 
@@ -50,13 +50,15 @@ async function publicHalf(key: Promise<Key>): Promise<Uint8Array> {
   return fromBase64Url(x);
 }
 
+const gcmKey = importOnce((key) => importRaw(key, 'AES-GCM', 'encrypt', 'decrypt'));
+
 const gcm =
   (direction: 'encrypt' | 'decrypt'): Primitives['aeadEncrypt'] =>
   async (key, nonce, data, associatedData) =>
     toBytes(
       crypto.subtle[direction](
         { name: 'AES-GCM', iv: unshared(nonce), additionalData: unshared(associatedData) },
-        await importRaw(key, 'AES-GCM', direction),
+        await gcmKey(key),
         unshared(data),
       ),
     );
@@ -85,8 +87,7 @@ export const webPrimitives: Primitives = {
         length * 8,
       ),
     ),
-  derivePasscodeKey: (passcode, salt) =>
-    scryptAsync(utf8(passcode.normalize('NFKC')), salt, { ...PASSCODE_SCRYPT, dkLen: KEY_BYTES }),
+  derivePasscodeKey,
 
   aeadEncrypt: gcm('encrypt'),
   aeadEncryptUnjoined: async (...input) => [await gcm('encrypt')(...input, NO_BYTES)],

@@ -1,0 +1,26 @@
+.row-list {
+  display: flex;
+  flex: 1 1 0;
+  flex-direction: column;
+  min-height: 0;
+  overflow: hidden auto;
+  contain: strict;
+  will-change: scroll-position;
+}
+
+/* The browser itself then scrolls from the bottom, with wheel and keys the right way round. */
+.row-list.inverted,
+.row-list.inverted > * {
+  flex-direction: column-reverse;
+}
+
+.row-list-row {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+}
+
+.row-list-gap {
+  flex: none;
+  overflow-anchor: none;
+}
