@@ -76,11 +76,13 @@ export class AccountKeeper {
       const { workspace, keyring } = this.record;
       if (!workspace) return;
       this.#halt();
-      if (keyring && keyring.device.id !== device.id) {
+      const { id: userId, email } = membership.me;
+      // Under another id, this device would take that person's devices for its member's own.
+      const isSame = keyring?.device.id === device.id && keyring.userId === userId;
+      if (keyring && !isSame) {
         await this.#save({ ...NO_KEYS, erasing: 'everything' });
         await this.#finishErasing();
       }
-      const { id: userId, email } = membership.me;
       this.session = { token, serverBaseUrl: workspace.serverBaseUrl };
       await saveSession(this.#core.platform.secrets, this.session);
       await this.#save({
@@ -129,7 +131,7 @@ export class AccountKeeper {
   /** Shown at once, because a new policy must bind before the next frame is handled. */
   updateMembership(membership: Membership): void {
     const state = this.state.get();
-    if (state.status !== 'active') return;
+    if (state.status !== 'active' || membership.me.id !== state.me.id) return;
     if (JSON.stringify(membership) === JSON.stringify(this.#membership?.get())) return;
     this.#membership?.set(membership);
     this.state.set({ ...state, ...membership });

@@ -95,6 +95,9 @@ async function accept(
   // An entry from before the pinned one changes nothing. A restored server sends such entries.
   if (previous && (next.index < previous.index || equalBytes(next.hash, previous.hash))) return;
   const chat = await ensureChat(transaction, chatId, me.userId);
+  // Only a group that I am creating has a title before it has a roster.
+  const isMine = next.author.kind === 'manager' && next.author.userId === me.userId;
+  if (!previous && chat.title && !isMine) return;
   const joining = !previous || (chat.left && next.index > previous.index);
 
   const chain = await signerChain(context, transaction, next, item, moment);
