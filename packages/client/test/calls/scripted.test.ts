@@ -6,7 +6,7 @@ import * as limits from '@bulkhead/protocol/limits/calls';
 import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { idOf, ScriptedDevice, VirtualTime } from './scriptedDevice.ts';
+import { idOf, ScriptedDevice, UNOPENABLE, VirtualTime } from './scriptedDevice.ts';
 import { GROUP_CHAT, RELAY } from './simulation.ts';
 
 const [ann, bob, cat, eve] = ['ann', 'bob', 'cat', 'eve'].map((name) => ({
@@ -277,6 +277,40 @@ describe('a dishonest server', () => {
     await time.advance();
     expect(phone.calls.current.get()).toBe(before);
     expect(phone.faults).toEqual([]);
+  });
+});
+
+describe('limits', () => {
+  const knock = (challenge) => ({ type: 'knock', challenge: idOf(challenge), stay: 1 });
+
+  test('silent links are kept for only so many ringing devices', async () => {
+    const { answer, announce, say, welcome, linkedIds } = await bobsPhone();
+    await answer();
+    await announce([seat(ann, 'joined'), seat(bob, 'joined'), seat(cat, 'invited')]);
+    await welcome(ann, { guestIds: [cat.userId] });
+    for (let count = 0; count <= limits.MAX_WAITING_LINKS; count++) {
+      await say({ ...cat, deviceId: idOf(`cat${count}`) }, knock('first'));
+    }
+    expect(linkedIds().filter((id) => id !== ann.deviceId)).toHaveLength(limits.MAX_WAITING_LINKS);
+  });
+
+  test('a device that keeps restarting is in the end ignored', async () => {
+    const { answer, say, signalsTo } = await bobsPhone();
+    await answer();
+    for (let count = 0; count < 50; count++) await say(ann, knock(`try${count}`));
+    const welcomes = signalsTo(ann).filter(({ type }) => type === 'welcome');
+    expect(welcomes).toHaveLength(1 + limits.MAX_LINK_RESTARTS_PER_STAY);
+  });
+
+  test('signals that do not open start only so many new sessions', async () => {
+    const { answer, phone, time, signalsTo } = await bobsPhone();
+    await answer();
+    for (let count = 0; count < 50; count++) {
+      phone.hear({ event: 'call.signal', callId: CALL, ...ann, ciphertext: UNOPENABLE });
+    }
+    await time.advance();
+    const repairs = signalsTo(ann).filter(({ type }) => type === 'repair');
+    expect(repairs).toHaveLength(limits.MAX_SESSION_REPAIRS_PER_CALL);
   });
 });
 

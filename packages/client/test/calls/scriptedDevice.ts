@@ -56,6 +56,9 @@ function memoryStore(): OrderedStore {
 
 export type Script = (request: Frame) => unknown;
 
+/** The one ciphertext that does not decrypt. */
+export const UNOPENABLE = Uint8Array.of(0);
+
 let idsMade = 0;
 
 export class ScriptedDevice {
@@ -90,7 +93,8 @@ export class ScriptedDevice {
       probeConnection: () => undefined,
       onFrame: this.#frames.subscribe,
       seal: async (_callId, _to, plaintext) => plaintext,
-      open: async (_callId, _from, plaintext) => ({ plaintext, senderKey: new Uint8Array(32) }),
+      open: async (_callId, _from, plaintext) =>
+        plaintext === UNOPENABLE ? null : { plaintext, senderKey: new Uint8Array(32) },
       rosterOf: async () => [],
       person: (id) => new Signal({ id, name: id.replaceAll('_', ''), sendsHeld: false }),
       chatMemberIds: (chatId) =>

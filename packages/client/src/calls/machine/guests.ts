@@ -127,12 +127,13 @@ function hearWelcome(
   if (session.invitation) {
     if (welcome.secret !== session.invitation.secret) return;
     // Without a seat they could not take part, and a participant could name people without end.
-    const guestIds = welcome.guestIds.filter((userId) => seatOf(call, userId));
+    const { guestIds } = session.invitation;
+    const newIds = welcome.guestIds.filter((id) => seatOf(call, id) && !guestIds.includes(id));
+    if (!addGuests(session, newIds)) return;
     bindIdentities(
       session,
-      welcome.identities.filter(({ userId }) => guestIds.includes(userId)),
+      welcome.identities.filter(({ userId }) => newIds.includes(userId)),
     );
-    if (!addGuests(session, guestIds)) return;
   } else {
     const seat = seatOf(call, from.userId);
     if (!seat) return;

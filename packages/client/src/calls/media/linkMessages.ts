@@ -11,7 +11,7 @@ const iceToken = z.string().regex(/^[A-Za-z0-9+/]{4,256}$/);
 export const relayCandidate = z
   .string()
   .max(280)
-  .regex(/^candidate:\S+ 1 udp \d+ [\da-f.:]+ \d+ typ relay( [ -~]*)?$/i);
+  .regex(/^candidate:[a-z\d+/]{1,32} 1 udp \d+ [\da-f.:]+ \d+ typ relay( [ -~]*)?$/i);
 
 export const endpoint = z.object({
   ufrag: iceToken,
