@@ -1,7 +1,10 @@
+import { ROSTER_LOG_ENTRIES } from '@bulkhead/protocol/limits/restore';
 import { expect, test } from 'vitest';
+import { logRoster, offerRosters } from '../src/restore/rosterLog.ts';
 import { when } from './support/device.ts';
 import { storeHolds } from './support/inspect.ts';
 import { firm } from './support/restorableFirm.ts';
+import { setUp } from './support/setUp.ts';
 
 const MINUTE = 60_000;
 
@@ -145,4 +148,24 @@ test('restoring the same backup a second time starts another recovery', async ()
     await alice.say(chatId, text);
     await bob.sees(chatId, text);
   }
+});
+
+test('a device keeps only the latest entries of a group to hand back', async () => {
+  const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });
+  const chatId = await alice.chats.createGroup('Deal', [bob.userId]);
+  const offered: Uint8Array[] = [];
+  const store = alice.store();
+  await store.transact((transaction) => {
+    for (let index = 0; index < ROSTER_LOG_ENTRIES + 5; index++) {
+      logRoster(
+        transaction,
+        { chatId, entry: Uint8Array.of(index), authorChain: [], at: 1 },
+        index,
+      );
+    }
+  });
+  const request = async (_: unknown, { entries }) =>
+    offered.push(...entries.map(({ entry }) => entry[0]));
+  await offerRosters({ store, connection: { request } }, { id: chatId }, 0);
+  expect([offered[0], offered.length]).toEqual([5, ROSTER_LOG_ENTRIES]);
 });

@@ -77,28 +77,36 @@ test('removals, suspensions, departures, devices and passkeys stay revoked', asy
   expect(await operator.rows('passkeys')).toEqual([]);
 });
 
-test('a stolen device that returns first loses what it linked, and a refusal is left to the operator', async () => {
-  const { bob, carol: stolen, world, workspace, ...operator } = await watchedFirm();
-  const { alice, carol } = workspace.people;
+test('a stolen device that returns first loses what it linked', async () => {
+  const { alice, carol: stolen, world, workspace, ...operator } = await watchedFirm();
   await operator.backUp();
   stolen.wire.setOnline(false);
   await operator.revoke(stolen);
-  await workspace.change(
-    { type: 'person.update', id: bob.userId, role: 'admin' },
-    { type: 'person.update', id: alice.id, status: 'removed' },
-  );
-  await operator.collectOn(bob);
-  await bob.stop();
-  await stolen.stop();
+  await operator.collectOn(alice);
+  await Promise.all([alice.stop(), stolen.stop()]);
 
   await operator.loseAndRestore();
   await operator.release('--confirm');
   await operator.comeBack(stolen);
   await world.link(stolen);
-  await operator.comeBack(bob);
+  await operator.comeBack(alice);
   await operator.allReturned();
-  expect(await operator.activeIdsOf(carol.id)).toEqual([]);
-  expect(await operator.rows('returnedNotes')).toContainEqual(
-    expect.objectContaining({ problem: 'last_admin' }),
+  expect(await operator.activeIdsOf(workspace.people.carol.id)).toEqual([]);
+});
+
+test('a later admin brings the notes too, and one that the rules refuse is left to the operator', async () => {
+  const { bob, workspace, ...operator } = await watchedFirm();
+  await operator.backUp();
+  await workspace.change(
+    { type: 'person.update', id: bob.userId, role: 'admin' },
+    { type: 'person.update', id: workspace.people.alice.id, status: 'removed' },
+  );
+  await operator.collectOn(bob);
+
+  await operator.loseAndRestore();
+  await operator.signInAgain(bob);
+  await operator.allReturned();
+  expect(await operator.release()).toContain(
+    '(last_admin), and left to you: remove alice@example.com',
   );
 });

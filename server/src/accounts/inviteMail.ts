@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { inviteLetter } from '../mail/letters.ts';
 import type { CoreServices } from '../services.ts';
 import { known } from '../walls/gate.ts';
+import { inSlices } from '../walls/slices.ts';
 import { readBrand } from '../workspaces/branding.ts';
 import type { Invite } from './invites.ts';
 
@@ -54,6 +55,8 @@ export async function deliverInvites(
   });
   const sent = await limit.map(linked.slice(0, MAX_INVITES_AWAITED), send);
   const sendsRest = mailer !== null && !isMailDown;
-  if (sendsRest) background.add(limit.map(linked.slice(MAX_INVITES_AWAITED), send));
+  if (sendsRest) {
+    background.add(inSlices(linked.slice(MAX_INVITES_AWAITED), (slice) => limit.map(slice, send)));
+  }
   return linked.map((invite, index) => ({ ...invite, emailed: sent[index] ?? sendsRest }));
 }

@@ -38,11 +38,13 @@ export async function issueInvites(
   userIds: readonly string[],
 ): Promise<Invite[]> {
   const expiresAt = now + INVITE_LIFETIME_MS;
-  const invites = [...new Set(userIds)].map((userId) => {
-    return { userId, code: Array.from({ length: GROUPS }, randomGroup).join('-'), expiresAt };
-  });
-  await inSlices(invites, (slice) =>
-    db
+  const invites: Invite[] = [];
+  await inSlices([...new Set(userIds)], (ids) => {
+    const slice = ids.map((userId) => {
+      return { userId, code: Array.from({ length: GROUPS }, randomGroup).join('-'), expiresAt };
+    });
+    invites.push(...slice);
+    return db
       .insertInto('invites')
       .values(
         slice.map(({ code, ...invite }) => ({ ...invite, workspaceId, hash: hashCode(code) })),
@@ -52,8 +54,8 @@ export async function issueInvites(
           .column('userId')
           .doUpdateSet((row) => ({ hash: row.ref('excluded.hash'), expiresAt })),
       )
-      .execute(),
-  );
+      .execute();
+  });
   return invites;
 }
 

@@ -22,6 +22,7 @@ const VOIDED: TableName[] = [
   'passcodes',
   'oneTimePrekeys',
   'allowances',
+  'parcels',
   'liveCalls',
   'liveCallSeats',
 ];

@@ -6,6 +6,7 @@ import { effectiveRetention, expiryOf, shorterRetention } from '@bulkhead/protoc
 import { createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
 import { isOneOf } from '../database/bulk.ts';
 import type { Caller } from '../http/access.ts';
+import { openParcels } from '../mailbox/parcels.ts';
 import { postEnvelopes } from '../mailbox/post.ts';
 import { storeAudienceOf } from '../messages/audiences.ts';
 import {
@@ -64,6 +65,7 @@ export async function adoptMessage(
     message.retentionSeconds === retentionSeconds;
   if (!fits) throw forbidden();
   const deliverable = new Map(envelopes.filter(([deviceId]) => route.owners.has(deviceId)));
+  await openParcels(write);
   const waiting = await write.db
     .selectFrom('mail')
     .select('deviceId')

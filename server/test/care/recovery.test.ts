@@ -1,4 +1,5 @@
 import { changeRoster, leaveChat } from '@bulkhead/protocol/frames';
+import { MAX_PEOPLE_PER_NOTE, MAX_RESTORED_CHAIN_BYTES } from '@bulkhead/protocol/limits/restore';
 import { restoreMessage, restoreRosters } from '@bulkhead/protocol/restore';
 import { createChain, generateDeviceKeys, type Roster, signRoster } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
@@ -6,6 +7,7 @@ import { expect, test } from 'vitest';
 import { chainOf } from '../../src/devices/queries.ts';
 import { recordFaults } from '../../src/messages/faults.ts';
 import { replayNotes, sealedNotes } from '../../src/restore/replay.ts';
+import { newId } from '../../src/secrets.ts';
 import {
   between,
   type Client,
@@ -136,4 +138,23 @@ test("a note counts once, only if the backup lacks it, and only under this works
   expect(await outcomeOf(replayNotes(services, other.workspace.id, sealed))).toBe(
     'invalid_request',
   );
+});
+
+test('a departure of more people than one note holds takes two', async () => {
+  const { workspace } = await justReleased();
+  const groupId = workspace.groupIds.all;
+  const userIds = Array.from({ length: MAX_PEOPLE_PER_NOTE + 1 }, newId);
+  const people = userIds.map((id, index) => {
+    return {
+      type: 'person.add',
+      id,
+      email: `${index}@example.com`,
+      displayName: 'Staff',
+      role: 'member',
+    } as const;
+  });
+  await workspace.change(...people, { type: 'group.assign', groupId, userIds });
+  await workspace.change({ type: 'group.unassign', groupId, userIds });
+  const notes = await sealedNotes(server().services, workspace.id, 0);
+  expect(notes.map((note) => note.sealed.length < MAX_RESTORED_CHAIN_BYTES)).toEqual([true, true]);
 });
