@@ -79,6 +79,21 @@ describe('a further device', () => {
     await alice.sees(chatId, 'sent after');
   });
 
+  it("has its last words kept by the device that revokes it, whose clock lags the server's", async () => {
+    const { world, server, alice, bob } = await team();
+    const tablet = await world.link(alice);
+    const { deviceId } = tablet;
+    const chatId = await tablet.directWith(bob);
+    alice.wire.setOnline(false);
+    await server.advance(5000);
+    await tablet.say(chatId, 'last words');
+    await alice.engine.devices.remove(
+      (await alice.engine.devices.list()).find(({ id }) => id === deviceId)!,
+    );
+    alice.wire.setOnline(true);
+    await alice.sees(chatId, 'last words');
+  });
+
   it('cannot be a sixth', async () => {
     const { world, alice } = await team();
     for (let linked = 1; linked < 5; linked++) {

@@ -11,7 +11,7 @@ import type { Self } from '../context.ts';
 import { wasReplaced, type PersonRow, type Revocation } from './personRow.ts';
 
 const FORMER_IDENTITIES_KEPT = 3;
-/** How far ahead of our own estimate the server may date a revocation. */
+/** How far our estimate of the server's time may lag, and so how far ahead a revocation is dated. */
 const CLOCK_SLACK_MS = 60_000;
 
 function withRevocations(known: Revocation[], offered: readonly Revocation[]): Revocation[] {
@@ -47,10 +47,11 @@ export async function pinned(
   offer: PersonKeys,
   { now, pinnedAtCheck }: { now: number; pinnedAtCheck: number },
 ): Promise<{ person: PersonRow; identityChanged: boolean }> {
+  const latest = now + CLOCK_SLACK_MS;
   const claimed = offer.revoked.map((each) => ({
     ...each,
     pinnedAtCheck,
-    at: Math.min(each.at, now + CLOCK_SLACK_MS),
+    at: Math.min(each.at, latest),
   }));
   const judged = withRevocations(known.revoked, claimed);
   const verified = await acceptableChain(primitives, me, known.chain, offer, judged);
@@ -78,7 +79,7 @@ export async function pinned(
     reported,
     ended.map(({ id, revokedAt }) => ({
       deviceId: id,
-      at: now,
+      at: latest,
       pinnedAtCheck,
       chainLength: revokedAt === null ? (replaced?.hashes.length ?? 0) : revokedAt + 1,
     })),
