@@ -3,6 +3,7 @@ import { BROADCAST_PAGE_PEOPLE } from '@bulkhead/protocol/limits/messages';
 import { seedDevice, seedWorkspace } from '@bulkhead/server/testing/seed';
 import { startTestServer } from '@bulkhead/server/testing/server';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { jobs } from '../src/outbox/jobs.ts';
 import { when } from './support/device.ts';
 import { setUp } from './support/setUp.ts';
 import { World } from './support/world.ts';
@@ -28,6 +29,26 @@ describe('a broadcast', () => {
       'forbidden',
     );
     expect(dan.chats.list.get()).toEqual([]);
+  });
+
+  it('tells its sender, once, who captured the screen', async () => {
+    const { workspace, alice, bob, carol } = await setUp({
+      admins: ['alice'],
+      announcementGroups: { Staff: ['alice', 'bob', 'carol'] },
+    });
+    const channel = broadcastChatIdOf(alice.userId);
+    await alice.chats.broadcast([workspace.groupIds.Staff], 'Results are embargoed');
+    const capturers = async () =>
+      (await alice.messages(channel)).flatMap(({ content }) =>
+        content.type === 'notice' && content.notice.type === 'captured' ? content.notice.by.id : [],
+      );
+    for (const reader of [bob, bob, carol]) {
+      await reader.sees(channel, 'Results are embargoed');
+      await reader.chats.reportCapture(channel);
+      await expect.poll(() => reader.store().range(jobs), { timeout: 30_000 }).toEqual([]);
+    }
+    await when(alice.chats.list, ([chat]) => chat!.unread >= 2);
+    await expect.poll(capturers, { timeout: 30_000 }).toEqual([bob.userId, carol.userId]);
   });
 
   it('fails for someone without the right', async () => {

@@ -59,6 +59,8 @@ export type MessagePayload = z.output<typeof messagePayload>;
 /** Only `empty` is accepted from other people. The rest keep my own devices in step. */
 export const controlPayload = z.discriminatedUnion('type', [
   z.object({ type: z.literal('empty') }),
+  /** From a channel's reader to its broadcaster. It names nothing, so it can carry no words back. */
+  z.object({ type: z.literal('capture') }),
   z.object({ type: z.literal('read'), chatId, order }),
   z.object({
     type: z.literal('trust'),

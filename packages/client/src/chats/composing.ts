@@ -143,10 +143,17 @@ export function markRead(context: Context, chatId: string): Promise<void> {
   });
 }
 
-/** A channel carries nothing back to its broadcaster, so a capture there is told to nobody. */
-export async function reportCapture(context: Context, chatId: string): Promise<void> {
-  if (addressOf(chatId).type === 'broadcast') return;
-  await context.store.transact((transaction) =>
-    enqueueMessage(context, transaction, { chatId, content: { type: 'capture' } }),
-  );
+export function reportCapture(context: Context, chatId: string): Promise<void> {
+  const address = addressOf(chatId);
+  return context.store.transact(async (transaction) => {
+    if (address.type !== 'broadcast') {
+      await enqueueMessage(context, transaction, { chatId, content: { type: 'capture' } });
+    } else if (address.broadcasterId !== context.me.userId) {
+      // A channel takes no message from its readers.
+      const userId = address.broadcasterId;
+      const deviceIds = (await transaction.get(people, userId))?.deviceIds ?? [];
+      const to = deviceIds.map((deviceId) => ({ userId, deviceId }));
+      await enqueue(transaction, { type: 'control', to, payload: { type: 'capture' } });
+    }
+  });
 }

@@ -1,6 +1,8 @@
 import { randomId } from '@bulkhead/crypto';
-import { chats, updateChat } from '../chats/chatRow.ts';
+import { broadcastChatIdOf } from '@bulkhead/protocol/chatId';
+import { DAY_MS } from '@bulkhead/protocol/limits/units';
 import type { DatedTitle } from '@bulkhead/protocol/payloads';
+import { chats, updateChat } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
 import type { Transaction } from '../store/transaction.ts';
 import type { NoticeOf } from '../views.ts';
@@ -55,6 +57,24 @@ export async function addLocalNotice(
 ): Promise<void> {
   const position = await localPosition(context, transaction, chatId);
   await addNotice(context, transaction, position, notice, options);
+}
+
+/** Once a day for each reader, so that nobody can fill my channel or signal through it. */
+export async function noteChannelCapture(
+  context: Context,
+  transaction: Transaction,
+  by: string,
+): Promise<void> {
+  const chatId = broadcastChatIdOf(context.me.userId);
+  if (!(await transaction.get(chats, chatId))) return;
+  const key = `s.${by}.${Math.floor(context.time.now() / DAY_MS)}`;
+  await addLocalNotice(
+    context,
+    transaction,
+    chatId,
+    { type: 'captured', by },
+    { key, unread: true },
+  );
 }
 
 /** Takes a manager's title unless a later one is known, and shows a rename as a notice. */

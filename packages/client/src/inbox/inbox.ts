@@ -5,6 +5,7 @@
 import type { ChainDevice } from '@bulkhead/crypto';
 import { acknowledge } from '@bulkhead/protocol/frames';
 import type { Frame } from '@bulkhead/protocol/framing';
+import { LAZY_ACK_MS, LAZY_RECEIPTS } from '@bulkhead/protocol/limits/traffic';
 import { mailItem, type MailItem } from '@bulkhead/protocol/mail';
 import type { Welcome } from '../connection/connection.ts';
 import type { Context } from '../context.ts';
@@ -21,9 +22,7 @@ import { peopleToLookUp } from './peopleToLookUp.ts';
 
 /** Large enough to share one fsync widely, small enough that a tap never waits long for its turn. */
 const BATCH_ITEMS = 250;
-/** Nobody waits for a receipt's acknowledgement, so a few ride along with the next one. */
-const LAZY_RECEIPTS = 20;
-const LAZY_ACK_MS = 1000;
+
 /** A connection that has stayed up this long has brought whatever was waiting. */
 const CHECK_INTERVAL_MS = 120_000;
 

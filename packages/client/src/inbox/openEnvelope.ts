@@ -16,7 +16,7 @@ import type { z } from 'zod';
 import { chats, isManager, peerOf, rosters } from '../chats/chatRow.ts';
 import type { Context } from '../context.ts';
 import { addMessage, findMessage, markReadUpTo, removeMessage } from '../history/history.ts';
-import { addNotice, adoptTitle } from '../history/notices.ts';
+import { addNotice, adoptTitle, noteChannelCapture } from '../history/notices.ts';
 import { deliverySoFar } from '../history/receipts.ts';
 import { messageKeyOf, type MessageRow, type StoredContent } from '../history/rows.ts';
 import { openFrom } from '../sessions/sessions.ts';
@@ -199,8 +199,9 @@ export async function openControl(
 
   if (opened.replyDue) batch.replyDue.push(device);
   const isRevoked = person.revoked.some(({ deviceId }) => deviceId === senderDeviceId);
-  const payload =
-    senderId === context.me.userId && !isRevoked ? parsed(controlPayload, opened.plaintext) : null;
+  const payload = isRevoked ? null : parsed(controlPayload, opened.plaintext);
+  if (payload?.type === 'capture') return noteChannelCapture(context, transaction, senderId);
+  if (senderId !== context.me.userId) return;
   if (payload?.type === 'trust') await applyTrust(transaction, payload);
   if (payload?.type === 'read') {
     await markReadUpTo(context, transaction, payload.chatId, payload.order);

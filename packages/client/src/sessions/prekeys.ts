@@ -10,12 +10,13 @@ import {
   LOW_ONE_TIME_PREKEYS,
   MAX_ONE_TIME_PREKEYS,
 } from '@bulkhead/protocol/limits/messages';
+import { DAY_MS } from '@bulkhead/protocol/limits/units';
 import { uploadPrekeys } from '@bulkhead/protocol/people';
 import type { Core } from '../context.ts';
 import { table } from '../store/table.ts';
 import type { Transaction } from '../store/transaction.ts';
 
-const FALLBACK_LIFETIME_MS = 7 * 86_400_000;
+const FALLBACK_LIFETIME_MS = 7 * DAY_MS;
 /** A prekey that was handed out and never used is kept until this many newer ones exist. */
 const UNUSED_SECRETS_KEPT = 1000;
 
