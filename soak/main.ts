@@ -38,5 +38,5 @@ try {
   console.error(error);
   process.exitCode = 1;
 } finally {
-  await simulation.close();
+  await simulation.world.close();
 }
