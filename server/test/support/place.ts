@@ -7,6 +7,8 @@ import pg from 'pg';
 import { type Environment, readConfig } from '../../src/config/config.ts';
 import type { DatabaseLocation } from '../../src/database/database.ts';
 
+const IN_MEMORY = '/dev/shm';
+
 export interface Place {
   dataDirectory: string;
   location: DatabaseLocation;
@@ -21,11 +23,15 @@ async function runOn(url: string, statement: string): Promise<void> {
   await client.query(statement).finally(() => client.end());
 }
 
-/** Pass null for SQLite whatever the environment says. */
+/**
+ * Pass null for SQLite whatever the environment says. In a place that is not durable, commits do
+ * not wait for the disk: for long tests in which nothing crashes.
+ */
 export async function createPlace(
   postgresUrl: string | null = process.env.TEST_DATABASE_URL || null,
+  { isDurable = true } = {},
 ): Promise<Place> {
-  const dataDirectory = await mkdtemp(join(tmpdir(), 'bulkhead-'));
+  const dataDirectory = await mkdtemp(join(isDurable ? tmpdir() : IN_MEMORY, 'bulkhead-'));
   const name = `bulkhead_${randomBytes(8).toString('hex')}`;
   const env: Environment = {
     BULKHEAD_DATA: dataDirectory,
@@ -38,6 +44,7 @@ export async function createPlace(
   };
   if (postgresUrl) {
     await runOn(postgresUrl, `create database ${name}`);
+    if (!isDurable) await runOn(postgresUrl, `alter database ${name} set synchronous_commit = off`);
     env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
     env.SERVER_SECRET = randomBytes(32).toString('hex');
   }

@@ -6,12 +6,56 @@ import { latestRoster } from '../../../src/chats/rosters.ts';
 import { newId } from '../../../src/secrets.ts';
 import { outcomeOf } from '../../support/api.ts';
 import * as oracle from './oracle.ts';
-import type { Phone, World } from './world.ts';
+import type { Letter, Phone, World } from './world.ts';
 
 const anAdmin = (world: World): Phone =>
   world.random.pick(
     world.activePhones().filter(({ userId }) => oracle.personIn(world.firm, userId)!.admin),
   );
+
+/** Two people with something between them that a change could cut. */
+interface Aim extends Letter {
+  userId: string;
+}
+
+/** The ends of a message that waits, or two members of a chat. */
+function someAim({ random, phones, chats }: World): Aim | undefined {
+  const waiting = phones.flatMap(({ userId, due }) =>
+    [...due.values()].map((letter) => ({ ...letter, userId })),
+  );
+  const seated = chats.map(({ members }) => {
+    const [senderId, userId = senderId] = random.some(members, 2).map((member) => member.userId);
+    return { senderId, userId };
+  });
+  return random.pick(
+    (random.chance(0.5) ? waiting : seated).filter((aim) => aim.senderId !== aim.userId),
+  );
+}
+
+/** One that may come between the two, which blind dice do only rarely. */
+function aimedChange({ firm, random }: World, aim: Aim): AdminChange | undefined {
+  const { senderId, groupIds } = aim;
+  const [one, other] = random.some([senderId, aim.userId], 2);
+  const groupsWith = (id: string) =>
+    firm.groups.filter(({ members }) => members.includes(id)).map((group) => group.id);
+  const [ours, theirs] = [groupsWith(one), groupsWith(other)];
+  const sharedId = random.pick(groupIds ?? ours.filter((id) => theirs.includes(id)));
+  const ownId = random.pick(ours.filter((id) => !theirs.includes(id)));
+  const theirId = random.pick(theirs.filter((id) => !ours.includes(id)));
+  const barredId = random.pick(
+    firm.separations
+      .flatMap(([a, b]) => [theirs.includes(a) && b, theirs.includes(b) && a])
+      .filter(Boolean),
+  );
+  const changes = [
+    sharedId && { type: 'group.unassign', groupId: sharedId, userIds: [one] },
+    ownId && theirId && { type: 'separation.add', groupIds: [ownId, theirId] },
+    barredId && { type: 'group.assign', groupId: barredId, userIds: [one] },
+    groupIds && { type: 'grant.remove', groupId: sharedId, userId: senderId },
+    groupIds && { type: 'member.role', userId: senderId, role: 'member' },
+  ];
+  return random.pick(changes.filter(Boolean) as AdminChange[]);
+}
 
 function randomChange({ firm, random }: World): AdminChange {
   const group = random.pick(firm.groups);
@@ -95,10 +139,14 @@ async function checkPreview(world: World, admin: Phone, changes: AdminChange[], 
 export async function changeSomething(
   world: World,
   alongside?: (next: oracle.Firm) => Promise<void>,
+  aim = world.random.chance(0.25) ? someAim(world) : undefined,
 ): Promise<void> {
   const { random, firm: before } = world;
   const caller = random.chance(0.95) ? anAdmin(world) : random.pick(world.activePhones());
-  const changes = Array.from({ length: random.pick([1, 1, 1, 2, 3]) }, () => randomChange(world));
+  const aimed = aim && aimedChange(world, aim);
+  const changes = aimed
+    ? [aimed]
+    : Array.from({ length: random.pick([1, 1, 1, 2, 3]) }, () => randomChange(world));
   const next = oracle.personIn(before, caller.userId)!.admin
     ? oracle.changed(before, changes)
     : null;

@@ -34,7 +34,11 @@ const colleagues = ({ firm }: World, me: Phone): string[] =>
 
 /** Mostly people in reach, since otherwise nearly every group would be refused for one reason. */
 function company(world: World, me: Phone): string[] {
-  const ids = world.random.some(colleagues(world, me), 1 + world.random.below(3));
+  const all = colleagues(world, me);
+  const pairs = all.flatMap((a) => all.map((b) => [a, b]));
+  const apart = world.random.pick(pairs.filter((pair) => !oracle.allCanSit(world.firm, pair)));
+  if (apart && world.random.chance(0.3)) return apart;
+  const ids = world.random.some(all, 1 + world.random.below(3));
   return ids.length > 0 && world.random.chance(0.85)
     ? ids
     : [...new Set([...ids, someoneElse(world, me)])];
@@ -159,7 +163,10 @@ export async function sendToChat(world: World): Promise<void> {
 
 export async function broadcast(world: World): Promise<void> {
   const { firm, random } = world;
-  const me = aPhone(world);
+  const hasRight = ({ userId }: Phone) =>
+    firm.groups.some(({ id }) => oracle.holdsRight(firm, userId, id));
+  const me =
+    (random.chance(0.6) && random.pick(world.activePhones().filter(hasRight))) || aPhone(world);
   const everyGroup = firm.groups.map(({ id }) => id);
   const mine = everyGroup.filter((id) => oracle.holdsRight(firm, me.userId, id));
   const { groups } = await me.call(listBroadcastTargets);
@@ -189,6 +196,13 @@ export async function broadcast(world: World): Promise<void> {
   const recipients = world.phonesOf(userIds).filter((phone) => phone !== me);
   await socket.request(sendBroadcastPage, { header, userIds, envelopes: envelopesFor(recipients) });
   world.post(recipients, header.messageId, { senderId: me.userId, groupIds });
+
+  const away = random.pick(
+    recipients.filter(({ socket, userId }) => !socket && userId !== me.userId),
+  );
+  if (!away || random.chance(0.5)) return;
+  await world.deliver();
+  await changeSomething(world, undefined, { senderId: me.userId, userId: away.userId, groupIds });
 }
 
 /** Rings some people, moves a wall during the call, and hangs up. */

@@ -64,12 +64,20 @@ export class World {
       ...randomGroups('team', 2 + random.below(4), 0.3),
     };
     const announcementGroups = randomGroups('news', 1, 0.8);
+    const apart = Object.keys(groups).flatMap((a, index, all) =>
+      all
+        .slice(0, index)
+        .filter((b) => !groups[a].some((name) => groups[b].includes(name)))
+        .map((b) => [a, b] as const),
+    );
+    const separations = random.some(apart, random.below(3));
     const admins = random.some(names, 2);
     const seeded = await seedWorkspace(this.server, {
       people: names,
       admins,
       groups,
       announcementGroups,
+      separations,
     });
     const idOf = (name: string) => seeded.people[name].id;
     this.workspaceId = seeded.id;
@@ -83,8 +91,14 @@ export class World {
         id: seeded.groupIds[name],
         announcement: name in announcementGroups,
         members: members.map(idOf),
-        broadcasters: [],
+        broadcasters: members.filter(() => random.chance(0.2)).map(idOf),
       }),
+    );
+    this.firm.separations = separations.map((pair) => pair.map((name) => seeded.groupIds[name]));
+    await seeded.change(
+      ...this.firm.groups.flatMap(({ id: groupId, broadcasters }) =>
+        broadcasters.map((userId) => ({ type: 'grant.add', groupId, userId }) as const),
+      ),
     );
     for (const name of names) await this.signIn(idOf(name));
   }
