@@ -5,7 +5,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import type { AuditEntryRow, AuditSubjectRow } from './tables.ts';
 
-export interface Label {
+interface Label {
   name: string;
   email?: string;
 }

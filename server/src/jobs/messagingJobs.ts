@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@bulkhead/protocol/limits/units';
 import type { Database } from '../database/database.ts';
 import type { Write } from '../database/write.ts';
 import { dropSomeMail } from '../mailbox/dropping.ts';
@@ -7,11 +8,10 @@ import { RENEW_EVERY_MS } from '../presence/onlinePeople.ts';
 import type { Services } from '../services.ts';
 import type { TimedJob } from './scheduler.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 /** Nothing is delivered after its expiry, so this only bounds how long it stays on the disk. */
 const SWEEP_EVERY_MS = 5000;
 const MESSAGES_PER_WRITE = 1000;
+const ROWS_PER_STRETCH = 5000;
 /** Long past any retry of the upload that brought it. */
 const SPENT_PREKEY_MS = 7 * DAY_MS;
 
@@ -31,7 +31,7 @@ async function forgetSomeExpired(write: Write, now: number): Promise<boolean> {
 }
 
 /** In many short writes, so that messages keep moving. Envelopes go first: their senders must be told. */
-async function sweepExpired(database: Database, routing: Routing, now: number): Promise<void> {
+async function sweepThrough(database: Database, routing: Routing, now: number): Promise<boolean> {
   const { read } = database;
   const due = await read
     .selectFrom('mail')
@@ -46,7 +46,28 @@ async function sweepExpired(database: Database, routing: Routing, now: number): 
     while (await database.write(workspaceId, dropSome));
     while (await database.write(workspaceId, (write) => forgetSomeExpired(write, now)));
   }
-  if (due.length > 0) await database.checkpoint();
+  return due.length > 0;
+}
+
+/** The time by which a stretch's worth of rows have fallen due. */
+async function endOfStretch({ read }: Database, now: number): Promise<number> {
+  const mail = read.selectFrom('mail').select('dropAt as at').where('dropAt', '<=', now);
+  const messages = read.selectFrom('messages').select('sweepAt as at').where('sweepAt', '<=', now);
+  const ends = [
+    await mail.orderBy('at').limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst(),
+    await messages.orderBy('at').limit(1).offset(ROWS_PER_STRETCH).executeTakeFirst(),
+  ];
+  return Math.min(...ends.map((end) => end?.at ?? now));
+}
+
+/** A backlog goes oldest first, or each workspace would step over all that the others have due. */
+async function sweepExpired(database: Database, routing: Routing, now: number): Promise<void> {
+  let hasSwept = false;
+  for (let through = -1; through < now;) {
+    through = await endOfStretch(database, now);
+    if (await sweepThrough(database, routing, through)) hasSwept = true;
+  }
+  if (hasSwept) await database.checkpoint();
 }
 
 async function removeLeftovers(write: Write, routing: Routing): Promise<void> {

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { connect, messageIdsOf, openOffice, sendDirect } from '../messaging/office.ts';
 import { type ServerProcess, startServerProcess } from '../support/serverProcess.ts';
 
-export const HEAP_CAP_MB = 384;
-export const RESIDENT_CAP_MB = 768;
+const HEAP_CAP_MB = 384;
+const RESIDENT_CAP_MB = 768;
 
 /** With the rates that a server has by default. */
 export const startCappedServer = (isHosted = false): Promise<ServerProcess> =>

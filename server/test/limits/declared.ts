@@ -15,7 +15,7 @@ export const DECLARED = Object.assign({}, ...modules);
 const TUNING = [
   'DOWNLOAD_RECHECK_BYTES',
   'FILE_PIECE_BYTES',
-  'LAZY_ACK',
+  'LAZY_RECEIPTS',
   'LINK_QUICK_REGATHERS',
   'LOW_ONE_TIME_PREKEYS',
   'ONE_WAY_RUN_MESSAGES',

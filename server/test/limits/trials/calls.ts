@@ -17,7 +17,7 @@ async function callBob({ alice, bob }: Arena): Promise<string> {
   return callId;
 }
 
-export async function fillCallHistory(
+async function fillCallHistory(
   { server }: Arena,
   { workspaceId, userId }: SeededDevice,
   count: number,

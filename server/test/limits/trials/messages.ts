@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { groupChatIdOf } from '@bulkhead/protocol/chatId';
 import * as frames from '@bulkhead/protocol/frames';
+import { pack } from '@bulkhead/protocol/framing';
 import { restoreMessage, restoreRosters } from '@bulkhead/protocol/restore';
 import { newId } from '../../../src/secrets.ts';
 import {
@@ -21,7 +22,7 @@ import { outcome, rated, sized, times, type Trials } from '../trial.ts';
 
 const { MAX_CIPHERTEXT_BYTES } = DECLARED;
 
-export const sendOfSize = (from: Client, to: SeededDevice, size: number) =>
+const sendOfSize = (from: Client, to: SeededDevice, size: number) =>
   from.socket.request(frames.sendMessage, {
     header: headerFor(between(from, to)),
     envelopes: envelopesFor([to], size),
@@ -115,6 +116,27 @@ export const messageTrials: Trials = {
         await bob.socket.until(() => bob.socket.mail.length > seen);
       }
       await sendDirect(alice, bob);
+    },
+  },
+  /** Sends that run together are answered together. */
+  MAX_RUNNING_BYTES: {
+    async run({ alice, bob }, limit) {
+      const volley = times(40, (ref) => ({
+        event: frames.sendMessage.event,
+        ref,
+        header: headerFor(between(alice, bob)),
+        envelopes: envelopesFor([bob], limit / 4),
+        attachmentIds: [],
+      }));
+      let answers = 0;
+      alice.socket.socket.on('message', () => answers++).send(pack(volley));
+      await alice.socket.until(() => alice.socket.frames.at(-1)?.ref === volley.length - 1);
+      assert(answers >= 4, `The volley was answered in ${answers} parts`);
+      await bob.socket.waitForMail('message.send', volley.length);
+      assert.deepEqual(
+        messageIdsOf(bob),
+        volley.map(({ header }) => header.messageId),
+      );
     },
   },
   BROADCAST_ALLOWANCE: rated((actor, _, { groupId }) =>
