@@ -198,7 +198,7 @@ test('acceptance 10: messages written offline show as sending, then go in order'
   await expect(shown(alice, 'No connection')).toHaveCount(0);
   await bob.goto(server.url);
   await openChat(bob, 'Alice');
-  await expect(bob.getByTestId('message')).toContainText(texts.toReversed());
+  await expect(bob.getByTestId('message')).toContainText(texts);
 });
 
 test('in a wide window: drafts survive, long text is held back, and a moved wall freezes the chat', async ({

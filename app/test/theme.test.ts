@@ -25,6 +25,10 @@ test('contrast agrees with the figures that WCAG gives', () => {
   expect(contrastOf('#ffffff', '#767676')).toBeCloseTo(4.54);
 });
 
+test('a navy brand stays blue as ink on a dark page', () => {
+  expect(colorsFor('dark', '#0B3D5C')['brand-ink']).toMatch(/^#[1-4].[89].[cd].$/);
+});
+
 test.each(['light', 'dark'] as const)(
   '%s text keeps 4.5:1 whatever colour the admin picks',
   (scheme) => {

@@ -24,7 +24,6 @@ export const chatRow = (page: Page, title: string): Locator =>
 export const composer = (page: Page): Locator =>
   page.getByRole('textbox', { name: 'Message', exact: true });
 
-/** Messages are in the page newest first. */
 export const message = (page: Page, text: string): Locator =>
   page.getByTestId('message').filter({ hasText: text });
 
@@ -83,7 +82,7 @@ export async function send(page: Page, text: string): Promise<void> {
 
 /** Long-presses the oldest message with that text, then picks from its sheet. */
 export async function actOnMessage(page: Page, text: string, action: string): Promise<void> {
-  await message(page, text).getByText(text).last().hover();
+  await message(page, text).first().getByText(text).last().hover();
   await page.mouse.down();
   await page.getByRole('dialog').waitFor();
   await page.mouse.up();

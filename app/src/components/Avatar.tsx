@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Image, Text, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { Icon, type Glyph } from './Icon';
@@ -16,20 +16,34 @@ interface Props {
 
 const initialOf = (name: string): string => ([...name.trim()][0] ?? '').toUpperCase();
 
+/** A square logo fills the disc. Any other shrinks, or the disc would cut off its corners. */
+function Logo({ uri, box }: { uri: string; box: string }): ReactElement {
+  const { tw } = useTheme();
+  const [oblong, setOblong] = useState(false);
+  useEffect(() => {
+    // A logo that does not load leaves the disc empty.
+    Image.getSize(
+      uri,
+      (width, height) => setOblong(width !== height),
+      () => undefined,
+    );
+  }, [uri]);
+  return (
+    <View aria-hidden style={tw`${box} items-center justify-center overflow-hidden bg-white`}>
+      <Image
+        testID="logo"
+        source={{ uri }}
+        resizeMode="contain"
+        style={tw`${oblong ? 'h-4/5 w-4/5' : 'h-full w-full'}`}
+      />
+    </View>
+  );
+}
+
 export function Avatar({ name, size = 44, icon, imageUrl, ringed }: Props): ReactElement {
   const { tw } = useTheme();
   const box = `h-[${size}px] w-[${size}px] rounded-full`;
-  if (imageUrl) {
-    return (
-      <Image
-        aria-hidden
-        testID="logo"
-        source={{ uri: imageUrl }}
-        resizeMode="contain"
-        style={tw`${box} bg-white`}
-      />
-    );
-  }
+  if (imageUrl) return <Logo uri={imageUrl} box={box} />;
   const fill = ringed ? 'border-2 border-on-brand bg-brand-inset' : 'bg-brand';
   return (
     <View aria-hidden testID="avatar" style={tw`${box} items-center justify-center ${fill}`}>

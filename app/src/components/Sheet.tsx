@@ -37,7 +37,7 @@ export function Sheet({ title, onClose, layout = 'rows', footer, children }: Pro
     >
       <View style={tw`mt-2 h-1 w-9 self-center rounded-full ${wide ? '' : 'bg-chip'}`} />
       <View style={tw`flex-row items-center pl-5 pr-2`}>
-        <Text role="heading" variant="title" numberOfLines={2} style={tw`flex-1`}>
+        <Text role="heading" variant="title" style={tw`flex-1 py-2`}>
           {title}
         </Text>
         <IconButton icon={X} kind="quiet" label={t('common.close')} onPress={onClose} />

@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { IconDisc, type Glyph } from '../components/Icon';
@@ -20,6 +20,8 @@ export interface Question {
   text: string;
   confirmLabel: string;
   icon?: Glyph;
+  /** Shown in place of the icon. */
+  imageUri?: string;
   danger?: boolean;
 }
 
@@ -28,7 +30,8 @@ type OpenQuestion = Question & { answer: (confirmed: boolean) => void };
 
 const PromptContext = createContext<Confirm>(() => Promise.resolve(false));
 
-function Prompt({ title, text, confirmLabel, icon, danger, answer }: OpenQuestion): ReactElement {
+function Prompt(question: OpenQuestion): ReactElement {
+  const { title, text, confirmLabel, icon, imageUri, danger, answer } = question;
   const { tw } = useTheme();
   const { t } = useTranslation();
   return (
@@ -39,7 +42,17 @@ function Prompt({ title, text, confirmLabel, icon, danger, answer }: OpenQuestio
       style={tw`max-w-90 rounded-[28px]`}
     >
       <ScrollView contentContainerStyle={tw`items-center gap-2 px-6 pb-3 pt-7`}>
-        <IconDisc glyph={icon ?? CircleAlert} size={76} tone={danger ? 'danger' : 'brand'} />
+        {imageUri ? (
+          <Image
+            aria-hidden
+            testID="prompt-picture"
+            source={{ uri: imageUri }}
+            resizeMode="contain"
+            style={tw`h-48 self-stretch`}
+          />
+        ) : (
+          <IconDisc glyph={icon ?? CircleAlert} size={76} tone={danger ? 'danger' : 'brand'} />
+        )}
         <Text role="heading" variant="headline" style={tw`mt-2 text-center font-extrabold`}>
           {title}
         </Text>

@@ -1,5 +1,5 @@
 /** Every colour in the app. LOOK.md says where each one goes. */
-import { BLACK, WHITE, mix, readableShade, textColorOn } from './contrast';
+import { BLACK, WHITE, brightened, mix, readableShade, textColorOn } from './contrast';
 
 export type Scheme = 'light' | 'dark';
 
@@ -60,6 +60,8 @@ const DARK: typeof LIGHT = {
 
 /** Leaves room for white text on the translucent white discs of the call screens. */
 const DEEP_CONTRAST = 8;
+/** A darker brand is raised to this on a dark page, or its links would look disabled. */
+const DARK_SCHEME_LEVEL = 204;
 
 type BrandRole = 'brand' | 'on-brand' | 'brand-ink' | 'brand-tint' | 'brand-deep' | 'brand-inset';
 export type ColorName = keyof typeof FIXED | keyof typeof LIGHT | BrandRole;
@@ -68,14 +70,15 @@ export type Colors = Record<ColorName, string>;
 export function colorsFor(scheme: Scheme, brand: string): Colors {
   const dark = scheme === 'dark';
   const neutrals = dark ? DARK : LIGHT;
-  const tint = mix(neutrals.page, brand, dark ? 0.18 : 0.1);
+  const lit = dark ? brightened(brand, DARK_SCHEME_LEVEL) : brand;
+  const tint = mix(neutrals.page, lit, dark ? 0.18 : 0.1);
   const onBrand = textColorOn(brand);
   return {
     ...FIXED,
     ...neutrals,
     brand,
     'on-brand': onBrand,
-    'brand-ink': readableShade(brand, dark ? WHITE : BLACK, [tint, neutrals.bubble]),
+    'brand-ink': readableShade(lit, dark ? WHITE : BLACK, [tint, neutrals.bubble]),
     'brand-tint': tint,
     'brand-deep': readableShade(brand, BLACK, [WHITE], DEEP_CONTRAST),
     // Shifted away from the text's colour, so a panel inside a brand surface only gains contrast.

@@ -22,13 +22,22 @@ export function contrastOf(first: string, second: string): number {
   return Math.max(ratio, 1 / ratio);
 }
 
+const colorOf = (channels: number[]): string =>
+  `#${channels.map((channel) => Math.round(channel).toString(16).padStart(2, '0')).join('')}`;
+
 /** `share` runs from 0, which is all `from`, to 1, which is all `to`. */
 export function mix(from: string, to: string, share: number): string {
   const target = channelsOf(to);
-  const channels = channelsOf(from).map((channel, index) =>
-    Math.round(channel + ((target[index] ?? 0) - channel) * share),
+  return colorOf(
+    channelsOf(from).map((channel, index) => channel + ((target[index] ?? 0) - channel) * share),
   );
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+/** The same hue with its strongest channel at `level` or above. Mixing in white would turn it grey. */
+export function brightened(color: string, level: number): string {
+  const channels = channelsOf(color);
+  const scale = Math.max(1, level / Math.max(1, ...channels));
+  return colorOf(channels.map((channel) => channel * scale));
 }
 
 /** White where it is readable. Every colour that fails with white passes with black. */

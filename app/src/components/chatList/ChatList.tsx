@@ -10,11 +10,15 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAppNavigation, useOpenChat } from '../../hooks/useAppNavigation';
 import { useObservable } from '../../hooks/useObservable';
 import { useDevices } from '../../hooks/useViews';
+import { offerNotifications } from '../../services/push/preferences';
+import { notificationPermission } from '../../services/push/tray';
 import { t } from '../../translations';
 import { titleOf } from '../../utils/chatText';
 import { mayBroadcast } from '../../utils/rights';
 import { Avatar } from '../Avatar';
 import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { PermissionBanner } from '../device/PermissionBanner';
 import { IconButton } from '../IconButton';
 import { List } from '../PagedList';
 import { Screen } from '../Screen';
@@ -41,6 +45,36 @@ function WaitingDeviceBanner(): ReactElement | null {
       actions={[{ label: t('chats.review'), onPress: () => navigation.navigate('Devices') }]}
       style={tw`mx-5 mb-2`}
     />
+  );
+}
+
+function NotificationOffer(): ReactElement | null {
+  const { tw } = useTheme();
+  if (!useObservable(offerNotifications) || !notificationPermission.awaitsTap()) return null;
+  return <PermissionBanner style={tw`mx-5 mb-2`} onDismiss={() => offerNotifications.set(false)} />;
+}
+
+function NoChats({ action }: { action: { label: string; onPress: () => void } }): ReactElement {
+  const { tw } = useTheme();
+  const navigation = useAppNavigation();
+  const isAdmin = useMembership().me.role === 'admin';
+  return (
+    <>
+      <EmptyState
+        icon={MessageCircle}
+        title={t('chats.empty')}
+        text={t('chats.emptyHint')}
+        action={action}
+      />
+      {isAdmin && (
+        <Button
+          kind="plain"
+          label={t('chats.setUp')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Admin' })}
+          style={tw`-mt-8 self-center`}
+        />
+      )}
+    </>
   );
 }
 
@@ -85,23 +119,13 @@ export function ChatList({ selectedId }: { selectedId?: string }): ReactElement 
     >
       <SearchField label={t('chats.search')} value={search} onChange={setSearch} />
       <WaitingDeviceBanner />
+      {chats.length > 0 && <NotificationOffer />}
       <List
         items={shown}
         keyOf={({ id }) => id}
         renderItem={renderChat}
         onScroll={readPreviewsAhead}
-        empty={
-          wanted ? (
-            <NoMatches />
-          ) : (
-            <EmptyState
-              icon={MessageCircle}
-              title={t('chats.empty')}
-              text={t('chats.emptyHint')}
-              action={newChat}
-            />
-          )
-        }
+        empty={wanted ? <NoMatches /> : <NoChats action={newChat} />}
       />
     </Screen>
   );

@@ -3,6 +3,7 @@
  * measure each row, draws every cell again for each new one, and inverts by flipping them all.
  */
 import {
+  createElement,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -99,16 +100,23 @@ export function RowList<Item>({ ref, ...props }: RowListProps<Item>): ReactEleme
       {content}
     </div>
   );
+  const gap = (from: number, to: number): ReactElement => (
+    <div className="row-list-gap" style={{ height: view.heightOf(props, from, to) }} />
+  );
+  const rows = items.slice(first, end).map((item) => row(keyOf(item), renderItem(item)));
+  const parts = [
+    row(HEADER, props.header),
+    gap(0, first),
+    props.inverted ? rows.reverse() : rows,
+    gap(end, items.length),
+    !filled && props.empty,
+    end === items.length && props.footer,
+  ];
+  // Top to bottom in the page too, which is how a screen reader and a selection go through it.
+  if (props.inverted) parts.reverse();
   return (
     <div ref={scroller} className={props.inverted ? 'row-list inverted' : 'row-list'}>
-      <View style={props.contentStyle}>
-        {row(HEADER, props.header)}
-        <div className="row-list-gap" style={{ height: view.heightOf(props, 0, first) }} />
-        {items.slice(first, end).map((item) => row(keyOf(item), renderItem(item)))}
-        <div className="row-list-gap" style={{ height: view.heightOf(props, end, items.length) }} />
-        {!filled && props.empty}
-        {end === items.length && props.footer}
-      </View>
+      {createElement(View, { style: props.contentStyle }, ...parts)}
     </div>
   );
 }

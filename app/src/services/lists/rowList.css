@@ -9,8 +9,7 @@
 }
 
 /* The browser itself then scrolls from the bottom, with wheel and keys the right way round. */
-.row-list.inverted,
-.row-list.inverted > * {
+.row-list.inverted {
   flex-direction: column-reverse;
 }
 

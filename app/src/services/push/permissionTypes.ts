@@ -1,4 +1,6 @@
 export interface NotificationPermission {
+  /** The system would ask, but only after a tap, so the app has to offer it. */
+  awaitsTap(): boolean;
   granted(): Promise<boolean>;
   /** For a button. Resolves to false when the member must find the browser's settings unaided. */
   request(): Promise<boolean>;

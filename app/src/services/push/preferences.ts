@@ -19,6 +19,7 @@ const onByDefault = (key: string): Preference => ({
 });
 
 export const showPreviews = onByDefault('notifications.previews');
+export const offerNotifications = onByDefault('notifications.offer');
 export const stayConnected = onByDefault('notifications.stayConnected');
 
 /** The member's side of whether a notification may hold a name or text. Policy is the other. */

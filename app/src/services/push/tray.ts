@@ -58,6 +58,7 @@ export const tray: Tray = {
 };
 
 export const notificationPermission: NotificationPermission = {
+  awaitsTap: () => false,
   granted: async () =>
     (await notifee.getNotificationSettings()).authorizationStatus >= AuthorizationStatus.AUTHORIZED,
   async request() {

@@ -40,8 +40,9 @@ export const tray: Tray = {
 export const onNotificationOpened = openedChats.listen;
 
 export const notificationPermission: NotificationPermission = {
+  awaitsTap: () => supported && Notification.permission === 'default',
   granted: async () => granted(),
   request: async () => supported && (await Notification.requestPermission()) === 'granted',
-  // Browsers ignore or punish a request that no tap caused, so it waits for the one in Settings.
+  // Browsers ignore or punish a request that no tap caused.
   askOnce: () => undefined,
 };

@@ -2,6 +2,7 @@ export const chats = {
   search: 'Search chats',
   empty: 'No conversations yet',
   emptyHint: 'Messages are end-to-end encrypted and stay inside your closed groups.',
+  setUp: 'Set up the workspace',
   choose: 'Choose a conversation',
   chooseHint: 'Only the people in a conversation can read it.',
   newChat: 'New chat',

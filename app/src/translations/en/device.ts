@@ -66,6 +66,8 @@ export const device = {
     newMessage: 'New message',
     inGroup: '{{senderName}}: {{content}}',
     off: 'Notifications are off for this app.',
+    offer: 'Get notified of messages and calls while you are in another window.',
+    notNow: 'Not now',
     turnOn: 'Turn on',
     blocked: 'This browser does not allow notifications. Check its settings for this site.',
     privacy: 'Privacy',

@@ -11,6 +11,8 @@ import { chats, type ChatRow } from './chatRow.ts';
 const RECENT_CHATS = 32;
 /** Fewer than this open at once in no time. */
 export const MANY_CHATS = 100;
+/** The first screen's own reads go first. */
+const FIRST_SCREEN_MS = 250;
 /** A list that missed the last changes is put right as soon as the other chats are open. */
 const REMEMBER_AFTER_MS = 2000;
 
@@ -45,7 +47,11 @@ export async function loadChats(
   const { store, lifetime } = context;
   const ids = await store.get(recentChats, 'ids');
   const mirror = await (ids ? Mirror.loadSome(store, chats, ids) : Mirror.load(store, chats));
-  const loading = ids ? mirror.loadRest(() => !lifetime.ended) : Promise.resolve();
+  const loading = ids
+    ? new Promise<void>((resolve) => lifetime.after(FIRST_SCREEN_MS, resolve)).then(() =>
+        mirror.loadRest(() => !lifetime.ended),
+      )
+    : Promise.resolve();
   const complete = loading.then(
     () => rememberRecent(context, mirror),
     (error: unknown) => lifetime.report(error),
