@@ -2,6 +2,7 @@
 import { equalBytes, randomId, type ChainDevice } from '@bulkhead/crypto';
 import { addressOf } from '@bulkhead/protocol/chatId';
 import { unpack } from '@bulkhead/protocol/framing';
+import { HOUR_MS } from '@bulkhead/protocol/limits/units';
 import type { Mail } from '@bulkhead/protocol/mail';
 import {
   associatedData,
@@ -41,7 +42,7 @@ export interface Batch extends MailMoment {
 
 type Envelope = Mail<'message.send'>;
 
-const TITLE_DATE_SLACK_MS = 3_600_000;
+const TITLE_DATE_SLACK_MS = HOUR_MS;
 
 const originOf = ({ me }: Context, { userId, id }: ChainDevice): Origin => ({
   workspaceId: me.workspaceId,

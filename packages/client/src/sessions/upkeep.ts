@@ -1,8 +1,9 @@
+import { HOUR_MS } from '@bulkhead/protocol/limits/units';
 import type { Context } from '../context.ts';
 import { replenishPrekeys } from './prekeys.ts';
 import { ageSkippedKeys } from './sessions.ts';
 
-const CHECK_INTERVAL_MS = 3_600_000;
+const CHECK_INTERVAL_MS = HOUR_MS;
 
 /** Returns the function to call with the server's count of one-time prekeys. */
 export function keepPrekeysStocked(context: Context): (onServer: number) => void {
