@@ -6,7 +6,7 @@ import { TestClock } from './clock.ts';
 import { Inbox } from './mail.ts';
 import type { ChildReport } from './serverProcess.ts';
 
-const report = (message: ChildReport): void => void process.send!(message);
+const report = (message: ChildReport): void => void (process.connected && process.send!(message));
 
 const [offsetMs, mailMode] = process.argv.slice(2);
 const config = readConfig(process.env);
