@@ -13,6 +13,9 @@ const decoder = new Decoder();
 
 export const pack = (value: unknown): Uint8Array => encoder.encode(value);
 
+/** A view of the encoder's own memory, which the next packing overwrites. */
+export const packBorrowed = (value: unknown): Uint8Array => encoder.encodeSharedRef(value);
+
 /** For bytes that this program wrote itself. Binary values are views into `bytes`. */
 export const unpackTrusted = (bytes: Uint8Array): unknown => decoder.decode(bytes);
 

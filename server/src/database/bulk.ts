@@ -10,6 +10,17 @@ import type { Source } from './write.ts';
 const SQLITE_ROWS_PER_INSERT = 64;
 const POSTGRES_ROWS_PER_INSERT = 4096;
 
+const NEEDS_ESCAPE = /["\\]/;
+
+/** The driver's own spelling of an array makes several times its size in garbage. */
+function postgresArray(values: readonly unknown[]): string {
+  const elements = values.map((value) => {
+    if (typeof value !== 'string') return value ?? 'NULL';
+    return `"${NEEDS_ESCAPE.test(value) ? value.replaceAll(/["\\]/g, '\\$&') : value}"`;
+  });
+  return `{${elements.join()}}`;
+}
+
 export function isOneOf(
   { engine }: Pick<Source, 'engine'>,
   column: string | RawBuilder<unknown>,
@@ -17,7 +28,7 @@ export function isOneOf(
 ): RawBuilder<SqlBool> {
   const subject = typeof column === 'string' ? sql.ref(column) : column;
   return engine === 'postgres'
-    ? sql`${subject} = any(${[...values]})`
+    ? sql`${subject} = any(${postgresArray([...values])})`
     : sql`${subject} in (select value from json_each(${JSON.stringify([...values])}))`;
 }
 
@@ -79,11 +90,15 @@ function postgresSelect<Row>(
     parameters: (rows) =>
       columns.flatMap((column): unknown[] => {
         const values = rows.map((row) => row[column]);
-        if (types[column] !== 'bytea') return [values];
+        if (types[column] !== 'bytea') return [postgresArray(values)];
         const lengths = (values as Uint8Array[]).map(({ length }) => length);
         let end = 1;
         const starts = lengths.map((length) => (end += length) - length);
-        return [Buffer.concat(values as Uint8Array[]), starts, lengths];
+        return [
+          Buffer.concat(values as Uint8Array[]),
+          postgresArray(starts),
+          postgresArray(lengths),
+        ];
       }),
   };
 }

@@ -1,10 +1,10 @@
 /** Puts mail into mailboxes. What a job posts is stored all together, as its last step. */
 import type { Envelope } from '@bulkhead/protocol/frames';
-import { pack } from '@bulkhead/protocol/framing';
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { Mail, MailItem } from '@bulkhead/protocol/mail';
 import { topic } from '../cluster/bus.ts';
 import type { Write } from '../database/write.ts';
+import { packFrame } from '../socket/packFrame.ts';
 import { insertParcels, sortIntoParcels, wrap } from './parcels.ts';
 import { insertMail, packFields, queuedAt, sealedRows } from './rows.ts';
 import type { MailKind, MailRow, ParcelRow, SealedItem } from './tables.ts';
@@ -82,7 +82,7 @@ export function post(write: Write, deviceIds: readonly string[], notice: Notice)
   if (deviceIds.length === 0) return;
   const { workspaceId } = write;
   const seq = nextPlace(write);
-  const frame = pack({ ...notice, seq, at: queuedAt(seq) });
+  const frame = packFrame({ ...notice, seq, at: queuedAt(seq) });
   const kind = kindOf(notice);
   const senderId = reporterOf(notice);
   const waits = kind === 'state' || notice.event === 'message.delete';

@@ -1,8 +1,8 @@
 /** Builds and stores the rows of `mail`. */
 import type { Envelope } from '@bulkhead/protocol/frames';
-import { pack } from '@bulkhead/protocol/framing';
 import { bulkInsert } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
+import { packFrame } from '../socket/packFrame.ts';
 import type { MailRow, SealedItem } from './tables.ts';
 
 const COLUMNS = {
@@ -42,7 +42,7 @@ const MESSAGEPACK_BIN16 = 0xc5;
 
 /** Packed once for all devices, with an empty ciphertext last, whose two bytes are cut off. */
 export const packFields = (item: object, seq: number): Uint8Array =>
-  pack({ ...item, seq, at: queuedAt(seq), ciphertext: NO_BYTES }).subarray(0, -2);
+  packFrame({ ...item, seq, at: queuedAt(seq), ciphertext: NO_BYTES }).subarray(0, -2);
 
 export function sealedRows(item: SealedItem, envelopes: readonly Envelope[]): MailRow[] {
   const { workspaceId, seq, kind, senderId, chatId, messageId, dropAt, fields } = item;

@@ -1,11 +1,12 @@
 /** The sending half of one WebSocket. Frames queued in one turn of the event loop leave together. */
-import { type Frame, framesHeader, pack } from '@bulkhead/protocol/framing';
+import { type Frame, framesHeader } from '@bulkhead/protocol/framing';
 import {
   MAX_FRAMES_PER_SOCKET_MESSAGE,
   MAX_SOCKET_MESSAGE_BYTES,
 } from '@bulkhead/protocol/limits/messages';
 import { MAX_UNREAD_BYTES } from '@bulkhead/protocol/limits/traffic';
 import type { WebSocket } from 'ws';
+import { packFrame } from './packFrame.ts';
 
 /** Leaves room for the array's own header. */
 const MESSAGE_ROOM = MAX_SOCKET_MESSAGE_BYTES - 8;
@@ -32,7 +33,7 @@ export class Link {
   }
 
   send(frame: Frame): void {
-    this.sendPacked(pack(frame));
+    this.sendPacked(packFrame(frame));
   }
 
   sendPacked(frame: Uint8Array): void {

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { pino } from 'pino';
 import { expect, onTestFinished, test } from 'vitest';
 import { topic } from '../../src/cluster/bus.ts';
+import { bulkInsert, isOneOf } from '../../src/database/bulk.ts';
 import { type Database, openDatabase, readCounters } from '../../src/database/database.ts';
 import { NewerSchemaError, SCHEMA_VERSION } from '../../src/database/migrations.ts';
 import type { Write } from '../../src/database/write.ts';
@@ -62,6 +63,24 @@ test('reads go on during a vacuum, and a write waits for it', async () => {
   expect(happened).toEqual([]);
   await Promise.all([vacuum, write]);
   expect(await stored(database)).toEqual(['before', 'during']);
+});
+
+test('bulk statements keep text as it is', async () => {
+  const { database } = await setUp();
+  const names = ['NULL', 'a "quote"', 'back\\slash\\', '{brace,comma}', 'line\nbreak', '', 'ünï'];
+  const insertRuns = bulkInsert('jobRuns', { name: 'text', startedAt: 'bigint' });
+  const found = await database.write('firm', async (write) => {
+    await insertRuns(
+      write,
+      [...names, 'other'].map((name) => ({ name, startedAt: 0 })),
+    );
+    return write.db
+      .selectFrom('jobRuns')
+      .select('name')
+      .where(isOneOf(write, 'name', names))
+      .execute();
+  });
+  expect(found.map(({ name }) => name).toSorted()).toEqual(names.toSorted());
 });
 
 test('a job that fails leaves no trace and harms no other job of its batch', async () => {
