@@ -48,14 +48,15 @@ export function sortIntoParcels(
     bytes = 0;
   }
   for (const envelope of envelopes) {
-    const [deviceId, { length }] = envelope;
+    const [deviceId, ciphertext] = envelope;
     if (!isListening(deviceId)) {
       loose.push(envelope);
       continue;
     }
-    if (bytes + length > MOST_BYTES) close();
+    const size = deviceId.length + ciphertext.length;
+    if (bytes + size > MOST_BYTES) close();
     filling.push(envelope);
-    bytes += length;
+    bytes += size;
   }
   close();
   return { parcels, loose };
@@ -86,7 +87,7 @@ export async function openParcels(write: Write): Promise<void> {
   );
 }
 
-export interface Taken {
+interface Taken {
   label: string | null;
   deviceIds: string[];
 }
@@ -115,10 +116,11 @@ export async function takeFromParcels(
     if (deviceIds.length === all.length) emptied.push(seq);
     else if (deviceIds.length > 0 || isOld(seq)) changed.push(seq);
   }
-  if (emptied.length > 0)
+  if (emptied.length > 0) {
     await removalOf(write)
       .where(isOneOf(write, 'seq', emptied))
       .execute();
+  }
   if (changed.length === 0) return taken;
 
   const removed = await removalOf(write)

@@ -60,7 +60,7 @@ export async function createMailboxTables({ schema, bytes }: SchemaTools): Promi
     .addColumn('ciphertexts', bytes, required)
     .addPrimaryKeyConstraint('parcelsKey', ['workspaceId', 'seq'])
     .execute();
-  // Every delivery pays for each index twice, so there are only two.
+  // Every row pays for each index twice, so there are only two.
   await createItemTable('mail')
     .addColumn('deviceId', 'text', required)
     .addColumn('frame', bytes, required)

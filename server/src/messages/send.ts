@@ -30,12 +30,15 @@ export interface SendContext {
   routing: Routing;
   quota: MailboxQuota;
   hooks: MessageHooks;
+}
+
+interface LiveContext extends SendContext {
   isListening(deviceId: string): boolean;
 }
 
 /** The outcome of each send, in their order. */
 export async function acceptSends(
-  context: SendContext,
+  context: LiveContext,
   sends: readonly Send[],
 ): Promise<(Stamp | Refusal)[]> {
   if (sends.length === 0) return [];
@@ -74,7 +77,7 @@ function requireRetry({ senderDeviceId }: MessageRow, { caller }: Send): void {
   }
 }
 
-async function accept(context: SendContext, send: Send, key: string): Promise<MessageRow> {
+async function accept(context: LiveContext, send: Send, key: string): Promise<MessageRow> {
   const { write, organisation, routing } = context;
   const { caller, header, envelopes, attachmentIds } = send;
   const { userId: senderId, deviceId: senderDeviceId } = caller;
