@@ -57,8 +57,8 @@ export interface AccountApi {
 
 export interface DeviceView extends LinkedDevice {
   thisDevice: boolean;
-  /** For a waiting device: the 30 digits and the QR text that its own screen shows. */
-  link: { code: string; qr: string } | null;
+  /** For a waiting device: the 30 digits that its own screen shows. */
+  linkCode: string | null;
 }
 
 export interface DevicesApi {

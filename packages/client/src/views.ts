@@ -26,7 +26,6 @@ export type AccountState =
       status: 'awaiting_approval';
       workspace: Workspace;
       linkCode: string;
-      linkQr: string;
       confirmed: boolean;
     }
   /** `adminOnly`: policy keeps this browser to the Admin tab, and it has no chats or calls. */
@@ -53,7 +52,6 @@ export interface PersonView extends PersonLabel {
 export interface SafetyNumber {
   /** 60 digits, the same on both sides. */
   digits: string;
-  qr: string;
   /** Pass it back to `setVerified`, so that the mark lands on the key that was compared. */
   identityKey: Uint8Array;
 }

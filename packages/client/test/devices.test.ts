@@ -24,8 +24,8 @@ describe('a further device', () => {
 
     const tablet = await world.knock(alice);
     const waiting = (await alice.engine.devices.list()).find(({ link }) => link)!;
-    expect(waiting.link!.code).toMatch(/^\d{30}$/);
-    expect(tablet.engine.account.state.get()).toMatchObject({ linkCode: waiting.link!.code });
+    expect(waiting.linkCode).toMatch(/^\d{30}$/);
+    expect(tablet.engine.account.state.get()).toMatchObject({ linkCode: waiting.linkCode });
     await alice.engine.devices.approve(waiting);
     await when(tablet.engine.account.state, ({ status }) => status === 'active');
 

@@ -1,8 +1,7 @@
-import { fromBase64Url } from '@bulkhead/protocol/values';
 import { Fingerprint, PublicKey } from '@signalapp/libsignal-client';
 import { expect, test } from 'vitest';
 import { linkCode, safetyNumber, utf8, type Identity } from '../src/index.ts';
-import { ADAPTERS, newPerson, primitives, toHex } from './support/fixtures.ts';
+import { ADAPTERS, newPerson, primitives } from './support/fixtures.ts';
 
 const [ann, ben] = [await newPerson(), await newPerson()];
 
@@ -11,9 +10,8 @@ const forLibsignal = ({ userId, identityKey }: Identity) =>
 
 test.each(ADAPTERS)("safety numbers on %s agree with libsignal's", async (_name, adapter) => {
   const expected = Fingerprint.new(5200, 2, ...forLibsignal(ann), ...forLibsignal(ben));
-  const { digits, qrText } = await safetyNumber(adapter, ann, ben);
+  const digits = await safetyNumber(adapter, ann, ben);
   expect(digits).toBe(expected.displayableFingerprint().toString());
-  expect(toHex(fromBase64Url(qrText))).toBe(toHex(expected.scannableFingerprint().toBuffer()));
 });
 
 test('both sides see one number, and a swapped key changes it', async () => {
@@ -21,13 +19,9 @@ test('both sides see one number, and a swapped key changes it', async () => {
     await safetyNumber(primitives, ann, ben),
     await safetyNumber(primitives, ben, ann),
   ];
-  expect(benSees).toEqual({
-    digits: annSees.digits,
-    qrText: annSees.peerQrText,
-    peerQrText: annSees.qrText,
-  });
+  expect(benSees).toBe(annSees);
   const deceived = await safetyNumber(primitives, ann, await newPerson(ben.userId));
-  expect(deceived.digits).not.toBe(benSees.digits);
+  expect(deceived).not.toBe(benSees);
 });
 
 test('the link code has 30 digits and covers the identity key and both device keys', async () => {
@@ -38,7 +32,6 @@ test('the link code has 30 digits and covers the identity key and both device ke
     linkCode(primitives, ann.identityKey, { ...ann.device, signingKey }),
     linkCode(primitives, ann.identityKey, { ...ann.device, agreementKey }),
   ]);
-  expect(codes[0].digits).toMatch(/^\d{30}$/);
-  expect(new Set(codes.map(({ digits }) => digits)).size).toBe(4);
-  expect(new Set(codes.map(({ qrText }) => qrText)).size).toBe(4);
+  expect(codes[0]).toMatch(/^\d{30}$/);
+  expect(new Set(codes).size).toBe(4);
 });

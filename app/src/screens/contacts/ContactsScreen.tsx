@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Caption } from '../../components/Section';
 import { EmptyState, NoMatches } from '../../components/States';
+import { useMembership } from '../../context/MembershipContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContactsByGroup } from '../../hooks/useContactsByGroup';
 import { useDebounced } from '../../hooks/useDebounced';
@@ -14,6 +15,11 @@ import { useDebounced } from '../../hooks/useDebounced';
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { me } = useMembership();
+  const setUp = {
+    label: t('contacts.setUp'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Admin' }),
+  };
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed.trim());
   return (
@@ -40,6 +46,7 @@ export function ContactsScreen(): ReactElement {
               icon={Users}
               title={t('contacts.empty')}
               text={t('common.picker.nobodyHint')}
+              action={me.role === 'admin' ? setUp : undefined}
             />
           )
         }

@@ -7,7 +7,7 @@ import { Tag } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Loaded } from '../../components/Loaded';
-import { KeyCode } from '../../components/profile/KeyCode';
+import { KeyCode, KeyPicture } from '../../components/profile/KeyCode';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useEngine } from '../../context/EngineContext';
@@ -52,7 +52,7 @@ export function SafetyNumberScreen({ route }: PersonScreenProps): ReactElement {
                 label={t(verified ? 'contacts.safety.verified' : 'contacts.safety.unverified')}
               />
             </View>
-            <KeyCode digits={safety.digits} qr={safety.qr} columns={4} />
+            <KeyCode digits={safety.digits} />
             <Text color="muted" style={tw`text-center`}>
               {t('contacts.safety.explanation', { name: nameOf(person) })}
             </Text>
@@ -62,6 +62,7 @@ export function SafetyNumberScreen({ route }: PersonScreenProps): ReactElement {
               busy={toggle.busy}
               onPress={() => toggle.run(safety)}
             />
+            <KeyPicture digits={safety.digits} />
           </View>
         )}
       </Loaded>

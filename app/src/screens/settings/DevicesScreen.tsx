@@ -1,17 +1,13 @@
 import type { DeviceView } from '@bulkhead/client';
 import { MAX_DEVICES_PER_PERSON } from '@bulkhead/protocol/limits/messages';
-import Monitor from 'lucide-react-native/icons/monitor';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { IconDisc, type Glyph } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { Loaded } from '../../components/Loaded';
-import { KeyCode } from '../../components/profile/KeyCode';
-import { Row } from '../../components/Row';
+import { DeviceRow } from '../../components/profile/DeviceRow';
+import { KeyCode, KeyPicture } from '../../components/profile/KeyCode';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
@@ -22,9 +18,6 @@ import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { useDevices } from '../../hooks/useViews';
 import { dayAndTime, whenPhrase } from '../../utils/time';
-
-const iconOf = ({ platform }: DeviceView): Glyph =>
-  platform === 'android' || platform === 'ios' ? Smartphone : Monitor;
 
 interface DeviceProps {
   device: DeviceView;
@@ -44,13 +37,9 @@ function WaitingDevice({ device, onChanged }: DeviceProps): ReactElement {
   const decline = useAction(() => engine.devices.remove(device).then(onChanged));
   return (
     <Section title={t('settings.devices.waiting')}>
-      <Row
-        label={device.name}
-        hint={dayAndTime(device.createdAt, engine.now())}
-        leading={<IconDisc glyph={iconOf(device)} tone="warning" />}
-      />
+      <DeviceRow device={device} hint={dayAndTime(device.createdAt, engine.now())} tone="warning" />
       <View style={tw`w-full max-w-form gap-3 self-center p-4`}>
-        {device.link && <KeyCode digits={device.link.code} qr={device.link.qr} columns={3} />}
+        {device.linkCode && <KeyCode digits={device.linkCode} />}
         <Text variant="detail" color="muted" style={tw`text-center`}>
           {t('settings.devices.compare')}
         </Text>
@@ -61,6 +50,7 @@ function WaitingDevice({ device, onChanged }: DeviceProps): ReactElement {
           busy={decline.busy}
           onPress={decline.run}
         />
+        {device.linkCode && <KeyPicture digits={device.linkCode} />}
       </View>
     </Section>
   );
@@ -89,18 +79,14 @@ function LinkedDevice({ device, last, onChanged }: DeviceProps & { last: boolean
   });
   const kind = device.status === 'console' ? `${t('settings.devices.adminOnly')} · ` : '';
   return (
-    <Row
-      label={name}
+    <DeviceRow
+      device={device}
       hint={device.thisDevice ? t('settings.devices.thisDevice') : kind + activity}
-      leading={<IconDisc glyph={iconOf(device)} />}
-      trailing={
-        <IconButton
-          kind="quiet"
-          icon={Unlink}
-          label={t('settings.devices.unlinkNamed', { name })}
-          onPress={unlink.run}
-        />
-      }
+      removal={{
+        label: t('settings.devices.unlink'),
+        fullLabel: t('settings.devices.unlinkNamed', { name }),
+        onPress: unlink.run,
+      }}
     />
   );
 }

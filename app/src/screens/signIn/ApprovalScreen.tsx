@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { KeyCode } from '../../components/profile/KeyCode';
+import { KeyCode, KeyPicture } from '../../components/profile/KeyCode';
 import { WelcomeFrame } from '../../components/signIn/WelcomeFrame';
 import { Text } from '../../components/Text';
 import { useEngine } from '../../context/EngineContext';
@@ -39,7 +39,7 @@ export function ApprovalScreen({ state }: Props): ReactElement {
         </>
       }
     >
-      <KeyCode digits={state.linkCode} qr={state.linkQr} columns={3} />
+      <KeyCode digits={state.linkCode} />
       {state.confirmed ? (
         <View style={tw`flex-row items-center justify-center gap-2`}>
           <ActivityIndicator aria-hidden color={colors.warning} />
@@ -50,6 +50,7 @@ export function ApprovalScreen({ state }: Props): ReactElement {
       ) : (
         <Button label={t('signIn.approval.confirm')} busy={confirm.busy} onPress={confirm.run} />
       )}
+      <KeyPicture digits={state.linkCode} />
     </WelcomeFrame>
   );
 }

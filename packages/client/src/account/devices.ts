@@ -33,7 +33,7 @@ export function createDevicesApi(
   onSelfRevoked: () => Promise<void>,
 ): DevicesApi {
   const { primitives, api, lifetime, me } = context;
-  const links = new Map<string, Promise<DeviceView['link']>>();
+  const linkCodes = new Map<string, Promise<string>>();
 
   async function myself(): Promise<PersonRow & { chain: ChainState }> {
     const [person] = await directory.load([me.userId]);
@@ -41,19 +41,17 @@ export function createDevicesApi(
     return { ...person, chain: person.chain };
   }
 
-  async function linkOf({ keys }: LinkedDevice): Promise<DeviceView['link']> {
-    const { digits, qrText } = await linkCode(primitives, (await myself()).chain.identityKey, keys);
-    return { code: digits, qr: qrText };
-  }
+  const linkCodeOf = async ({ keys }: LinkedDevice): Promise<string> =>
+    linkCode(primitives, (await myself()).chain.identityKey, keys);
 
   async function viewOf(device: LinkedDevice): Promise<DeviceView> {
-    const view = { ...device, thisDevice: device.id === me.deviceId, link: null };
+    const view = { ...device, thisDevice: device.id === me.deviceId, linkCode: null };
     if (device.status !== 'pending') return view;
     // By the keys' own id, so that other keys under the same listed id never get this code.
     const keysId = await deviceIdOf(primitives, device.keys);
-    const link = links.get(keysId) ?? linkOf(device);
-    links.set(keysId, link);
-    return { ...view, link: await link };
+    const code = linkCodes.get(keysId) ?? linkCodeOf(device);
+    linkCodes.set(keysId, code);
+    return { ...view, linkCode: await code };
   }
 
   async function extendChain(

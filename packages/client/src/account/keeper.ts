@@ -256,12 +256,11 @@ export class AccountKeeper {
     const { workspace, linkedTo, linkConfirmed: confirmed } = this.record;
     if (!workspace || !linkedTo) return this.#showSignedOut();
     if (this.state.get().status === 'awaiting_approval') return;
-    const { digits, qrText } = await linkCode(this.#core.primitives, linkedTo, me.device);
+    const digits = await linkCode(this.#core.primitives, linkedTo, me.device);
     this.state.set({
       status: 'awaiting_approval',
       workspace,
       linkCode: digits,
-      linkQr: qrText,
       confirmed,
     });
   }

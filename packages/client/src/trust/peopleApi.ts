@@ -45,8 +45,8 @@ export function createPeopleApi(
       });
       const [mine, theirs] = (await directory.load([me.userId, userId])).map(({ chain }) => chain);
       if (!mine || !theirs) throw new Refusal('forbidden');
-      const { digits, qrText } = await safetyNumber(primitives, mine, theirs);
-      return { digits, qr: qrText, identityKey: theirs.identityKey };
+      const digits = await safetyNumber(primitives, mine, theirs);
+      return { digits, identityKey: theirs.identityKey };
     },
     setVerified: mark,
     async acknowledgeKeyChange(userId) {
