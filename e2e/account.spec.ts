@@ -2,6 +2,7 @@ import { inviteLink } from '@bulkhead/protocol/accountValues';
 import type { Page } from '@playwright/test';
 import { issueInvites } from '../server/src/accounts/invites.ts';
 import { seedWorkspace } from '../server/test/support/seed.ts';
+import { agree, dialog, openAdmin } from './support/admin.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   button,
@@ -17,7 +18,7 @@ import {
   tab,
 } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
-import { signInFurtherDevice } from './support/signIn.ts';
+import { proveByPasscode, signInFurtherDevice } from './support/signIn.ts';
 
 const PAIR = {
   groups: { Litigation: ['alice', 'bob'] },
@@ -89,6 +90,17 @@ test('a verified contact who starts afresh raises the warning, and my sends wait
   const [alice, bob] = await Promise.all([join(people.alice), join(people.bob)]);
   const first = await openSafetyNumber(alice, 'Bob');
   expect(await openSafetyNumber(bob, 'Alice')).toBe(first);
+  const [mine, theirs] = await Promise.all(
+    [alice, bob].map(async (page) => {
+      await button(page, 'Show as QR code').click();
+      return page
+        .getByRole('img', { name: 'The same digits as a QR code' })
+        .locator('path')
+        .getAttribute('d');
+    }),
+  );
+  expect(mine).toMatch(/^M/);
+  expect(theirs).toBe(mine);
   await button(alice, 'Mark as verified').click();
   await expect(button(alice, 'Clear verification')).toBeVisible();
   await photograph(alice, 'safety-number');
@@ -150,4 +162,37 @@ test('Settings renames me, keeps my appearance, shows the policies and takes a d
   await alice.getByRole('radio', { name: 'Dark' }).click();
   await alice.reload();
   await expect(alice.getByRole('tablist')).toHaveCSS('background-color', 'rgb(10, 10, 10)');
+});
+
+test('acceptance 11: a suspended member is signed out, whether the app is open or is opened later', async ({
+  server,
+  join,
+}) => {
+  const plan = { admins: ['dana'], groups: { Tax: ['dana', 'ben'] }, policy: PAIR.policy } as const;
+  const { people } = await seedWorkspace(server, plan);
+  const [dana, ben] = await Promise.all([join(people.dana), join(people.ben)]);
+  const suspend = async () => {
+    await row(dana, 'Suspend').click();
+    await expect(dialog(dana)).toContainText('Loses Ben');
+    await agree(dana, 'Suspend');
+  };
+  const expectSignedOut = async () => {
+    await expect(shown(ben, 'Your account is suspended')).toBeVisible({ timeout: 60_000 });
+    await expect(tab(ben, 'Chats')).toBeHidden();
+  };
+  await expect(tab(ben, 'Admin')).toBeHidden();
+  await openAdmin(dana, 'Members', 'Ben');
+  await suspend();
+  await expectSignedOut();
+
+  await row(dana, 'Reinstate').click();
+  await agree(dana, 'Reinstate');
+  await button(ben, 'Continue').click();
+  await proveByPasscode(ben, server.mail, people.ben.email);
+  await expect(tab(ben, 'Chats')).toBeVisible();
+
+  await ben.goto('about:blank');
+  await suspend();
+  await ben.goto(server.url);
+  await expectSignedOut();
 });

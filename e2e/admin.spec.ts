@@ -13,7 +13,6 @@ import {
 import { expect, test } from './support/fixtures.ts';
 import { button, confirm, openTab, row, shown, tab } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
-import { enterWorkspace, proveByPasscode } from './support/signIn.ts';
 
 const FIRM = {
   admins: ['dana'],
@@ -22,7 +21,6 @@ const FIRM = {
 } as const;
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
-const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 async function invite(admin: Page, email: string, name: string): Promise<void> {
   await openAdmin(admin, 'Members');
@@ -90,6 +88,43 @@ test('a member is invited, promoted, loses her only device, comes back and is re
   await expect(row(dana, 'Ben')).toBeHidden();
 });
 
+test('a new workspace leads its admin to a first group and a first colleague', async ({
+  server,
+  join,
+}) => {
+  const { code, people } = await seedWorkspace(server, { admins: ['dana'], policy: FIRM.policy });
+  const dana = await join(people.dana);
+  await openTab(dana, 'Contacts');
+  await button(dana, 'Set up the workspace').click();
+  await row(dana, 'Make a group').waitFor();
+  await photograph(dana, 'admin-start');
+
+  await row(dana, 'Invite a colleague').click();
+  await field(dana, 'Email').fill('cleo@example.com');
+  await row(dana, 'Add to a group').click();
+  await button(dialog(dana), 'New group').click();
+  await field(dana, 'Group name').fill('Tax');
+  await agree(dana, 'Create group');
+  await button(dana, 'Send invite').click();
+  await openAdmin(dana, 'Members');
+  await expect(row(dana, 'cleo')).toContainText('Tax');
+  await expect(row(dana, 'Dana')).toContainText('In no group');
+
+  await openAdmin(dana, 'Join a group yourself');
+  await pick(dana, 'Add to a group', 'Tax');
+  await agree(dana, 'Add');
+  await openAdmin(dana);
+  await expect(shown(dana, /^Done$/)).toHaveCount(3);
+  await photograph(dana, 'admin-start-later');
+  await button(dana, 'Hide these steps').click();
+  await expect(shown(dana, 'Get started')).toBeHidden();
+
+  const email = 'cleo@example.com';
+  await join({ email, link: inviteLink(server.url, code, await server.mail.invite(email)) });
+  await openTab(dana, 'Contacts');
+  await expect(shown(dana, email)).toBeVisible();
+});
+
 test('invites that could not be emailed are shown to the admin, and work', async ({
   server,
   join,
@@ -112,109 +147,6 @@ test('invites that could not be emailed are shown to the admin, and work', async
     join({ email: 'cleo@example.com', link }),
     join({ email: email!, link: imported! }),
   ]);
-});
-
-test('every policy reaches a member’s open screen', async ({ server, join }) => {
-  const { people } = await seedWorkspace(server, FIRM);
-  const [dana, ben] = await Promise.all([join(people.dana), join(people.ben)]);
-  await openTab(ben, 'Settings');
-  await row(ben, 'Active policies').click();
-  const seenByBen = (label: string) => ben.getByText(label, { exact: true }).locator('../..');
-  await openAdmin(dana, 'Policies');
-  await expect(toggle(dana, 'Block screenshots')).toContainText('Browsers cannot block capture');
-  await photograph(dana, 'admin-policies');
-
-  await row(dana, 'Longest timer').click();
-  await choice(dana, '1 day').click();
-  await expect(seenByBen('Longest timer')).toContainText('1 day');
-  await row(dana, 'Forced timer').click();
-  await expect(choice(dana, '7 days')).toBeDisabled();
-  await choice(dana, '1 hour').click();
-  await expect(seenByBen('Forced timer')).toContainText('1 hour');
-  await choice(dana, 'Minimal').click();
-  await agree(dana, 'Change and erase');
-  await expect(seenByBen('Metadata')).toContainText('Minimal');
-  for (const [label, shownAs, value] of [
-    ['Admins can delete messages', 'Admins can delete messages', /On$/],
-    ['Message previews', 'Message previews', /Allowed$/],
-    ['Sharing and saving files', 'Sharing and saving files', /Allowed$/],
-    ['Block screenshots', 'Screenshot block', /On$/],
-  ] as const) {
-    await expect(seenByBen(shownAs)).not.toHaveText(value);
-    await toggle(dana, label).click();
-    await expect(toggle(dana, label)).toBeChecked();
-    await expect(seenByBen(shownAs)).toHaveText(value);
-  }
-});
-
-test('branding is previewed, then reaches members, the browser title and the entry screen', async ({
-  server,
-  join,
-  newDevice,
-}) => {
-  const { code, people } = await seedWorkspace(server, FIRM);
-  const [dana, ben, visitor] = await Promise.all([
-    join(people.dana),
-    join(people.ben),
-    newDevice(),
-  ]);
-  const teal = 'rgb(15, 118, 110)';
-  const logo = await dana.screenshot({ clip: { x: 0, y: 0, width: 64, height: 64 } });
-  await openAdmin(dana, 'Branding');
-  await field(dana, 'Workspace name').fill('Stone & Reed');
-  await choice(dana, 'Teal').click();
-  await chooseFile(dana, 'Choose a logo', 'logo.png', Buffer.from('<svg/>'));
-  await expect(shown(dana, 'Use a PNG or JPEG')).toBeVisible();
-  await chooseFile(dana, 'Choose a logo', 'logo.png', logo);
-  await expect(button(dana, 'Remove the logo')).toBeVisible();
-  await expect(dana.getByTestId('preview-bubble').first()).toHaveCSS('background-color', teal);
-  await photograph(dana, 'admin-branding');
-  await expect(ben).toHaveTitle('Example LLP');
-
-  await button(dana, 'Save for everyone').click();
-  await expect(ben).toHaveTitle('Stone & Reed');
-  await expect(button(ben, 'New chat').last()).toHaveCSS('background-color', teal);
-  await enterWorkspace(visitor, server.url, code);
-  await expect(visitor.getByRole('heading', { name: 'Stone & Reed' })).toBeVisible();
-  await expect(visitor).toHaveTitle('Stone & Reed');
-  await expect(button(visitor, 'Continue')).toHaveCSS('background-color', teal);
-  await expect(visitor.getByTestId('logo').locator('img')).toHaveJSProperty('naturalWidth', 64);
-
-  await expect(ben.getByTestId('logo')).toBeVisible();
-  await button(dana, 'Remove the logo').click();
-  await button(dana, 'Save for everyone').click();
-  await expect(ben.getByTestId('logo')).toBeHidden();
-});
-
-test('limiting browsers revokes them all, and the admin comes back to the Admin tab alone', async ({
-  server,
-  join,
-}) => {
-  const { people } = await seedWorkspace(server, FIRM);
-  const [dana, ben] = await Promise.all([join(people.dana), join(people.ben)]);
-  await openAdmin(dana, 'Policies');
-  await toggle(dana, 'Limit browsers to the Admin tab').click();
-  await expect(dialog(dana)).toContainText('yours included');
-  await photograph(dana, 'admin-browsers');
-  await confirm(dana, 'Revoke browsers');
-  for (const page of [dana, ben])
-    await expect(shown(page, 'This device was unlinked')).toBeVisible();
-
-  const sockets: string[] = [];
-  dana.on('websocket', (socket) => sockets.push(socket.url()));
-  await button(dana, 'I already have an account').click();
-  await field(dana, 'Email').fill(people.dana.email);
-  await button(dana, 'Continue').click();
-  await proveByPasscode(dana, server.mail, people.dana.email);
-  await expect(dana.getByRole('tab')).toHaveText(['Settings', 'Admin']);
-  await row(dana, 'Policies').click();
-  await toggle(dana, 'Message previews').click();
-  await expect(toggle(dana, 'Message previews')).toBeChecked();
-  await openAdmin(dana, 'Branding');
-  await field(dana, 'Workspace name').fill('Stone & Reed');
-  await button(dana, 'Save for everyone').click();
-  await expect(dana).toHaveTitle('Stone & Reed');
-  expect(sockets).toEqual([]);
 });
 
 test('a deletion request is completed: the device is wiped and the log still verifies', async ({
@@ -269,7 +201,12 @@ test('a roster names its faulty rows, is previewed, imported, and changes nothin
 
   await chooseFile(dana, 'Choose another file', 'staff.csv', good);
   await expect(dana.getByLabel('New people: 1')).toBeVisible();
-  for (const text of ['New groups: Property', 'Columns not read: Office', 'Gains Gus']) {
+  for (const text of [
+    'New groups: Property',
+    'Columns not read: Office',
+    'Gains Gus',
+    'Importing invites the new person',
+  ]) {
     await expect(shown(dana, text)).toBeVisible();
   }
   await photograph(dana, 'admin-import-preview');

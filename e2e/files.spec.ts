@@ -101,7 +101,10 @@ test('a photo arrives upright and without its location, and the same picture as 
   const picture = { name: 'Site.jpg', mimeType: 'image/jpeg', buffer };
 
   await composer(alice).fill('From the site visit');
-  await sendFile(alice, 'Photo', picture);
+  await pick(alice, 'Photo', picture);
+  await expect(alice.getByRole('dialog').locator('img')).toHaveJSProperty('naturalHeight', 300);
+  await photograph(alice, 'files-confirm');
+  await confirm(alice, 'Send');
   await pick(alice, 'File', picture);
   await expect(shown(alice, /may still show where it was taken/)).toBeVisible();
   await photograph(alice, 'files-warning');
@@ -153,7 +156,14 @@ test('the viewer shows a PDF, runs no markup, offers no way out under policy, an
   const markup =
     '<svg xmlns="http://www.w3.org/2000/svg" onload="document.title=1"><text>drawn</text></svg>';
   await sendFile(alice, 'File', textFile('<b>plan.svg', markup, 'image/svg+xml'));
-  await sendFile(alice, 'File', textFile('Broken.pdf', '%PDF-1.7 and no more', 'application/pdf'));
+  const warning = shown(alice, /Nobody will be able to open it/);
+  await pick(alice, 'File', textFile('Lease.docx', 'PK', 'application/msword'));
+  await expect(warning).toBeVisible();
+  await confirm(alice, 'Cancel');
+  await pick(alice, 'File', textFile('Broken.pdf', '%PDF-1.7 and no more', 'application/pdf'));
+  await expect(shown(alice, /^Broken\.pdf/)).toBeVisible();
+  await expect(warning).toBeHidden();
+  await confirm(alice, 'Send');
 
   await openChat(bob, 'Alice');
   await button(bob, 'Open _b_plan.svg').click();

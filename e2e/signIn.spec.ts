@@ -72,6 +72,7 @@ test('a passkey signs in from a link, and again after signing out; the link work
   await photograph(page, 'prompt');
   await confirm(page, 'Sign out');
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(people.alice.email);
+  await expect(shown(page, 'A new device needs approval')).toBeHidden();
   await button(page, 'Continue').click();
   await button(page, 'Use a passkey').click();
   await expect(tab(page, 'Chats')).toBeVisible();
@@ -80,6 +81,9 @@ test('a passkey signs in from a link, and again after signing out; the link work
   const latecomer = await newDevice();
   await latecomer.goto(people.alice.link);
   await expect(shown(latecomer, 'Invite not valid')).toBeVisible();
+  await photograph(latecomer, 'invite-spent');
+  await button(latecomer, 'I already have an account').click();
+  await expect(latecomer.getByRole('textbox', { name: 'Email' })).toBeVisible();
 });
 
 test('a passcode arrives over SMTP, and a wrong one can be corrected', async ({ newDevice }) => {

@@ -19,7 +19,7 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { LoadingState } from '../States';
 import { Text } from '../Text';
-import { Impact, NamedPeople } from './Impact';
+import { Impact, NamedPeople, RightsLost } from './Impact';
 
 export interface Proposal {
   title: string;
@@ -27,6 +27,8 @@ export interface Proposal {
   confirmLabel: string;
   done: string;
   danger?: boolean;
+  /** It concerns rights alone, so that "nobody loses anyone" would say nothing. */
+  keepsReach?: boolean;
   changes: AdminChange[];
   onApplied?: () => void;
 }
@@ -116,9 +118,10 @@ function ChangeSheet(props: Proposal & { onClose: () => void }): ReactElement {
         {changes !== props.changes && <Banner text={t('admin.preview.conflict.moved')} />}
         {stale && <Banner tone="warning" icon={RefreshCw} text={t('admin.preview.stale')} />}
         {failed && <Banner tone="danger" icon={CircleAlert} text={describeError(error)} />}
+        {conflict && moves.length === 0 && <Text>{t('admin.preview.conflict.remedy')}</Text>}
       </View>
       {conflict && <Conflict conflict={conflict} />}
-      {data && <Impact preview={data} />}
+      {data && (props.keepsReach ? <RightsLost preview={data} /> : <Impact preview={data} />)}
       {!data && !failed && <LoadingState onRetry={preview.retry} />}
     </Sheet>
   );

@@ -57,11 +57,27 @@ function Shift({ kind, shift }: { kind: 'lost' | 'gained'; shift: ReachShift }):
   );
 }
 
+export function RightsLost({ preview }: { preview: ChangePreview }): ReactElement {
+  const { t } = useTranslation(undefined, { keyPrefix: 'admin.preview' });
+  const rights = preview.broadcastRightsLost;
+  return (
+    <NamedPeople
+      title={t('rights.title')}
+      total={rights.total}
+      lines={rights.rights.map(({ person, group }) => ({
+        key: person.id + group.id,
+        name: person.displayName,
+        text: t('rights.line', { group: group.name }),
+      }))}
+    />
+  );
+}
+
 /** What a change would cut and open: first the totals, then who loses and gains whom. */
 export function Impact({ preview }: { preview: ChangePreview }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.preview' });
-  const { lost, gained, broadcastRightsLost: rights } = preview;
+  const { lost, gained } = preview;
   const figures = (['directChats', 'groupChats', 'calls', 'envelopes'] as const).map((name) => ({
     count: preview[name],
     label: t(name),
@@ -87,15 +103,7 @@ export function Impact({ preview }: { preview: ChangePreview }): ReactElement {
       </View>
       <Shift kind="lost" shift={lost} />
       <Shift kind="gained" shift={gained} />
-      <NamedPeople
-        title={t('rights.title')}
-        total={rights.total}
-        lines={rights.rights.map(({ person, group }) => ({
-          key: person.id + group.id,
-          name: person.displayName,
-          text: t('rights.line', { group: group.name }),
-        }))}
-      />
+      <RightsLost preview={preview} />
     </View>
   );
 }

@@ -46,7 +46,7 @@ function Line({ line }: { line: ImportedMember | ImportError }): ReactElement {
 export function ImportReview(props: { report: ImportReport; children: ReactNode }): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.import' });
-  const { errors, members, newGroups, ignoredColumns, preview } = props.report;
+  const { errors, members, newGroups, ignoredColumns, preview, invited, applied } = props.report;
   const faulty = errors.length > 0;
   const lines: (ImportedMember | ImportError)[] = faulty ? errors : members;
   const figures = (['invited', 'updated', 'unchanged'] as const).map((name) => ({
@@ -71,6 +71,9 @@ export function ImportReview(props: { report: ImportReport; children: ReactNode 
               />
             ) : (
               <Figures tone="brand" figures={figures} />
+            )}
+            {!faulty && !applied && invited > 0 && (
+              <Text>{t('willInvite', { count: invited })}</Text>
             )}
             {!faulty && newGroups.length > 0 && (
               <Text>{t('newGroups', { names: firstOf(newGroups) })}</Text>

@@ -1,7 +1,5 @@
 import { revokeMemberDevice, type getMember } from '@bulkhead/protocol/adminMembers';
 import type { EndpointOutput } from '@bulkhead/protocol/endpoint';
-import Monitor from 'lucide-react-native/icons/monitor';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +10,9 @@ import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { whenPhrase } from '../../utils/time';
-import { IconDisc } from '../Icon';
+import { DeviceRow } from '../profile/DeviceRow';
 import { Row } from '../Row';
 import { Section } from '../Section';
-import { RowWithAction } from './rows';
 import { dotted } from './wording';
 
 export type MemberDetail = EndpointOutput<typeof getMember>;
@@ -58,16 +55,13 @@ export function MemberDevices({ member }: { member: MemberDetail }): ReactElemen
     <Section title={t('admin.devices.title')}>
       {member.devices.length === 0 && <Row label={t('admin.devices.none')} />}
       {member.devices.map((device) => (
-        <RowWithAction
+        <DeviceRow
           key={device.id}
-          label={device.name}
+          device={device}
           hint={describe(device)}
-          leading={
-            <IconDisc glyph={['android', 'ios'].includes(device.platform) ? Smartphone : Monitor} />
-          }
-          action={{
-            icon: Unlink,
-            label: t('admin.devices.revokeNamed', { name: device.name }),
+          removal={{
+            label: t('admin.devices.revoke'),
+            fullLabel: t('admin.devices.revokeNamed', { name: device.name }),
             onPress: () => revoke.run(device),
           }}
         />

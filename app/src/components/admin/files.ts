@@ -1,10 +1,11 @@
 /** The small files that an admin picks and saves. */
-import { concatBytes, utf8 } from '@bulkhead/crypto';
+import { utf8 } from '@bulkhead/crypto';
 import { useEffect, useState } from 'react';
 import { outlets } from '../../services/files/outlets';
 import { pickers } from '../../services/files/pickers';
 import type { Lease } from '../../services/files/types';
 import { Problem } from '../../utils/errors';
+import { bytesOf } from '../files/wholeFile';
 
 export interface WholeFile {
   name: string;
@@ -17,9 +18,7 @@ export async function pickWholeFile(maxBytes: number, tooLarge: string): Promise
   if (!file) return null;
   try {
     if (file.sizeBytes > maxBytes) throw new Problem(tooLarge);
-    const pieces: Uint8Array[] = [];
-    for await (const piece of file.read()) pieces.push(piece);
-    return { name: file.name, bytes: concatBytes(pieces) };
+    return { name: file.name, bytes: await bytesOf(file) };
   } finally {
     await file.release();
   }

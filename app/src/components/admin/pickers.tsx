@@ -2,12 +2,13 @@
 import { searchGroups, type ClosedGroup } from '@bulkhead/protocol/adminGroups';
 import { searchMembers, type Member } from '@bulkhead/protocol/adminMembers';
 import type { EndpointInput } from '@bulkhead/protocol/endpoint';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
 import { PagedList, type Paged } from '../PagedList';
 import { Sheet } from '../Sheet';
 import { EmptyState, NoMatches } from '../States';
+import { NewGroupSheet } from './NewGroupSheet';
 import { GroupRow, MemberRow } from './rows';
 import { useSearch } from './useSearch';
 
@@ -24,7 +25,7 @@ interface Props<Item> {
 interface ListProps<Item> extends Props<Item> {
   query: Paged<Item>;
   searching: ReturnType<typeof useSearch>;
-  nothing: string;
+  nothing: ReactElement;
   renderRow: (item: Item, pick: () => void) => ReactElement;
 }
 
@@ -42,7 +43,7 @@ function PickerSheet<Item extends { id: string }>(props: ListProps<Item>): React
             onPick(item);
           })
         }
-        empty={searching.search ? <NoMatches /> : <EmptyState title={props.nothing} />}
+        empty={searching.search ? <NoMatches /> : props.nothing}
       />
     </Sheet>
   );
@@ -57,21 +58,31 @@ export function MemberSheet(props: Props<Member> & { filter?: MemberFilter }): R
       {...props}
       query={usePagedEndpoint(searchMembers, { body })}
       searching={searching}
-      nothing={t('common.picker.nobody')}
+      nothing={<EmptyState title={t('common.picker.nobody')} />}
       renderRow={(member, pick) => <MemberRow member={member} onPress={pick} />}
     />
   );
 }
 
-export function GroupSheet(props: Props<ClosedGroup>): ReactElement {
+/** With `mayCreate`, an empty list offers to make a group, which is then the one picked. */
+export function GroupSheet(props: Props<ClosedGroup> & { mayCreate?: boolean }): ReactElement {
   const { t } = useTranslation();
   const searching = useSearch(t('admin.groups.search'));
+  const query = usePagedEndpoint(searchGroups, { body: { search: searching.search } });
+  const [creating, setCreating] = useState(false);
+  if (creating) return <NewGroupSheet onCreated={props.onPick} onClose={props.onClose} />;
+  const create = { label: t('admin.groups.new'), onPress: () => setCreating(true) };
   return (
     <PickerSheet
       {...props}
-      query={usePagedEndpoint(searchGroups, { body: { search: searching.search } })}
+      query={query}
       searching={searching}
-      nothing={t('admin.groups.noneToChoose')}
+      nothing={
+        <EmptyState
+          title={t('admin.groups.noneToChoose')}
+          action={props.mayCreate ? create : undefined}
+        />
+      }
       renderRow={(group, pick) => <GroupRow group={group} onPress={pick} />}
     />
   );

@@ -14,6 +14,7 @@ export interface NamedGroup {
 type Kind = keyof typeof admin.changes;
 
 const DESTRUCTIVE: Kind[] = ['suspend', 'remove', 'deleteGroup', 'lift'];
+const RIGHTS_ONLY: Kind[] = ['promote', 'demote', 'grant', 'endGrant'];
 
 function proposal(kind: Kind, change: AdminChange, who: string, group = ''): Proposal {
   const words = { who, group };
@@ -23,6 +24,7 @@ function proposal(kind: Kind, change: AdminChange, who: string, group = ''): Pro
     confirmLabel: t(`admin.changes.${kind}.confirm`, words),
     done: t(`admin.changes.${kind}.done`, words),
     danger: DESTRUCTIVE.includes(kind),
+    keepsReach: RIGHTS_ONLY.includes(kind),
     changes: [change],
   };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { t as translate } from '../../translations';
 import { Avatar } from '../Avatar';
 import { Tag } from '../Badge';
 import { IconDisc, type Glyph } from '../Icon';
@@ -13,9 +14,10 @@ import { dotted, GROUP_ICONS, groupsText, someOf, STATUS_TONES } from './wording
 
 const GROUPS_NAMED_IN_A_ROW = 3;
 
-export function memberHint({ email, groups }: Member): string {
+export function memberHint({ email, groups, status }: Member): string {
+  if (status === 'removed') return email;
   const named = groups.slice(0, GROUPS_NAMED_IN_A_ROW).map(({ name }) => name);
-  return groups.length === 0 ? email : `${email}\n${someOf(named, groups.length)}`;
+  return `${email}\n${someOf(named, groups.length) || translate('admin.member.inNoGroup')}`;
 }
 
 interface MemberProps {

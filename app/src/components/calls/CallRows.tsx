@@ -1,16 +1,17 @@
 import type { HistoryEntry, OngoingCall } from '@bulkhead/client/calls/index';
 import { MAX_CALL_PEOPLE } from '@bulkhead/protocol/limits/calls';
 import Phone from 'lucide-react-native/icons/phone';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { shortTime } from '../../utils/time';
+import { Avatar } from '../Avatar';
 import { Icon, type Glyph } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { CallAvatar } from './CallSurface';
 import { JoinButton } from './JoinButton';
 import { useCallTitle, useStartCall } from './useCalls';
 import { glyphOf, summarise } from './wording';
@@ -40,11 +41,18 @@ function CallRow({
   const names = useCallTitle(null, userIds);
   return (
     <View testID="call-row" style={tw`min-h-17 flex-row items-center gap-3 py-2 pl-5 pr-3`}>
-      <CallAvatar title={title} conference={conference} size={52} />
+      <Avatar name={title} icon={conference ? Users : undefined} size={52} />
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="name" numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={tw`flex-row items-center gap-2`}>
+          <Text variant="name" numberOfLines={1} style={tw`flex-1`}>
+            {title}
+          </Text>
+          {time && (
+            <Text variant="stamp" color="muted">
+              {time}
+            </Text>
+          )}
+        </View>
         {names !== title && (
           <Text variant="detail" color="muted" numberOfLines={1}>
             {names}
@@ -57,11 +65,6 @@ function CallRow({
           </Text>
         </View>
       </View>
-      {time && (
-        <Text variant="stamp" color="muted">
-          {time}
-        </Text>
-      )}
       {children}
     </View>
   );

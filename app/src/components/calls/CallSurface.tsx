@@ -60,6 +60,12 @@ interface AvatarProps {
   size?: number;
 }
 
-export const CallAvatar = ({ title, conference, size = 110 }: AvatarProps): ReactElement => (
-  <Avatar name={title} icon={conference ? Users : undefined} size={size} />
-);
+/** The rim keeps it apart from the call's ground, which a dark brand matches exactly. */
+export function CallAvatar({ title, conference, size = 110 }: AvatarProps): ReactElement {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`rounded-full bg-white/25 p-0.5`}>
+      <Avatar name={title} icon={conference ? Users : undefined} size={size - 4} />
+    </View>
+  );
+}

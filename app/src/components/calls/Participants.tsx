@@ -8,9 +8,9 @@ import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { usePerson } from '../../hooks/useViews';
 import { nameOf } from '../../utils/names';
-import { Avatar } from '../Avatar';
 import { Icon, type Glyph } from '../Icon';
 import { Text } from '../Text';
+import { CallAvatar } from './CallSurface';
 
 type Standing = ParticipantView['status'] | 'speaking' | 'muted' | 'held';
 
@@ -71,10 +71,10 @@ function Tile({ name, label, standing, quality }: TileProps): ReactElement {
   const mark = MARKS[standing];
   const isAway = standing === 'calling' || standing === 'ringing';
   return (
-    <View role="listitem" style={tw`w-21 items-center gap-0.5`}>
+    <View role="listitem" style={tw`w-22 items-center gap-0.5 px-1`}>
       <View style={isAway && tw`opacity-50`}>
         <SpeakingRing speaking={standing === 'speaking'}>
-          <Avatar name={name} size={56} />
+          <CallAvatar title={name} conference={false} size={56} />
         </SpeakingRing>
         {mark && (
           <View style={tw`absolute bottom-0 right-0 rounded-full bg-white p-1`}>

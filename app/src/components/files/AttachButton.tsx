@@ -9,9 +9,11 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
+import { useMembership } from '../../context/MembershipContext';
 import { useConfirm, type Question } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
+import { outlets } from '../../services/files/outlets';
 import { pickers } from '../../services/files/pickers';
 import { kindOf } from '../../services/files/previews';
 import type { PickedFile, Pickers } from '../../services/files/types';
@@ -20,16 +22,20 @@ import { IconDisc } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
+import { bytesOf } from './wholeFile';
 import { describeFileError, sizeText } from './wording';
 
 const WAYS = { photo: ImageGlyph, file: FileGlyph } as const;
 
-function questionAbout(way: keyof Pickers, picked: PickedFile): Question {
+function questionAbout(way: keyof Pickers, picked: PickedFile, mayExport: boolean): Question {
   const summary = `${safeFileName(picked.name)} · ${sizeText(picked.sizeBytes)}`;
   const keepsTags = way === 'file' && kindOf(picked) === 'image';
+  const warning = keepsTags
+    ? 'mayHoldLocation'
+    : !mayExport && kindOf(picked) === 'other' && 'unopenable';
   return {
     title: translate(way === 'photo' ? 'files.attach.confirmPhoto' : 'files.attach.confirmFile'),
-    text: keepsTags ? `${summary}\n\n${translate('files.attach.mayHoldLocation')}` : summary,
+    text: warning ? `${summary}\n\n${translate(`files.attach.${warning}`)}` : summary,
     confirmLabel: translate('files.attach.send'),
     icon: keepsTags ? MapPin : WAYS[way],
   };
@@ -46,6 +52,7 @@ export function AttachButton({ onAttach, disabled }: Props): ReactElement {
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const { attachments } = useEngine();
+  const { allowExport } = useMembership().policy;
   const confirm = useConfirm();
   const toast = useToast();
   const [choosing, setChoosing] = useState(false);
@@ -56,13 +63,21 @@ export function AttachButton({ onAttach, disabled }: Props): ReactElement {
     latestOnAttach.current = onAttach;
   });
 
+  /** A photo has lost its name by now, so only its picture says which one it is. */
+  async function agreeTo(way: keyof Pickers, picked: PickedFile): Promise<boolean> {
+    const question = questionAbout(way, picked, allowExport);
+    if (way === 'file') return confirm(question);
+    const picture = outlets.imageOf(await bytesOf(picked), picked.mimeType);
+    return confirm({ ...question, imageUri: picture.uri }).finally(picture.release);
+  }
+
   async function attach(way: keyof Pickers): Promise<void> {
     setChoosing(false);
     const picked = await pickers[way]();
     if (!picked) return;
     try {
       requireAllowedSize(picked.sizeBytes);
-      if (!(await confirm(questionAbout(way, picked)))) return;
+      if (!(await agreeTo(way, picked))) return;
       setEncrypting(true);
       const attachment = await attachments.import(picked);
       latestOnAttach.current(attachment);

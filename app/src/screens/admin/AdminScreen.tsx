@@ -15,6 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GettingStarted } from '../../components/admin/GettingStarted';
 import { Avatar } from '../../components/Avatar';
 import { Tag } from '../../components/Badge';
 import type { Glyph } from '../../components/Icon';
@@ -55,6 +56,7 @@ export function AdminScreen(): ReactElement {
           leading={<Avatar name={workspace.name} imageUrl={workspace.logoUrl} size={52} />}
         />
       </Section>
+      {members.data && <GettingStarted memberCount={members.data.total} />}
       <Section title={t('admin.home.people')}>
         <Row {...link('AdminMembers', Users)} value={members.data?.total.toLocaleString()} />
         <Row {...link('AdminImport', FileUp)} />

@@ -23,10 +23,13 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
 import { outlets } from '../../services/files/outlets';
 import { describeCode, Problem } from '../../utils/errors';
-import { matching, nameRule } from '../../utils/validation';
+import { nameRule, requiredText } from '../../utils/validation';
 
-const colorSchema = workspaceSchema.shape.primaryColor;
 const LOGO_LIMIT_KB = MAX_LOGO_BYTES / 1024;
+
+/** Style guides often leave out the #. */
+const colorIn = (typed: string): string | undefined =>
+  workspaceSchema.shape.primaryColor.safeParse(typed.trim().replace(/^#?/, '#')).data;
 
 interface Values {
   name: string;
@@ -62,7 +65,7 @@ function Editor({
     onLogo(file.bytes);
   });
   const logoUrl = logo === undefined ? workspace.logoUrl : logo && (picked?.uri ?? null);
-  const color = colorSchema.safeParse(values.color.trim()).data ?? workspace.primaryColor;
+  const color = colorIn(values.color) ?? workspace.primaryColor;
   return (
     <Screen
       title={t('title')}
@@ -108,7 +111,7 @@ export function BrandingScreen(): ReactElement {
   const [logo, setLogo] = useState<LogoChange>();
   const [initial] = useState<Values>({ name: workspace.name, color: workspace.primaryColor });
   const save = async (values: Values, { resetForm }: FormikHelpers<Values>): Promise<void> => {
-    const body = { name: values.name, primaryColor: values.color.trim(), logo };
+    const body = { name: values.name, primaryColor: colorIn(values.color), logo };
     await updating.mutateAsync({ body });
     resetForm({ values });
     setLogo(undefined);
@@ -117,7 +120,10 @@ export function BrandingScreen(): ReactElement {
   return (
     <Form<Values>
       initialValues={initial}
-      validationSchema={object({ name: nameRule, color: matching(colorSchema, t('colorRule')) })}
+      validationSchema={object({
+        name: nameRule,
+        color: requiredText((typed) => !colorIn(typed) && t('colorRule')),
+      })}
       onSubmit={save}
     >
       {(form) => <Editor form={form} logo={logo} onLogo={setLogo} />}

@@ -140,8 +140,8 @@ export function GroupScreen({ route: { params } }: AdminScreenProps<'AdminGroup'
         {(group) => (
           <>
             <Heading group={group} />
-            <Separations group={group} propose={propose} />
             <People group={group} />
+            <Separations group={group} propose={propose} />
             <Broadcasters group={group} propose={propose} />
             <Section>
               <Row

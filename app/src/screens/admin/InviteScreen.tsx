@@ -62,6 +62,7 @@ function GroupChoice({ groups, onChange }: GroupsProps): ReactElement {
       </ChipBar>
       {picking && (
         <GroupSheet
+          mayCreate
           title={label}
           exceptIds={groups.map(({ id }) => id)}
           onPick={(group) => onChange([...groups, group])}

@@ -71,6 +71,7 @@ function Groups({ member, propose }: PartProps): ReactElement {
       </Section>
       {adding && (
         <GroupSheet
+          mayCreate
           title={add}
           exceptIds={member.groups.map(({ id }) => id)}
           onPick={(group) => propose(changeMembers('assign', group, [member]))}

@@ -18,12 +18,15 @@ const BY_INVITE = object({ invite: requiredText() });
 
 interface Props {
   account: Extract<AccountState, { status: 'signed_out' }>;
+  /** They have said so already. */
+  hasAccount: boolean;
 }
 
-export function SignInScreen({ account: { workspace, email, reason } }: Props): ReactElement {
+export function SignInScreen({ account, hasAccount }: Props): ReactElement {
+  const { workspace, email, reason } = account;
   const { t } = useTranslation();
   const engine = useEngine();
-  const [byEmail, setByEmail] = useState(email !== null);
+  const [byEmail, setByEmail] = useState(hasAccount || email !== null);
   const [applicant, setApplicant] = useState<Applicant | null>(null);
   const leave = useAction(() => engine.account.leaveWorkspace());
 
@@ -82,7 +85,7 @@ export function SignInScreen({ account: { workspace, email, reason } }: Props): 
                 key="email"
                 name="email"
                 label={t('signIn.email')}
-                hint={t('signIn.emailHint')}
+                hint={values.email === email ? undefined : t('signIn.emailHint')}
                 inputMode="email"
                 autoComplete="email"
                 autoCapitalize="none"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '../../store';
 import { ApprovalScreen } from './ApprovalScreen';
 import { InvitationScreen } from './InvitationScreen';
@@ -9,8 +9,18 @@ import { WorkspaceScreen } from './WorkspaceScreen';
 export function WelcomeScreen(): ReactElement {
   const account = useAppSelector(({ session }) => session.account);
   const invitation = useAppSelector(({ session }) => session.invitation);
+  const [hasAccount, setHasAccount] = useState(false);
   if (account?.status === 'awaiting_approval') return <ApprovalScreen state={account} />;
-  if (invitation) return <InvitationScreen key={invitation.invite} invitation={invitation} />;
-  if (account?.status === 'signed_out') return <SignInScreen account={account} />;
+  if (invitation) {
+    return (
+      <InvitationScreen
+        key={invitation.invite}
+        invitation={invitation}
+        onHasAccount={() => setHasAccount(true)}
+      />
+    );
+  }
+  if (account?.status === 'signed_out')
+    return <SignInScreen account={account} hasAccount={hasAccount} />;
   return <WorkspaceScreen />;
 }

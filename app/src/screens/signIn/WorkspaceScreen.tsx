@@ -79,6 +79,7 @@ export function WorkspaceScreen(): ReactElement {
         <FormField
           name="code"
           label={t('signIn.workspace.code')}
+          hint={t('signIn.workspace.codeHint')}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="go"

@@ -29,6 +29,15 @@ export const admin = {
       AdminBranding: { label: 'Branding', hint: 'Name, logo and colour' },
     },
   },
+  start: {
+    title: 'Get started',
+    done: 'Done',
+    hide: 'Hide these steps',
+    group: { label: 'Make a group', hint: 'People reach each other only through a shared group.' },
+    join: { label: 'Join a group yourself', hint: 'Admins too reach only their own groups.' },
+    invite: { label: 'Invite a colleague', hint: 'Put them in a group as you do.' },
+    admin: { label: 'Name a second admin', hint: 'So that one lost device locks nobody out.' },
+  },
   dates: {
     when: 'When',
     now: 'Now',

@@ -24,7 +24,8 @@ export const adminSettings = {
       browsersAdminOnly:
         'Keeps chats and calls to the phone app. Turning it on revokes every browser that is signed in, yours included.',
       notificationPreview: 'Shows text in notifications and the Chats list.',
-      allowExport: 'Lets files go to other apps and the document system.',
+      allowExport:
+        'Lets files go to other apps and the document system. While it is off, members can open only pictures, PDFs and text.',
     },
     modeHints: {
       standard: 'Read receipts and last seen are shown.',
@@ -59,8 +60,8 @@ export const adminSettings = {
     logoHint: 'A square PNG or JPEG of at most {{limit}} KB.',
     logoTooLarge: 'A logo can be at most {{limit}} KB.',
     color: 'Colour',
-    colorHint: 'Text on it stays readable, whichever you choose.',
-    colorRule: 'Enter # and six hex digits, such as #1D4ED8',
+    colorHint: 'Its lighter and darker shades follow from it, and text stays readable.',
+    colorRule: 'Enter six hex digits, such as #1D4ED8',
     colors: {
       rose: 'Rose',
       rust: 'Rust',

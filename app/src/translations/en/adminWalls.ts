@@ -163,6 +163,7 @@ export const adminWalls = {
     rights: { title: 'Broadcast rights that end', line: 'Can no longer broadcast to {{group}}' },
     conflict: {
       title: 'Would be on both sides',
+      remedy: 'Take each of these people out of one of the two groups first.',
       move: 'Preview moving them across',
       moved: 'They also leave the groups on the other side of the wall.',
     },

@@ -30,7 +30,8 @@ export const errors = {
   invite_not_valid: 'Invite not valid',
   passcode_not_valid: 'That passcode is wrong or has expired.',
   passkey_not_valid: 'That passkey was not accepted.',
-  passkey_required: 'Sign in with your passkey.',
+  passkey_required:
+    'An admin’s browser needs a passkey here. Add one in Settings, under your name, on a device where you are signed in.',
   passcode_unavailable: 'This server cannot send email. Use a passkey.',
   challenge_not_valid: 'That took too long. Try again.',
   stale_chain: TRY_AGAIN,

@@ -12,6 +12,8 @@ export const files = {
     send: 'Send',
     mayHoldLocation:
       'A picture sent as a file is not changed, so it may still show where it was taken. Send it as a photo to remove that.',
+    unopenable:
+      'Nobody will be able to open it: the app shows only pictures, PDFs and text, and your organisation does not let files leave it. Send a PDF instead.',
     photosDenied: 'Access to your photos is off. You can still attach one as a file.',
     unreadablePhoto: 'That photo could not be prepared. You can still attach it as a file.',
   },
@@ -29,7 +31,7 @@ export const files = {
     goneHint: 'Its message has expired or was deleted.',
     unavailable: 'This file can no longer be downloaded.',
     noPreview: 'No preview',
-    noPreviewHint: '{{size}}. This file cannot be shown here.',
+    noPreviewHint: 'This {{size}} file cannot be shown. The app shows pictures, PDFs and text.',
     page: 'Page {{number}} of {{total}}',
     cut: 'Only the start of this file is shown.',
     zoomIn: 'Zoom in on {{name}}',

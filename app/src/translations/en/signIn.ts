@@ -1,8 +1,9 @@
 export const signIn = {
   workspace: {
     title: 'Find your workspace',
-    subtitle: 'Private messages and calls for your organisation. Its code is in your invite.',
+    subtitle: 'Private messages and calls for your organisation.',
     code: 'Workspace code',
+    codeHint: 'A short name from your invite, such as acme. Or paste the invite’s link.',
     codeRule: 'Use 2 to 40 letters, digits or hyphens',
     unknown: 'No workspace has that code. Check it with your admin.',
     otherServer: 'Use another server',
@@ -15,6 +16,8 @@ export const signIn = {
   subtitle: 'Sign in to continue',
   invite: 'Invite code',
   inviteHint: 'Type the code from your invite, or paste its link.',
+  inviteSpent:
+    'An invite works once, for 7 days. If you have used it, sign in with your email. Otherwise ask your admin for a new one.',
   email: 'Email',
   emailHint: 'A new device needs approval from one that you already use.',
   useEmail: 'I already have an account',
@@ -35,7 +38,7 @@ export const signIn = {
   submit: 'Sign in',
   resend: 'Send a new passcode',
   resent: 'A new passcode is on its way',
-  alreadySignedIn: 'You are already signed in. Sign out first to use that invite.',
+  alreadySignedIn: 'You are already signed in here, so that invite was not used.',
   approvalRefused: 'This device was not approved. Sign in to ask again.',
   approval: {
     title: 'Approve this device',
