@@ -23,12 +23,16 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const PORT_TAKEN =
+  'Stop the program that has that port, perhaps another Bulkhead, or choose another.';
+
 /** Turns a failure to listen into a message that names the settings to change. */
 const blaming =
   (settings: string) =>
   (error: NodeJS.ErrnoException): never => {
     if (!error.syscall) throw error;
-    throw new ConfigError([`${settings} cannot be used: ${error.message}`]);
+    const advice = error.code === 'EADDRINUSE' ? `. ${PORT_TAKEN}` : '';
+    throw new ConfigError([`${settings} cannot be used: ${error.message}${advice}`]);
   };
 
 export async function startServer(

@@ -9,7 +9,7 @@ import { newId } from '../secrets.ts';
 import type { CoreServices } from '../services.ts';
 import type { Edit } from '../walls/edits.ts';
 import { groupNameKey, type Organisation, personByEmail } from '../walls/organisation.ts';
-import { workspaceByCode } from '../workspaces/workspaces.ts';
+import { workspaceByCode, workspaceById } from '../workspaces/workspaces.ts';
 import { parsedBy, withServices } from './support.ts';
 
 interface InviteOptions {
@@ -26,10 +26,12 @@ export async function handOut(
   invites: Invite[],
 ): Promise<void> {
   const delivered = await deliverInvites(services, workspaceId, invites);
+  const { code: workspace } = await workspaceById(services.database.read, workspaceId);
   for (const { link, code, expiresAt, emailed } of delivered) {
     console.log(`Invite link: ${link}`);
+    console.log(`Workspace code: ${workspace}`);
     console.log(`Invite code: ${code}`);
-    console.log(`It works once, until ${new Date(expiresAt).toISOString()}.`);
+    console.log(`It works once, until ${new Date(expiresAt).toUTCString()}.`);
     console.log(
       emailed ? 'It was also sent by email.' : 'It was not emailed: pass it on yourself.',
     );

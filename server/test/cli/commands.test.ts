@@ -59,6 +59,7 @@ async function launch(args: string[], env: Environment) {
 test("a new workspace's admin signs in to a running server with the printed invite", async () => {
   const create = 'workspace create Acme --admin Ada@Example.com --name';
   const { stdout } = await bulkhead(premises, create, 'Acme Legal');
+  expect(stdout).toContain('Workspace code: acme\n');
   const ada = await signInWithInvite(premises, 'acme', inviteIn(stdout)!);
   expect(ada.membership).toMatchObject({
     workspace: { name: 'Acme Legal', deploymentMode: 'on_premises' },
@@ -132,6 +133,7 @@ test('serve names a port that is taken', async () => {
   const { code, stderr } = await runCli({ ...env, PORT: String(premises.running.port) }, 'serve');
   expect(code).toBe(1);
   expect(stderr).toContain('HOST and PORT cannot be used');
+  expect(stderr).toContain('Stop the program that has that port');
 });
 
 test('serve creates nothing, and the demo creates its workspace once', async () => {
