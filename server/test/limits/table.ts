@@ -79,6 +79,7 @@ export const TRIED_IN: Record<string, string[]> = {
   'server/test/messaging/broadcasts.test.ts': ['BROADCAST_PAGE_PEOPLE'],
   'server/test/messaging/direct.test.ts': ['MAIL_WINDOW_ITEMS', 'MAX_REPAIR_ATTEMPTS'],
   'server/test/messaging/prekeys.test.ts': ['ONE_TIME_PREKEYS_PER_CLAIMANT'],
+  'server/test/messaging/quota.test.ts': ['MAILBOX_AUDIT_BYTES', 'MAX_WAITING_BYTES_PER_SENDER'],
   'server/test/relay/embedded.test.ts': [
     'MAX_ALLOCATIONS_PER_PERSON',
     'MAX_RELAY_STRANGERS',

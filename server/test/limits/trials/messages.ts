@@ -90,9 +90,22 @@ export const messageTrials: Trials = {
       );
     },
   },
+  MAIL_WINDOW_BYTES: {
+    async run({ alice, bob }, limit) {
+      const window = limit / MAX_CIPHERTEXT_BYTES;
+      await Promise.all(times(2 * window, () => sendOfSize(alice, bob, MAX_CIPHERTEXT_BYTES)));
+      for (const count of [window, 2 * window]) {
+        await bob.socket.waitForMail('message.send', count);
+        await bob.socket.settle();
+        assert.equal(bob.socket.mail.length, count);
+        await bob.socket.acknowledgeAll();
+      }
+    },
+  },
   MAX_WAITING_BYTES_PER_SENDER: {
     refusal: 'mailbox_full',
-    also: ['MAILBOX_AUDIT_BYTES', 'MAIL_WINDOW_BYTES'],
+    also: ['MAILBOX_AUDIT_BYTES'],
+    isSlow: true,
     async run({ server, alice, bob, carol }, limit) {
       let accepted = 0;
       for (let outcomes = ['accepted']; outcomes.includes('accepted');) {
@@ -105,8 +118,6 @@ export const messageTrials: Trials = {
         assert(accepted * MAX_CIPHERTEXT_BYTES <= limit + DECLARED.MAILBOX_AUDIT_BYTES);
       }
       assert(accepted * MAX_CIPHERTEXT_BYTES > 0.95 * limit);
-      await bob.socket.request(frames.ping, {});
-      assert(bob.socket.mail.length * MAX_CIPHERTEXT_BYTES <= DECLARED.MAIL_WINDOW_BYTES);
       await Promise.all([sendDirect(carol, bob), sendDirect(alice, carol)]);
 
       await bob.socket.close();
