@@ -56,7 +56,7 @@ export const messagePayload = z.discriminatedUnion('type', [
 ]);
 export type MessagePayload = z.output<typeof messagePayload>;
 
-/** Only `empty` is accepted from other people. The rest keep my own devices in step. */
+/** Other people may send `empty` and `capture`. The rest keep my own devices in step. */
 export const controlPayload = z.discriminatedUnion('type', [
   z.object({ type: z.literal('empty') }),
   /** From a channel's reader to its broadcaster. It names nothing, so it can carry no words back. */

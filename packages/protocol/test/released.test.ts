@@ -126,6 +126,7 @@ test.each([
   ['a title', messagePayload, { type: 'title', title }],
   ['a capture', messagePayload, { type: 'capture' }],
   ['an empty message', controlPayload, { type: 'empty' }],
+  ["a channel reader's capture", controlPayload, { type: 'capture' }],
   ['a read mark', controlPayload, { type: 'read', chatId, order: at * 1000 }],
   ['a trust mark', controlPayload, { type: 'trust', userId, identityKey: key, verified: true }],
   ['a knock', callSignal, { type: 'knock', challenge: someId, stay: 1 }],
