@@ -42,7 +42,7 @@ async function replaceDevice(stage: Stage, round: Round): Promise<void> {
   const { devices } = first.device.engine;
   // Approval needs a moment in which the approver has read its mail, and it may be offline.
   await until('a device could not be approved', async () => {
-    const waiting = (await devices.list()).find(({ link }) => link)!;
+    const waiting = (await devices.list()).find(({ linkCode }) => linkCode)!;
     return devices.approve(waiting).then(
       () => true,
       (error) => (error.code === 'stale_mailbox' ? false : Promise.reject(error)),

@@ -23,7 +23,7 @@ describe('a further device', () => {
     await verify(alice, bob);
 
     const tablet = await world.knock(alice);
-    const waiting = (await alice.engine.devices.list()).find(({ link }) => link)!;
+    const waiting = (await alice.engine.devices.list()).find(({ linkCode }) => linkCode)!;
     expect(waiting.linkCode).toMatch(/^\d{30}$/);
     expect(tablet.engine.account.state.get()).toMatchObject({ linkCode: waiting.linkCode });
     await alice.engine.devices.approve(waiting);
@@ -54,7 +54,7 @@ describe('a further device', () => {
     const { world, alice } = await team();
     const tablet = await world.knock(alice);
     await alice.engine.devices.remove(
-      (await alice.engine.devices.list()).find(({ link }) => link)!,
+      (await alice.engine.devices.list()).find(({ linkCode }) => linkCode)!,
     );
     expect(await signedOut(tablet)).toMatchObject({ reason: 'approval_refused' });
   });

@@ -175,7 +175,9 @@ describe('a server that tampers with linking and revocation', () => {
     const { email } = workspace.people.bob;
     const tablet = await world.newDevice(workspace);
     await world.signIn(tablet, { email }, email);
-    await bob.engine.devices.approve((await bob.engine.devices.list()).find(({ link }) => link)!);
+    await bob.engine.devices.approve(
+      (await bob.engine.devices.list()).find(({ linkCode }) => linkCode)!,
+    );
     await tablet.restart();
     expect(tablet.engine.account.state.get()).toMatchObject({
       status: 'awaiting_approval',

@@ -60,7 +60,7 @@ export class World<Server extends TestTarget = TestTarget> {
   /** A further device, approved by `approver` and online. */
   async link(approver: TestDevice) {
     const device = await this.knock(approver);
-    const waiting = (await approver.engine.devices.list()).find(({ link }) => link)!;
+    const waiting = (await approver.engine.devices.list()).find(({ linkCode }) => linkCode)!;
     await approver.engine.devices.approve(waiting);
     await when(device.engine.account.state, ({ status }) => status === 'active');
     await device.online();
