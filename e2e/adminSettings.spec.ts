@@ -36,16 +36,16 @@ test('every policy reaches a member’s open screen', async ({ server, join }) =
   await choice(dana, 'Minimal').click();
   await agree(dana, 'Change and erase');
   await expect(seenByBen('Metadata')).toContainText('Minimal');
-  for (const [label, shownAs, value] of [
-    ['Admins can delete messages', 'Admins can delete messages', /On$/],
-    ['Message previews', 'Message previews', /Allowed$/],
-    ['Sharing and saving files', 'Sharing and saving files', /Allowed$/],
-    ['Block screenshots', 'Screenshot block', /On$/],
+  for (const [label, value] of [
+    ['Admins can delete messages', /On$/],
+    ['Message previews', /Allowed$/],
+    ['Sharing and saving files', /Allowed$/],
+    ['Block screenshots', /On$/],
   ] as const) {
-    await expect(seenByBen(shownAs)).not.toHaveText(value);
+    await expect(seenByBen(label)).not.toHaveText(value);
     await toggle(dana, label).click();
     await expect(toggle(dana, label)).toBeChecked();
-    await expect(seenByBen(shownAs)).toHaveText(value);
+    await expect(seenByBen(label)).toHaveText(value);
   }
 });
 

@@ -21,7 +21,7 @@ export const personText = ({ displayName }: AuditPerson): string =>
 export const actorText = ({ actor }: AuditEntry): string =>
   actor ? personText(actor) : t('admin.audit.operator');
 
-export function policyValueText(value: Policy[keyof Policy]): string {
+function policyValueText(value: Policy[keyof Policy]): string {
   if (typeof value === 'boolean') return t(value ? 'common.on' : 'common.off');
   return typeof value === 'string' ? t(`settings.policies.modes.${value}`) : retentionLabel(value);
 }

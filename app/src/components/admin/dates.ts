@@ -14,7 +14,7 @@ export const DATE_INPUT: TextInputProps = {
 };
 
 export const parseDay = (text: string): Moment => moment(text.trim(), DAY_FORMAT, true);
-export const parseTime = (text: string): Moment => moment(text.trim(), [TIME_FORMAT, 'H:mm'], true);
+const parseTime = (text: string): Moment => moment(text.trim(), [TIME_FORMAT, 'H:mm'], true);
 
 export const dayRule = string().test(
   'day',

@@ -1,3 +1,4 @@
+import type { Policy } from '@bulkhead/protocol/workspace';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
@@ -6,7 +7,11 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
+import { t as translate } from '../../translations';
 import { retentionLabel } from '../../utils/time';
+
+/** Members and admins know each policy by one name. */
+const nameOf = (field: keyof Policy): string => translate(`admin.policies.fields.${field}`);
 
 export function MyPoliciesScreen(): ReactElement {
   const { tw } = useTheme();
@@ -19,27 +24,33 @@ export function MyPoliciesScreen(): ReactElement {
     <Screen title={t('title')} layout="sections">
       <Banner text={t('explanation', { workspace: workspace.name })} style={tw`mx-3 mt-4`} />
       <Section title={t('messages')}>
-        <Row label={t('maximum')} value={maximum ? retentionLabel(maximum) : t('noLimit')} />
-        <Row label={t('forced')} value={retentionLabel(policy.forcedRetentionSeconds)} />
         <Row
-          label={t('adminDelete')}
-          hint={t('adminDeleteHint')}
+          label={nameOf('maxRetentionSeconds')}
+          value={maximum ? retentionLabel(maximum) : t('noLimit')}
+        />
+        <Row
+          label={nameOf('forcedRetentionSeconds')}
+          value={retentionLabel(policy.forcedRetentionSeconds)}
+        />
+        <Row
+          label={nameOf('allowOnDemandDelete')}
+          hint={translate('admin.policies.hints.allowOnDemandDelete')}
           value={onOrOff(policy.allowOnDemandDelete)}
         />
         <Row
-          label={t('metadata')}
+          label={nameOf('metadataMode')}
           hint={t(`modeHints.${metadataMode}`)}
           value={t(`modes.${metadataMode}`)}
         />
       </Section>
       <Section title={t('protection')}>
-        <Row label={t('screenshotBlock')} value={onOrOff(policy.screenshotBlock)} />
+        <Row label={nameOf('screenshotBlock')} value={onOrOff(policy.screenshotBlock)} />
         <Row
-          label={t('previews')}
+          label={nameOf('notificationPreview')}
           hint={t('previewsHint')}
           value={allowedIf(policy.notificationPreview)}
         />
-        <Row label={t('export')} value={allowedIf(policy.allowExport)} />
+        <Row label={nameOf('allowExport')} value={allowedIf(policy.allowExport)} />
         <Row label={t('browsers')} value={allowedIf(!policy.browsersAdminOnly)} />
       </Section>
     </Screen>
