@@ -53,7 +53,9 @@ export async function pinned(
     pinnedAtCheck,
     at: Math.min(each.at, latest),
   }));
-  const judged = withRevocations(known.revoked, claimed);
+  // Only entries beyond the pin are judged, and a device already known as revoked signs none.
+  const barred = known.revoked.map((each) => ({ ...each, chainLength: 0 }));
+  const judged = withRevocations(barred, claimed);
   const verified = await acceptableChain(primitives, me, known.chain, offer, judged);
   // Back under its old safety number, a replaced identity could bring a fork by a stolen device.
   const accepted = verified?.replaced && wasReplaced(known, verified.chain) ? null : verified;

@@ -2,7 +2,8 @@
 import * as calls from '@bulkhead/protocol/calls';
 import { isRefusal } from '@bulkhead/protocol/errors';
 import { liveEvent } from '@bulkhead/protocol/frames';
-import { type Frame, pack, unpackFrames } from '@bulkhead/protocol/framing';
+import { type Frame, pack, unpackFrames, unpackRequests } from '@bulkhead/protocol/framing';
+import { MAX_SOCKET_MESSAGE_BYTES } from '@bulkhead/protocol/limits/messages';
 import { mailItem } from '@bulkhead/protocol/mail';
 import { restoreMessage } from '@bulkhead/protocol/restore';
 import * as fc from 'fast-check';
@@ -38,6 +39,16 @@ async function recordTraffic(bob: TestDevice, carol: TestDevice) {
   return { heard, said, known: [...ids, ...key.split('.'), group, direct, `b.${bob.userId}`] };
 }
 
+/** Either end closes the socket on bytes that do not decode, which has a property of its own. */
+function isDecodable(frame: Frame): boolean {
+  try {
+    const bytes = pack([frame]);
+    return bytes.length < MAX_SOCKET_MESSAGE_BYTES / 2 && unpackRequests(bytes).values > 0;
+  } catch {
+    return false;
+  }
+}
+
 /** Each kind equally often, with everything but `kept` open to change. */
 function absurdFrames(frames: Frame[], known: string[], kept: string[]) {
   const kinds = [...Map.groupBy(frames, ({ event }) => event).values()];
@@ -53,7 +64,8 @@ function absurdFrames(frames: Frame[], known: string[], kept: string[]) {
         ...changed,
         event: frame.event,
       }));
-    });
+    })
+    .filter(isDecodable);
 }
 
 test(`no frame from the server makes a device fail (SEED=${SEED})`, async () => {
