@@ -79,7 +79,7 @@ const controlHandler = frameHandler(sendControl, 'reach', (call) =>
       const owner = owners.get(deviceId);
       return owner?.status === 'active' && mayExchangeKeys(organisation, senderId, owner.userId);
     });
-    await call.services.messaging.quota.require(write, senderId, sendControl.event, envelopes);
+    await call.services.messaging.quota.require(write, senderId, envelopes);
     const item = { event: 'control.send', senderId, senderDeviceId } as const;
     postEnvelopes(write, envelopes, item, write.now + ENVELOPE_LIFETIME_MS);
     return null;
@@ -97,7 +97,7 @@ const readHandler = frameHandler(markRead, 'chat', (call) =>
       return null;
     const deviceIds = await routing.mailboxesOf(write, [senderId]);
     const bytes = messageIds.reduce((sum, id) => sum + id.length, 0);
-    await quota.requireBytes(write, userId, markRead.event + senderId, deviceIds, bytes);
+    await quota.requireBytes(write, userId, deviceIds, bytes);
     post(write, deviceIds, {
       event: 'message.ack',
       chatId,

@@ -94,7 +94,7 @@ async function accept(context: LiveContext, send: Send, key: string): Promise<Me
   requireRecipient(chat, route, senderId);
   const { memberIds } = chat;
   await requireExactDevices(write, envelopes, { owners: route.owners, senderDeviceId, memberIds });
-  await context.quota.require(write, senderId, chatId, envelopes);
+  await context.quota.require(write, senderId, envelopes);
   const expiresAt = expiryOf(write.now, retentionSeconds);
   if (attachmentIds.length > 0) {
     const recipientIds = [...route.devicesByUser.keys()];

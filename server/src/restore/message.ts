@@ -73,7 +73,7 @@ export async function adoptMessage(
     .where((row) => row.and({ senderId, messageId: header.messageId }))
     .execute();
   for (const { deviceId } of waiting) deliverable.delete(deviceId);
-  await quota.require(write, senderId, chatId, [...deliverable]);
+  await quota.require(write, senderId, [...deliverable]);
 
   if (!recorded) {
     if (!chat.isStored) await createChat(write, routing, chat);

@@ -1,4 +1,5 @@
 import {
+  FULL_MAILBOX_RECHECK_MS,
   MAILBOX_AUDIT_BYTES,
   MAX_WAITING_BYTES_PER_SENDER,
 } from '@bulkhead/protocol/limits/traffic';
@@ -17,7 +18,7 @@ test('a full mailbox is found whichever send is measured, and holds up no other'
   const send = (deviceIds: string[], bytes: number) =>
     outcomeOf(
       database.write(workspaceId, (write) =>
-        messaging.quota.requireBytes(write, senderId, 'control', deviceIds, bytes),
+        messaging.quota.requireBytes(write, senderId, deviceIds, bytes),
       ),
     );
   const frame = new Uint8Array(MAX_WAITING_BYTES_PER_SENDER + 1);
@@ -33,5 +34,6 @@ test('a full mailbox is found whichever send is measured, and holds up no other'
   expect(await send([bob.deviceId], 1)).toBe('mailbox_full');
   expect(await send([carol.deviceId], 1)).toBe('accepted');
   await database.write(workspaceId, ({ db }) => db.deleteFrom('mail').execute());
+  server().clock.advance(FULL_MAILBOX_RECHECK_MS);
   expect(await send([bob.deviceId], 1)).toBe('accepted');
 });

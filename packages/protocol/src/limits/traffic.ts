@@ -39,6 +39,8 @@ export const MAX_UNREAD_BYTES = 8 * MIB;
 /** What one sender may have waiting in one mailbox, measured after every `MAILBOX_AUDIT_BYTES`. */
 export const MAX_WAITING_BYTES_PER_SENDER = 64 * MIB;
 export const MAILBOX_AUDIT_BYTES = 16 * MIB;
+/** A full mailbox is the costliest to measure, so a refused sender gets that no more often. */
+export const FULL_MAILBOX_RECHECK_MS = 5000;
 
 /** From one device to one person in each window. Further claims get the fallback, without end. */
 export const ONE_TIME_PREKEYS_PER_CLAIMANT = 10;

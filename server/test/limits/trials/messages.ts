@@ -126,6 +126,7 @@ export const messageTrials: Trials = {
         await bob.socket.acknowledgeAll();
         await bob.socket.until(() => bob.socket.mail.length > seen);
       }
+      await server.advance(DECLARED.FULL_MAILBOX_RECHECK_MS);
       await sendDirect(alice, bob);
     },
   },
