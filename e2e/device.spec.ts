@@ -43,8 +43,12 @@ async function unlock(page: Page, passcode = PASSCODE): Promise<void> {
   await button(page, 'Unlock').click();
 }
 
-const inkOn = (canvas: HTMLCanvasElement): boolean =>
-  canvas.getContext('2d')!.getImageData(0, 0, canvas.width, canvas.height).data.some(Boolean);
+function inkOn(picture: HTMLImageElement): boolean {
+  const { width, height } = picture;
+  const pen = new OffscreenCanvas(width, height).getContext('2d')!;
+  pen.drawImage(picture, 0, 0, width, height);
+  return pen.getImageData(0, 0, width, height).data.some(Boolean);
+}
 
 test('acceptance 7: with the block on a browser marks the screen, prints blank and reports a capture', async ({
   server,

@@ -1,11 +1,9 @@
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mirrorEngine } from '../bootstrap/mirrorEngine';
 import { useInviteLinks } from '../bootstrap/useInviteLinks';
 import { FullPage } from '../components/FullPage';
 import { OverlayHost } from '../components/Overlay';
-import { useEngine } from '../context/EngineContext';
 import { MembershipContext, useMembership } from '../context/MembershipContext';
 import { PromptProvider } from '../context/PromptContext';
 import { useTheme } from '../context/ThemeContext';
@@ -44,8 +42,6 @@ export function RootNavigator(): ReactElement {
     }),
     [colors, scheme],
   );
-  const engine = useEngine();
-  useEffect(() => mirrorEngine(engine), [engine]);
   useInviteLinks();
 
   if (!account) return <FullPage />;

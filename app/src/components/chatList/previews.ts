@@ -7,8 +7,8 @@ import { useMembership } from '../../context/MembershipContext';
 import { USUAL_ROW_HEIGHT } from '../PagedList';
 
 /** Further than the list draws. */
-const ROWS_BEHIND = 18;
-const ROWS_AHEAD = 32;
+const ROWS_BEHIND = 15;
+const ROWS_AHEAD = 27;
 /** A slow or failing disk delays the list by no more than this. */
 const LONGEST_WAIT_MS = 250;
 

@@ -3,6 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { mirrorEngine } from '../../bootstrap/mirrorEngine';
 import { EngineContext } from '../../context/EngineContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
@@ -55,6 +56,8 @@ export function DeviceGate({ children }: { children: ReactNode }): ReactElement 
   const locked = lock.status === 'locked';
   // The first unlock also starts the engine. Its button spins until then, with no screen between.
   const opening = lock.status === 'unlocked' && !engine && !failed;
+
+  useEffect(() => (running ? mirrorEngine(running) : undefined), [running]);
 
   useEffect(() => {
     if (engine || failed) return;

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -88,7 +88,7 @@ interface Props {
   biometrics: boolean;
 }
 
-export function LockScreen({ engine, biometrics }: Props): ReactElement {
+export const LockScreen = memo(function LockScreen({ engine, biometrics }: Props): ReactElement {
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -138,4 +138,4 @@ export function LockScreen({ engine, biometrics }: Props): ReactElement {
       </PromptProvider>
     </OverlayHost>
   );
-}
+});

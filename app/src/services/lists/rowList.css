@@ -13,13 +13,16 @@
   flex-direction: column-reverse;
 }
 
+.row-list > div {
+  display: block;
+}
+
 .row-list-row {
+  contain: content;
   display: flex;
-  flex: none;
   flex-direction: column;
 }
 
 .row-list-gap {
-  flex: none;
   overflow-anchor: none;
 }

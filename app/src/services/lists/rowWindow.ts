@@ -25,11 +25,12 @@ export class RowWindow {
     let end = 0;
     let edge = 0;
     while (end < rows.items.length && edge < this.offset + this.viewHeight + margin) {
-      edge += this.heightOf(rows, end, ++end);
+      edge += this.heightOf(rows, end, end + 1);
+      end++;
     }
     const top = Math.min(this.offset, edge - this.viewHeight) - margin;
     let first = end;
-    while (first > 0 && edge > top) edge -= this.heightOf(rows, first - 1, first--);
+    for (; first > 0 && edge > top; first--) edge -= this.heightOf(rows, first - 1, first);
     return { first, end };
   }
 
