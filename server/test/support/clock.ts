@@ -9,9 +9,11 @@ interface Timer {
 /** Runs with real time, and jumps when told to. */
 export class TestClock implements Clock {
   offsetMs = 0;
+  /** While it is set, real time stands still at this instant. */
+  stoppedAt: number | null = null;
   readonly #timers = new Set<Timer>();
 
-  now = (): number => Date.now() + this.offsetMs;
+  now = (): number => (this.stoppedAt ?? Date.now()) + this.offsetMs;
 
   after = (ms: number, callback: () => void): (() => void) => {
     const timer = { dueAt: this.now() + ms, callback };

@@ -21,7 +21,8 @@ const server = await startServer(config, {
   mailer: mailMode === 'captured' ? forwarding : undefined,
 });
 
-process.on('message', async (target: { offsetMs: number }) => {
+process.on('message', async (target: Pick<TestClock, 'offsetMs' | 'stoppedAt'>) => {
+  clock.stoppedAt = target.stoppedAt;
   clock.advance(target.offsetMs - clock.offsetMs);
   await server.scheduler.runDue();
   report({ advanced: true });

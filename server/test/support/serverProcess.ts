@@ -83,7 +83,7 @@ export async function startServerProcess(
     async advance(ms) {
       clock.advance(ms);
       const advanced = nextReport(server.child, 'advanced');
-      server.child.send({ offsetMs: clock.offsetMs });
+      server.child.send({ offsetMs: clock.offsetMs, stoppedAt: clock.stoppedAt });
       await advanced;
     },
     stop: () => end(server.child, 'SIGTERM'),

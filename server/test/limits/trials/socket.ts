@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { setPushToken } from '@bulkhead/protocol/accounts';
 import * as frames from '@bulkhead/protocol/frames';
 import { pack } from '@bulkhead/protocol/framing';
+import { SECOND_MS } from '@bulkhead/protocol/limits/units';
 import { WIRE_VERSION } from '@bulkhead/protocol/values';
 import pLimit from 'p-limit';
 import { newId } from '../../../src/secrets.ts';
@@ -43,23 +44,31 @@ function nested(depth: number): Uint8Array {
   return Buffer.concat([outer, Buffer.alloc(depth - 2, 0x91), Buffer.of(0)]);
 }
 
-/** Sends it without pause until the server hangs up, and returns the units that were accepted. */
-async function unitsAccepted(
+/** Sends a message of `count` frames so many times, and returns how many of those were accepted. */
+async function spend(raw: RawSocket, message: Uint8Array, count: number, repeats: number) {
+  raw.frames.length = 0;
+  for (let sent = 0; sent < repeats; sent++) raw.socket.send(message);
+  await raw.until(() => answersOf(raw).length === count * repeats);
+  const { reply = [], refusal = [] } = Object.groupBy(answersOf(raw), ({ event }) => event);
+  assert(refusal.every(({ code, details }) => code === 'rate_limited' && details.retryAfterMs > 0));
+  return reply.length / count;
+}
+
+/** The server's clock stands still, so that the speed of the machine earns nobody anything. */
+async function tryBudget(
   { server, alice }: Arena,
   message: Uint8Array,
+  count: number,
   units: number,
-  count = 1,
 ) {
-  const { socket } = await connect(server, alice);
-  const startedAt = performance.now();
-  while (socket.socket.readyState === socket.socket.OPEN) {
-    await new Promise((resolve) => socket.socket.send(message, () => setImmediate(resolve)));
-  }
-  await socket.closed;
-  const { reply = [], refusal = [] } = Object.groupBy(answersOf(socket), ({ event }) => event);
-  assert(refusal[0].code === 'rate_limited' && refusal[0].details.retryAfterMs > 0);
-  const earned = ((performance.now() - startedAt) / 1000) * DECLARED.FRAME_UNITS_PER_SECOND;
-  return { accepted: (reply.length / count) * units, earned };
+  const { FRAME_BURST_UNITS: burst, FRAME_UNITS_PER_SECOND: earned } = DECLARED;
+  const { socket: raw } = await connect(server, alice);
+  const accepted = units * (await spend(raw, message, count, Math.ceil(burst / units)));
+  assert(accepted > 0.9 * burst && accepted < burst, `It accepted ${accepted} units at once`);
+  await server.advance(2 * SECOND_MS);
+  const later = units * (await spend(raw, message, count, Math.ceil((2 * earned) / units)));
+  assert(later > earned && later < 2 * earned, `It accepted ${later} units two seconds later`);
+  await assert.rejects(spend(raw, message, count, Math.ceil((1.2 * burst) / units)), /closed/);
 }
 
 export const socketTrials: Trials = {
@@ -124,20 +133,23 @@ export const socketTrials: Trials = {
   FRAME_BURST_UNITS: {
     refusal: 'rate_limited',
     also: ['FRAME_UNITS_PER_SECOND', 'FRAME_UNIT_BYTES', 'FRAME_UNIT_VALUES'],
-    async run(arena, burst) {
+    async run(arena) {
       const { MAX_FRAMES_PER_SOCKET_MESSAGE: most, FRAME_UNIT_BYTES, FRAME_UNIT_VALUES } = DECLARED;
-      const floods = [
-        [pack(Array(most).fill(PING)), most, most],
-        [padded(PING, 120 * FRAME_UNIT_BYTES), 120],
-        [pack([{ ...PING, more: Array(120 * FRAME_UNIT_VALUES).fill(0) }]), 120],
-      ] as const;
-      for (const [message, units, count] of floods) {
-        const { accepted, earned } = await unitsAccepted(arena, message, units, count);
-        assert(
-          accepted > 0.9 * burst && accepted <= burst + earned,
-          `It accepted ${accepted} units`,
-        );
-      }
+      const { server } = arena;
+      const stopClockAt = (instant: number | null) => {
+        server.clock.stoppedAt = instant;
+        return server.advance(0);
+      };
+      await stopClockAt(Date.now());
+      arena.afterwards(() => stopClockAt(null));
+      await tryBudget(arena, pack(Array(most).fill(PING)), most, most);
+      await tryBudget(arena, padded(PING, 120 * FRAME_UNIT_BYTES), 1, 120);
+      await tryBudget(
+        arena,
+        pack([{ ...PING, more: Array(120 * FRAME_UNIT_VALUES).fill(0) }]),
+        1,
+        120,
+      );
     },
   },
   MAX_UNANSWERED_REQUESTS: {
