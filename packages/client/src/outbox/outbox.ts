@@ -79,7 +79,11 @@ export class Outbox {
     const waiting = [...changed].filter(isWaiting).sort((a, b) => a.position - b.position);
     for (const job of waiting) {
       const name = laneOf(job);
-      const lane = this.#lanes.get(name) ?? { jobIds: new Map(), running: false, failures: 0 };
+      const lane: Lane = this.#lanes.get(name) ?? {
+        jobIds: new Map(),
+        running: false,
+        failures: 0,
+      };
       this.#lanes.set(name, lane);
       lane.jobIds.set(job.position, job.id);
       if (!lane.cancelWait) this.#run(name, lane);
