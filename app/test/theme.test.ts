@@ -1,3 +1,4 @@
+import { createTheme } from '../src/theme';
 import { colorsFor, type ColorName } from '../src/theme/colors';
 import { contrastOf } from '../src/theme/contrast';
 
@@ -23,6 +24,13 @@ const GROUNDS_OF: Partial<Record<ColorName, ColorName[]>> = {
 test('contrast agrees with the figures that WCAG gives', () => {
   expect(contrastOf('#000000', '#ffffff')).toBeCloseTo(21);
   expect(contrastOf('#ffffff', '#767676')).toBeCloseTo(4.54);
+});
+
+test('every colour is a class, and the same classes give the same object', () => {
+  const { tw, colors } = createTheme('dark', '#0B3D5C');
+  for (const [name, color] of Object.entries(colors)) expect(tw`text-${name}`).toEqual({ color });
+  expect(tw`h-[${52}px] ${''} pointer-events-none`).toEqual({ height: 52, pointerEvents: 'none' });
+  expect(tw`p-2 ${'bg-page'}`).toBe(tw`p-2 bg-page`);
 });
 
 test('a navy brand stays blue as ink on a dark page', () => {

@@ -11,6 +11,8 @@ const ROWS_BEHIND = 15;
 const ROWS_AHEAD = 27;
 /** A slow or failing disk delays the list by no more than this. */
 const LONGEST_WAIT_MS = 250;
+/** By then the first rows are watching for themselves. */
+const HAND_OVER_MS = 1000;
 
 class PreviewWatch {
   readonly #engine: Engine;
@@ -67,8 +69,7 @@ export function useFirstPreviews(engine: Engine | null): boolean {
     };
   }, [engine]);
   useEffect(() => {
-    // By the next task the rows are watching for themselves.
-    const timer = setTimeout(() => ready?.watch.keep([]));
+    const timer = setTimeout(() => ready?.watch.keep([]), HAND_OVER_MS);
     return () => clearTimeout(timer);
   }, [ready]);
   return ready?.engine === engine;

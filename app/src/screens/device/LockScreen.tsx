@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,9 +19,8 @@ import { Text } from '../../components/Text';
 import { PromptProvider, useConfirm } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useObservable } from '../../hooks/useObservable';
-import { appLock } from '../../services/lock/appLock';
+import { appLock, locked } from '../../services/lock/appLock';
 import { explainRefusal } from '../../services/lock/refusals';
-import { startEngine } from '../../services/platform/engine';
 import { reportFault } from '../../services/platform/faults';
 import { inForeground } from '../../services/platform/foreground';
 import { KeyboardAvoidingView } from '../../services/platform/keyboard';
@@ -30,8 +29,15 @@ import { useUnsentCount } from '../../services/platform/settings';
 // A closed or failed prompt needs no message: the passcode field is right there.
 const tryBiometrics = (): void => void appLock.unlockWithBiometrics().catch(() => undefined);
 
-/** A failure to start has a screen of its own. */
-const untilStarted = (): Promise<void> => startEngine().catch(() => undefined);
+/** After the right passcode the button spins until the app takes this screen's place. */
+const untilReplaced = (): Promise<never> => new Promise(() => undefined);
+
+/** The app can lock again while it starts behind this screen, and must then ask afresh. */
+function useTimesLocked(): number {
+  const [times, setTimes] = useState(0);
+  useEffect(() => locked.subscribe(() => locked.get() && setTimes((count) => count + 1)), []);
+  return times;
+}
 
 function BiometricsButton(): ReactElement {
   const { t } = useTranslation();
@@ -92,6 +98,7 @@ export const LockScreen = memo(function LockScreen({ engine, biometrics }: Props
   const { t } = useTranslation();
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const timesLocked = useTimesLocked();
   return (
     <OverlayHost>
       <PromptProvider>
@@ -113,10 +120,11 @@ export const LockScreen = memo(function LockScreen({ engine, biometrics }: Props
               <Text color="muted">{t('device.lock.lockedHint')}</Text>
             </View>
             <Form
+              key={timesLocked}
               initialValues={{ passcode: '' }}
               validationSchema={object({ passcode: string().required(t('common.required')) })}
               onSubmit={({ passcode }, { resetForm }) =>
-                appLock.unlock(passcode).then(untilStarted, (error: unknown) => {
+                appLock.unlock(passcode).then(untilReplaced, (error: unknown) => {
                   resetForm();
                   explainRefusal(error);
                 })
