@@ -32,13 +32,15 @@ export function Banner({ text, tone = 'brand', icon = Info, actions, style }: Pr
           {text}
         </Text>
       </View>
-      {actions?.map(({ label, onPress }) => (
-        <Touchable key={label} onPress={onPress} style={tw`min-h-11 justify-center pl-4 pr-1`}>
-          <Text variant="caption" color={inkOf(tone)}>
-            {label}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={tw`shrink flex-row flex-wrap justify-end`}>
+        {actions?.map(({ label, onPress }) => (
+          <Touchable key={label} onPress={onPress} style={tw`min-h-11 justify-center pl-4 pr-1`}>
+            <Text variant="caption" color={inkOf(tone)}>
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }

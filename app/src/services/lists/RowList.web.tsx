@@ -36,8 +36,10 @@ export function RowList<Item>({ ref, ...props }: RowListProps<Item>): ReactEleme
     gap(0, first),
     props.inverted ? rows.reverse() : rows,
     gap(end, items.length),
-    items.length === 0 && props.empty,
-    end === items.length && props.footer,
+    <div className="row-list-row">
+      {items.length === 0 && props.empty}
+      {end === items.length && props.footer}
+    </div>,
   ];
   // Top to bottom in the page too, which is how a screen reader and a selection go through it.
   if (props.inverted) parts.reverse();
