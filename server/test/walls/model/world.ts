@@ -133,7 +133,9 @@ export class World {
   }
 
   async disconnect(phone: Phone): Promise<void> {
-    await phone.socket?.acknowledgeAll();
+    // Its answer lingers for a commit to share, and mail that comes twice does no harm.
+    phone.socket?.acknowledgeAll().catch(() => undefined);
+    await phone.socket?.request(ping, {});
     await phone.socket?.close();
     this.#read(phone);
     phone.socket = undefined;
