@@ -4,7 +4,7 @@ export * from './errors.ts';
 export type { Observable } from './observable.ts';
 export type * from './platform.ts';
 export type * from './views.ts';
-export { readSession, type SavedSession } from './account/records.ts';
+export { readSession } from './account/records.ts';
 export { openEngine } from './engine.ts';
 export { sweepLocked } from './history/expiry.ts';
 export { STORE_KEY_SECRET } from './store/openStore.ts';

@@ -20,7 +20,7 @@ export * from './fileEncryption.ts';
 export * from './fingerprints.ts';
 export { KEY_BYTES, type Primitives, type StreamingHash } from './primitives.ts';
 export * from './roster/build.ts';
-export { decodeRosterEntry, readRoster, REMOVAL_REASONS } from './roster/entry.ts';
+export { decodeRosterEntry, readRoster } from './roster/entry.ts';
 export type {
   RemovalReason,
   Roster,
@@ -33,7 +33,7 @@ export type {
 export * from './roster/judge.ts';
 export * from './sealing.ts';
 export type { LocalDevice, PeerDevice } from './session/handshake.ts';
-export { KEY_REFERENCE_BYTES, keyReferenceOf } from './session/message.ts';
+export { keyReferenceOf } from './session/message.ts';
 export { pad, type Padded } from './session/padding.ts';
 export * from './session/prekeys.ts';
 export * from './session/receiving.ts';
