@@ -123,4 +123,21 @@ test('limiting browsers revokes them all, and the admin comes back to the Admin 
   await button(dana, 'Save for everyone').click();
   await expect(dana).toHaveTitle('Stone & Reed');
   expect(sockets).toEqual([]);
+
+  await openTab(dana, 'Settings');
+  await row(dana, 'Dana').click();
+  const removeOld = dana.getByRole('button', {
+    name: 'Remove the passkey from An unlinked device',
+  });
+  await removeOld.click();
+  await confirm(dana, 'Remove');
+  await expect(
+    shown(dana, 'This is your only way to sign in. Add another passkey first.'),
+  ).toBeVisible();
+  await row(dana, 'Add a passkey').click();
+  await expect(dana.getByRole('button', { name: 'Remove the passkey' })).toHaveCount(2);
+  await photograph(dana, 'settings-passkeys');
+  await removeOld.click();
+  await confirm(dana, 'Remove');
+  await expect(dana.getByRole('button', { name: 'Remove the passkey' })).toHaveCount(1);
 });

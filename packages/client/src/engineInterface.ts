@@ -2,7 +2,7 @@
  * What screens may call. Methods that need the server reject with a `Refusal` or `Unreachable`.
  * A method that returns an `Observable` returns the same one while it has subscribers.
  */
-import type { inspectInvite, LinkedDevice } from '@bulkhead/protocol/accounts';
+import type { inspectInvite, LinkedDevice, Passkey } from '@bulkhead/protocol/accounts';
 import type { SignInMethod } from '@bulkhead/protocol/accountValues';
 import type { EndpointOutput } from '@bulkhead/protocol/endpoint';
 import type { Presence } from '@bulkhead/protocol/frames';
@@ -48,6 +48,9 @@ export interface AccountApi {
   /** The member's word that the approving device shows the same link code. */
   confirmLink(): Promise<void>;
   addPasskey(passkeys: Passkeys): Promise<void>;
+  listPasskeys(): Promise<Passkey[]>;
+  /** Rejects with `last_passkey` if the member could not sign in without it. */
+  removePasskey(passkeyId: string): Promise<void>;
   rename(displayName: string): Promise<void>;
   /** Reads branding, policy and profile again. An admin-only browser has no socket to tell it. */
   refresh(): Promise<void>;

@@ -182,6 +182,29 @@ export const addPasskey = endpoint({
   response: emptyReply,
 });
 
+const passkey = z.object({
+  id,
+  createdAt: instant,
+  /** Of the device that added it. Null once that is no longer linked. */
+  deviceName: z.string().nullable(),
+});
+export type Passkey = z.output<typeof passkey>;
+
+export const listPasskeys = endpoint({
+  method: 'GET',
+  path: '/account/passkeys',
+  summary: 'List my passkeys, oldest first',
+  response: z.object({ passkeys: z.array(passkey) }),
+});
+
+export const removePasskey = endpoint({
+  method: 'DELETE',
+  path: '/account/passkeys/:passkeyId',
+  summary: 'Remove one of my passkeys, and sign out my other admin-only browsers',
+  params: z.object({ passkeyId: id }),
+  response: emptyReply,
+});
+
 export const getDeviceStatus = endpoint({
   method: 'GET',
   path: '/device',

@@ -19,6 +19,7 @@ import {
 import { decodeAttestationObject, isoBase64URL } from '@simplewebauthn/server/helpers';
 import type { Write } from '../database/write.ts';
 import { noteDeletedPasskeys } from '../restore/notes.ts';
+import { newId } from '../secrets.ts';
 import type { RelyingParty } from './relyingParty.ts';
 
 /** Ed25519, ES256 and RS256. */
@@ -97,7 +98,7 @@ async function verifyRegistration(
 export async function registerPasskey(
   { db, workspaceId, now }: Write,
   ceremony: Ceremony,
-  userId: string,
+  { userId, deviceId }: { userId: string; deviceId: string },
   registration: PasskeyRegistration,
 ): Promise<void> {
   const credential = await verifyRegistration(ceremony, registration).catch(() => undefined);
@@ -116,7 +117,16 @@ export async function registerPasskey(
   const { id: credentialId, publicKey, counter } = credential;
   const stored = await db
     .insertInto('passkeys')
-    .values({ workspaceId, userId, credentialId, publicKey, counter, createdAt: now })
+    .values({
+      id: newId(),
+      workspaceId,
+      userId,
+      deviceId,
+      credentialId,
+      publicKey,
+      counter,
+      createdAt: now,
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('credentialId')
     .executeTakeFirst();

@@ -4,6 +4,7 @@ import { asCaller } from '../devices/tokens.ts';
 import { type Route, route } from '../http/route.ts';
 import { membershipOf, profileOf } from '../workspaces/membership.ts';
 import { checkChallenge, issueChallenge } from './challenges.ts';
+import { passkeysOf, removePasskey } from './passkeyList.ts';
 import { creationOptions, registerPasskey } from './passkeys.ts';
 import { relyingPartyFor } from './relyingParty.ts';
 
@@ -48,9 +49,29 @@ export const accountRoutes: Route[] = [
         challenge,
       );
       const relyingParty = relyingPartyFor(services.config, request.headers.origin);
-      await registerPasskey(write, { challenge, relyingParty }, caller.userId, registration);
+      await registerPasskey(write, { challenge, relyingParty }, caller, registration);
       await spendChallenge();
       return {};
     }),
+  ),
+
+  route(api.listPasskeys, 'account', async ({ caller: { workspaceId, userId }, services }) => {
+    const held = await passkeysOf({ db: services.database.read, workspaceId }, userId);
+    return {
+      passkeys: held.map(({ id, createdAt, deviceName }) => ({ id, createdAt, deviceName })),
+    };
+  }),
+
+  route(
+    api.removePasskey,
+    'account',
+    async ({ params, caller, services }) => {
+      await asCaller(services, caller, (write) =>
+        removePasskey(services, write, caller, params.passkeyId),
+      );
+      return {};
+    },
+    // Each removal leaves a note on every admin's device.
+    { rate: PROFILE_EDIT_RATE },
   ),
 ];

@@ -52,7 +52,7 @@ async function redeemInvite(
   // Whoever holds the lost devices may hold their passkeys too.
   await deletePasskeys(write, userId);
   if (proof.method === 'passkey') {
-    await registerPasskey(write, ceremony, userId, proof.registration);
+    await registerPasskey(write, ceremony, { userId, deviceId: device.id }, proof.registration);
   }
   await withdrawInvite(write, userId);
   await startIdentity(services, write, { userId, device, genesis });

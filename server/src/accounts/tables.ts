@@ -13,6 +13,10 @@ export interface UserRow {
 }
 
 export interface PasskeyRow {
+  /** Ours. The authenticator's can be too long for a path. */
+  id: string;
+  /** The device that added it. */
+  deviceId: string;
   workspaceId: string;
   credentialId: string;
   userId: string;
@@ -67,6 +71,8 @@ export async function createAccountTables({ schema, bytes }: SchemaTools): Promi
     .execute();
   await schema
     .createTable('passkeys')
+    .addColumn('id', 'text', required)
+    .addColumn('deviceId', 'text', required)
     .addColumn('workspaceId', 'text', required)
     .addColumn('credentialId', 'text', required)
     .addColumn('userId', 'text', required)

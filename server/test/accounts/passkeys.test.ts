@@ -1,8 +1,15 @@
-import { addPasskey, startPasskeyCreation } from '@bulkhead/protocol/accounts';
+import {
+  addPasskey,
+  getMembership,
+  listPasskeys,
+  removePasskey,
+  startPasskeyCreation,
+} from '@bulkhead/protocol/accounts';
 import { expect, test } from 'vitest';
+import { revokeOrForgetDevice } from '../../src/devices/removal.ts';
 import { type Api, outcomeOf } from '../support/api.ts';
 import { Authenticator } from '../support/authenticator.ts';
-import { seedDevice } from '../support/seed.ts';
+import { seedDevice, seedFurtherDevice } from '../support/seed.ts';
 import { prepareEmailSignIn, signInByEmail, signInWithInvite } from '../support/signIn.ts';
 import { seedFirm, useServer } from './fixture.ts';
 
@@ -90,4 +97,60 @@ test('a member adds passkeys later', async () => {
   expect((await signInByEmail(server, code, people.bob.email, { authenticator })).status).toBe(
     'pending',
   );
+});
+
+const remove = (device: Api, passkeyId: string) =>
+  outcomeOf(device.call(removePasskey, { params: { passkeyId } }));
+
+test('a passkey that a stolen phone added is flagged, and its removal closes the browser it opened', async () => {
+  const { id, code, people } = await seedFirm(server, { browsersAdminOnly: true });
+  const phone = await seedDevice(server, people.alice, 'ios');
+  const stolen = await seedFurtherDevice(server, phone, 'ios');
+  const thief = new Authenticator(server.url);
+  await add(stolen, thief);
+  const { services } = server;
+  await services.database.write(id, (write) => revokeOrForgetDevice(services, write, stolen));
+  const signIn = () =>
+    signInByEmail(server, code, people.alice.email, { platform: 'web', authenticator: thief });
+  const browser = await signIn();
+  await add(phone);
+
+  const { passkeys } = await phone.call(listPasskeys);
+  expect(passkeys).toMatchObject([{ deviceName: null }, { deviceName: expect.any(String) }]);
+  await remove(await seedDevice(server, people.bob), passkeys[0]!.id);
+  expect(await outcomeOf(browser.call(getMembership))).toBe('accepted');
+
+  await remove(phone, passkeys[0]!.id);
+  expect((await phone.call(listPasskeys)).passkeys).toEqual([passkeys[1]]);
+  expect(await outcomeOf(browser.call(getMembership))).toBe('unauthenticated');
+  expect(await outcomeOf(signIn())).toBe('passkey_not_valid');
+  const notes = await services.database.read
+    .selectFrom('revocationNotes')
+    .select('note')
+    .where('workspaceId', '=', id)
+    .execute();
+  expect(notes.map(({ note }) => JSON.parse(note).type)).toContain('passkeys');
+});
+
+test('the last passkey goes only while a passcode would do instead', async () => {
+  const { id, code, people } = await seedFirm(server, { browsersAdminOnly: true });
+  const authenticator = new Authenticator(server.url);
+  const phone = await signInWithInvite(server, code, people.alice.invite, { authenticator });
+  const browser = await signInByEmail(server, code, people.alice.email, {
+    platform: 'web',
+    authenticator,
+  });
+  const removeOnly = async (device: Api) =>
+    remove(device, (await device.call(listPasskeys)).passkeys[0]!.id);
+  const { services } = server;
+  await services.database.write(id, (write) =>
+    revokeOrForgetDevice(services, write, { ...phone, userId: people.alice.id }),
+  );
+  expect(await removeOnly(browser)).toBe('last_passkey');
+
+  const { bob } = await joinWith(new Authenticator(server.url));
+  const { mailer } = services;
+  services.mailer = null;
+  const withoutMail = await removeOnly(bob).finally(() => (services.mailer = mailer));
+  expect([withoutMail, await removeOnly(bob)]).toEqual(['last_passkey', 'accepted']);
 });

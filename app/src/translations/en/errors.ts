@@ -39,6 +39,7 @@ export const errors = {
   invite_required:
     'Your account has no device that could approve this one. Ask your admin for a new invite.',
   too_many_devices: 'You have as many devices as are allowed. Unlink one first.',
+  last_passkey: 'This is your only way to sign in. Add another passkey first.',
   too_many_passkeys: 'You have as many passkeys as are allowed.',
   approval_required: 'Approve this device from one that is already signed in.',
   browser_not_allowed: 'Your organisation allows chats and calls only in the phone app.',

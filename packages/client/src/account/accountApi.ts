@@ -76,6 +76,12 @@ export function createAccountApi(core: Core, keeper: AccountKeeper): AccountApi 
       const registration = passkeyRegistration.parse(await passkeys.create(passkeyOptions));
       await api.call(accounts.addPasskey, { body: { challenge, registration } });
     },
+    listPasskeys: async () => (await api.call(accounts.listPasskeys)).passkeys,
+
+    async removePasskey(passkeyId) {
+      await api.call(accounts.removePasskey, { params: { passkeyId } });
+    },
+
     async rename(displayName) {
       await api.call(accounts.updateProfile, { body: { displayName } });
       await refresh();

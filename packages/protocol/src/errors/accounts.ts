@@ -4,7 +4,7 @@ export const ACCOUNT_ERRORS = {
   /** Wrong, used or expired, or the email has no account: the reply does not say which. */
   passcode_not_valid: 400,
   passkey_not_valid: 400,
-  /** An admin-only browser, for an admin who has a passkey. */
+  /** To open an admin-only browser, or to limit browsers while no admin has one or a phone. */
   passkey_required: 403,
   /** The server cannot send mail, so only passkeys work. */
   passcode_unavailable: 400,
@@ -21,6 +21,8 @@ export const ACCOUNT_ERRORS = {
   device_keys_used: 409,
   too_many_devices: 409,
   too_many_passkeys: 409,
+  /** Without it the member could not sign in again. */
+  last_passkey: 409,
   /** The device waits for approval and may do nothing else. */
   approval_required: 403,
   /** The workspace keeps browsers to the Admin tab. */
