@@ -5,7 +5,7 @@ import type { CaptureShield } from './shieldTypes';
 /** Mid grey shows on light and dark alike, and leaves text its contrast. */
 const INK = 'rgba(128, 128, 128, 0.13)';
 const ROW_HEIGHT = 110;
-const LETTER_WIDTH = 8;
+const LETTER_WIDTH = 10;
 const GAP = 70;
 const TILT_DEGREES = -22.5;
 const FONT = '600 14px system-ui, sans-serif';
