@@ -2,7 +2,8 @@
  * What screens may call. Methods that need the server reject with a `Refusal` or `Unreachable`.
  * A method that returns an `Observable` returns the same one while it has subscribers.
  */
-import type { inspectInvite, LinkedDevice, Passkey } from '@bulkhead/protocol/accounts';
+import type { inspectInvite, Passkey } from '@bulkhead/protocol/accounts';
+import type { LinkedDevice } from '@bulkhead/protocol/devices';
 import type { SignInMethod } from '@bulkhead/protocol/accountValues';
 import type { EndpointOutput } from '@bulkhead/protocol/endpoint';
 import type { Presence } from '@bulkhead/protocol/frames';

@@ -10,7 +10,7 @@ const pair = () => setUp({ groups: { Team: ['alice', 'bob'] } });
 /** The device's next write waits until the result is told how it ends. */
 function holdNextWrite({ platform: { store } }: TestDevice) {
   const { write } = store;
-  const outcome = Promise.withResolvers<void>();
+  const outcome = Promise.withResolvers();
   store.write = async (writes) => {
     store.write = write;
     await outcome.promise;
@@ -39,7 +39,7 @@ it('shows messages as sending, in order and once each, before the disk has them'
   const keys = Promise.all(['second', 'third'].map((text) => alice.chats.send(chatId, { text })));
   const third = await alice.sees(chatId, 'third');
   expect(third.state).toBe('sending');
-  disk.resolve();
+  disk.resolve(null);
   expect((await keys)[1]).toBe(third.key);
 
   alice.wire.setOnline(true);
@@ -79,8 +79,8 @@ it('starts with the newest of many chats, and has them all before it connects', 
   expect(listed()).toEqual(ids);
   await expect.poll(() => alice.store().get(recentChats, 'ids'), { timeout: 30_000 }).toBeDefined();
 
-  const rest = Promise.withResolvers<void>();
-  onTestFinished(() => rest.resolve());
+  const rest = Promise.withResolvers();
+  onTestFinished(() => rest.resolve(null));
   const openSocket = vi.spyOn(alice.wire, 'openSocket');
   alice.wrapStore = (store) => ({
     ...store,
@@ -94,7 +94,7 @@ it('starts with the newest of many chats, and has them all before it connects', 
   expect(await when(alice.chats.detail(ids[150]!), (chat) => chat !== undefined)).not.toBeNull();
   expect(openSocket).not.toHaveBeenCalled();
 
-  rest.resolve();
+  rest.resolve(null);
   await alice.online();
   expect(listed()).toEqual(ids);
   const chatId = await bob.directWith(alice);

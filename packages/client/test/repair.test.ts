@@ -107,10 +107,10 @@ it('repairs a message whose failure is reported before its send is answered', as
 it('sends new messages while a repair is held up', async () => {
   const { alice, bob } = await setUp({ groups: { Team: ['alice', 'bob'] } });
   const chatId = await alice.directWith(bob);
-  const attempted = Promise.withResolvers<void>();
+  const attempted = Promise.withResolvers();
   alice.wire.outbound = (frame) => {
     if (frame.event !== resendMessage.event) return [frame];
-    attempted.resolve();
+    attempted.resolve(null);
     return [];
   };
   bob.wire.inbound = (frame) => [isFirstTry(frame) ? damaged(frame) : frame];

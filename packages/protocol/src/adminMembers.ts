@@ -1,7 +1,7 @@
 /** Members, their invites and devices. Status, role and groups change through adminChanges.ts. */
 import { z } from 'zod';
 import { displayName, emailAddress } from './accountValues.ts';
-import { linkedDevice } from './accounts.ts';
+import { linkedDevice } from './devices.ts';
 import { groupWithKind, personLabel, shownInvite } from './adminValues.ts';
 import { emptyReply, endpoint } from './endpoint.ts';
 import { MAX_GROUPS_PER_PERSON } from './limits/admin.ts';

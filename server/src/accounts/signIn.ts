@@ -1,7 +1,8 @@
 /** Signing in. Each attempt is one write, so a refusal uses up no invite, passcode or challenge. */
 import { deviceIdOf, verifyChallenge } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
-import type { DeviceStatus, signIn as signInEndpoint } from '@bulkhead/protocol/accounts';
+import type { signIn as signInEndpoint } from '@bulkhead/protocol/accounts';
+import type { DeviceStatus } from '@bulkhead/protocol/devices';
 import type { EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { Write } from '../database/write.ts';

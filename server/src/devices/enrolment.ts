@@ -1,6 +1,6 @@
 /** How a device joins an account: as the first of an identity, or by another's approval. */
 import type { DevicePublicKeys } from '@bulkhead/crypto';
-import type { approveDevice, DeviceStatus } from '@bulkhead/protocol/accounts';
+import type { approveDevice, DeviceStatus } from '@bulkhead/protocol/devices';
 import type { DevicePlatform } from '@bulkhead/protocol/accountValues';
 import type { EndpointInput } from '@bulkhead/protocol/endpoint';
 import { Refusal } from '@bulkhead/protocol/errors';

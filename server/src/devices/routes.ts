@@ -1,4 +1,4 @@
-import * as api from '@bulkhead/protocol/accounts';
+import * as api from '@bulkhead/protocol/devices';
 import { Refusal } from '@bulkhead/protocol/errors';
 import {
   APPROVAL_RATE,

@@ -1,4 +1,4 @@
-import type { DeviceStatus } from '@bulkhead/protocol/accounts';
+import type { DeviceStatus } from '@bulkhead/protocol/devices';
 import type { DevicePlatform } from '@bulkhead/protocol/accountValues';
 import { type Flag, primaryKey, required, type SchemaTools } from '../database/columns.ts';
 

@@ -1,5 +1,5 @@
 /** Who may call a route. Every route names one rule, and the rule is applied before the body is read. */
-import type { DeviceStatus } from '@bulkhead/protocol/accounts';
+import type { DeviceStatus } from '@bulkhead/protocol/devices';
 import type { DevicePlatform } from '@bulkhead/protocol/accountValues';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { Role } from '@bulkhead/protocol/workspace';

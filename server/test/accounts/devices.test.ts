@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { appendToChain, type ChainChange, type ChainState } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import * as accounts from '@bulkhead/protocol/accounts';
+import * as deviceApi from '@bulkhead/protocol/devices';
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
 import { setRetention } from '@bulkhead/protocol/frames';
 import {
@@ -35,22 +36,22 @@ const signed = async (by: SeededDevice, change: ChainChange, chain = by.chain) =
 async function approve(by: SeededDevice, { deviceId, keys }: SignedIn, changes = {}) {
   const entry = await signed(by, { kind: 'add', device: keys });
   const body = { entry, handover: Uint8Array.of(7), cursor: 0, ...changes };
-  return outcomeOf(by.call(accounts.approveDevice, { params: { deviceId }, body }));
+  return outcomeOf(by.call(deviceApi.approveDevice, { params: { deviceId }, body }));
 }
 
 async function revoke(by: SeededDevice, deviceId: string, chain?: ChainState) {
   const entry = await signed(by, { kind: 'revoke', deviceId }, chain);
-  return outcomeOf(by.call(accounts.revokeDevice, { params: { deviceId }, body: { entry } }));
+  return outcomeOf(by.call(deviceApi.revokeDevice, { params: { deviceId }, body: { entry } }));
 }
 
 const standingOf = (device: Pick<SignedIn, 'call'>) =>
-  outcomeOf(device.call(accounts.getDeviceStatus));
+  outcomeOf(device.call(deviceApi.getDeviceStatus));
 
 describe('a further device', () => {
   test('may only read its status, upload prekeys, recover and cancel until it is approved', async () => {
     const { phone, signIn } = await bobWithPhone();
     const tablet = await signIn();
-    expect(await tablet.call(accounts.getDeviceStatus)).toEqual({
+    expect(await tablet.call(deviceApi.getDeviceStatus)).toEqual({
       status: 'pending',
       identityKey: phone.chain.identityKey,
       chain: [],
@@ -67,7 +68,7 @@ describe('a further device', () => {
 
     await tablet.call(accounts.signOut);
     expect(await standingOf(tablet)).toBe('unauthenticated');
-    expect((await phone.call(accounts.listDevices)).devices).toHaveLength(1);
+    expect((await phone.call(deviceApi.listDevices)).devices).toHaveLength(1);
   });
 
   test('once approved it gets the chain and a handover, which it deletes', async () => {
@@ -76,14 +77,14 @@ describe('a further device', () => {
     const handover = randomBytes(1000);
     expect(await approve(phone, tablet, { handover })).toBe('accepted');
 
-    const status = await tablet.call(accounts.getDeviceStatus);
+    const status = await tablet.call(deviceApi.getDeviceStatus);
     expect(status).toMatchObject({ status: 'active', hasHandover: true, chain: { length: 2 } });
-    expect(await outcomeOf(phone.call(accounts.getHandover))).toBe('not_found');
-    const fetched = await tablet.call(accounts.getHandover);
+    expect(await outcomeOf(phone.call(deviceApi.getHandover))).toBe('not_found');
+    const fetched = await tablet.call(deviceApi.getHandover);
     expect(fetched.fromDeviceId).toBe(phone.deviceId);
     expect(handover.equals(fetched.handover)).toBe(true);
-    await tablet.call(accounts.deleteHandover);
-    expect(await outcomeOf(tablet.call(accounts.getHandover))).toBe('not_found');
+    await tablet.call(deviceApi.deleteHandover);
+    expect(await outcomeOf(tablet.call(deviceApi.getHandover))).toBe('not_found');
 
     await server.advance(PENDING_DEVICE_LIFETIME_MS);
     expect(await standingOf(tablet)).toBe('accepted');
@@ -95,7 +96,7 @@ describe('a further device', () => {
     expect(await approve(phone, tablet)).toBe('accepted');
     expect(await approve(phone, tablet)).toBe('accepted');
     expect(await approve(phone, laptop)).toBe('stale_chain');
-    expect((await phone.call(accounts.listDevices)).chain).toHaveLength(2);
+    expect((await phone.call(deviceApi.listDevices)).chain).toHaveLength(2);
   });
 
   test('is not approved while a change to a chat waits beyond the handover', async () => {
@@ -116,7 +117,7 @@ describe('a further device', () => {
     const { phone, signIn } = await bobWithPhone();
     const [tablet, laptop] = [await signIn(), await signIn()];
     expect(await approve(phone, { ...tablet, keys: laptop.keys })).toBe('invalid_chain_entry');
-    expect((await phone.call(accounts.listDevices)).chain).toHaveLength(1);
+    expect((await phone.call(deviceApi.listDevices)).chain).toHaveLength(1);
   });
 
   test("another person's device is as unknown as an invented one", async () => {
@@ -124,7 +125,7 @@ describe('a further device', () => {
     const alice = await seedDevice(server, people.alice);
     const tablet = await signIn();
     const dismiss = (deviceId: string) =>
-      visible(alice.fetch(accounts.dismissDevice, { params: { deviceId } }));
+      visible(alice.fetch(deviceApi.dismissDevice, { params: { deviceId } }));
     expect(await dismiss(tablet.deviceId)).toEqual(await dismiss('A'.repeat(22)));
     expect(await approve(alice, tablet)).toBe('forbidden');
     expect(await standingOf(tablet)).toBe('accepted');
@@ -133,7 +134,7 @@ describe('a further device', () => {
   test('is forgotten when it is declined, displaced or left waiting', async () => {
     const { id, phone, signIn } = await bobWithPhone();
     const declined = await signIn();
-    await phone.call(accounts.dismissDevice, { params: { deviceId: declined.deviceId } });
+    await phone.call(deviceApi.dismissDevice, { params: { deviceId: declined.deviceId } });
     expect(await standingOf(declined)).toBe('unauthenticated');
 
     const displaced = await signIn();
@@ -168,7 +169,7 @@ describe('revocation', () => {
     expect(await outcomeOf(signIn({ keys: phone.keys, passcode: '00000000' }))).toBe(
       'device_revoked',
     );
-    expect(await tablet.call(accounts.listDevices)).toMatchObject({
+    expect(await tablet.call(deviceApi.listDevices)).toMatchObject({
       devices: [{ id: tablet.deviceId }],
       chain: { length: 3 },
     });
@@ -176,7 +177,7 @@ describe('revocation', () => {
 
   test('a device in the chain cannot be dropped without a signed entry', async () => {
     const { phone } = await bobWithPhone();
-    const dismissal = phone.call(accounts.dismissDevice, { params: { deviceId: phone.deviceId } });
+    const dismissal = phone.call(deviceApi.dismissDevice, { params: { deviceId: phone.deviceId } });
     expect(await outcomeOf(dismissal)).toBe('forbidden');
   });
 
@@ -191,7 +192,7 @@ describe('revocation', () => {
     const tablet = await seedFurtherDevice(server, phone);
     const { services } = server;
     await services.database.write(id, (write) => revokeOrForgetDevice(services, write, phone));
-    const { revoked } = await tablet.call(accounts.listDevices);
+    const { revoked } = await tablet.call(deviceApi.listDevices);
     expect(revoked).toEqual([{ deviceId: phone.deviceId, chainLength: 2 }]);
 
     const withRevokedKey = { ...tablet, keys: phone.keys };

@@ -1,6 +1,7 @@
 import { createChain, generateDeviceKeys } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
-import { getMembership, inspectInvite, listDevices } from '@bulkhead/protocol/accounts';
+import { getMembership, inspectInvite } from '@bulkhead/protocol/accounts';
+import { listDevices } from '@bulkhead/protocol/devices';
 import { INVITE_LIFETIME_MS } from '@bulkhead/protocol/limits/accounts';
 import { describe, expect, test } from 'vitest';
 import { issueInvites } from '../../src/accounts/invites.ts';

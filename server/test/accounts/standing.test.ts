@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import * as accounts from '@bulkhead/protocol/accounts';
+import * as deviceApi from '@bulkhead/protocol/devices';
 import { CONSOLE_LIFETIME_MS } from '@bulkhead/protocol/limits/accounts';
 import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
 import { describe, expect, test } from 'vitest';
@@ -28,7 +29,7 @@ test('signing out ends the token, the socket and wake-ups of that device alone',
   const phone = await seedDevice(server, people.bob);
   const tablet = await seedFurtherDevice(server, phone);
   for (const device of [phone, tablet]) {
-    await device.call(accounts.setPushToken, { body: { pushToken: device.deviceId } });
+    await device.call(deviceApi.setPushToken, { body: { pushToken: device.deviceId } });
   }
   const socket = await RawSocket.connect(server.url, phone.token);
 
@@ -59,7 +60,7 @@ test('after erasure nothing names the person, and their device is still told to 
   const { code, people, change } = await seedFirm(server);
   const authenticator = new Authenticator(server.url);
   const bob = await signInWithInvite(server, code, people.bob.invite, { authenticator });
-  await bob.call(accounts.setPushToken, { body: { pushToken: 'wake-bob' } });
+  await bob.call(deviceApi.setPushToken, { body: { pushToken: 'wake-bob' } });
   await change({ type: 'person.erase', id: bob.userId });
 
   expect(await standingOf(bob)).toBe('account_removed');
@@ -124,7 +125,7 @@ describe('when browsers are kept to the Admin tab', () => {
   test("an admin's browser needs no approval, joins no chain and can use no chat route", async () => {
     const { alice, console } = await lockedFirm();
     expect(console.status).toBe('console');
-    expect((await alice.call(accounts.listDevices)).chain).toHaveLength(1);
+    expect((await alice.call(deviceApi.listDevices)).chain).toHaveLength(1);
     await expect(RawSocket.connect(server.url, console.token)).rejects.toMatchObject({
       code: 'browser_not_allowed',
     });

@@ -14,7 +14,7 @@ import {
   listDevices,
   revokeDevice,
   type LinkedDevice,
-} from '@bulkhead/protocol/accounts';
+} from '@bulkhead/protocol/devices';
 import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import { backoffMs } from '../connection/backoff.ts';
 import type { Context } from '../context.ts';

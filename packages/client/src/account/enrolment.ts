@@ -1,6 +1,6 @@
 /** From a first sign-in to a device that can chat: prekeys, approval if needed, and the handover. */
 import { equalBytes, liveDevices, verifyChain } from '@bulkhead/crypto';
-import { deleteHandover, getDeviceStatus, getHandover } from '@bulkhead/protocol/accounts';
+import { deleteHandover, getDeviceStatus, getHandover } from '@bulkhead/protocol/devices';
 import type { Core, Self } from '../context.ts';
 import { UntrustedKeys } from '../errors.ts';
 import { rejoinAfterRestore } from '../restore/ownChain.ts';

@@ -1,6 +1,6 @@
 /** What the device remembers of its account. */
 import type { DeviceKeys } from '@bulkhead/crypto';
-import type { DeviceStatus } from '@bulkhead/protocol/accounts';
+import type { DeviceStatus } from '@bulkhead/protocol/devices';
 import type { SignInMethod } from '@bulkhead/protocol/accountValues';
 import { pack, unpackTrusted } from '@bulkhead/protocol/framing';
 import type { Membership, Workspace } from '@bulkhead/protocol/workspace';

@@ -9,7 +9,7 @@ import {
 import { nodePrimitives as primitives } from '@bulkhead/crypto/adapters/node';
 import { encodeChainEntry } from '@bulkhead/crypto/devices/chainEntry';
 import { appendSignature } from '@bulkhead/crypto/signatures';
-import { getDeviceStatus } from '@bulkhead/protocol/accounts';
+import { getDeviceStatus } from '@bulkhead/protocol/devices';
 import type { Frame } from '@bulkhead/protocol/framing';
 import { claimPrekeys } from '@bulkhead/protocol/people';
 import { toBase64Url } from '@bulkhead/protocol/values';

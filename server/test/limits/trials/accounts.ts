@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { appendToChain } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import * as api from '@bulkhead/protocol/accounts';
+import * as deviceApi from '@bulkhead/protocol/devices';
 import { inviteMember } from '@bulkhead/protocol/adminMembers';
 import { HOUR_MS } from '@bulkhead/protocol/limits/units';
 import { uploadPrekeys } from '@bulkhead/protocol/people';
@@ -45,7 +46,7 @@ export const accountTrials: Trials = {
     return alice.call(inviteMember, { body: { email, role: 'member', groupIds: [] } });
   }),
   MAX_PUSH_TOKEN_CHARACTERS: sized('invalid_request', ({ alice }, length) =>
-    alice.call(api.setPushToken, { body: { pushToken: text(length) } }),
+    alice.call(deviceApi.setPushToken, { body: { pushToken: text(length) } }),
   ),
   MAX_WORKSPACE_CODE_CHARACTERS: sized(
     'invalid_request',
@@ -98,7 +99,10 @@ export const accountTrials: Trials = {
   MAX_CHAIN_ENTRY_BYTES: sized(
     'invalid_request',
     ({ alice, alice: { deviceId } }, size) =>
-      alice.call(api.revokeDevice, { params: { deviceId }, body: { entry: new Uint8Array(size) } }),
+      alice.call(deviceApi.revokeDevice, {
+        params: { deviceId },
+        body: { entry: new Uint8Array(size) },
+      }),
     { within: 'invalid_chain_entry' },
   ),
   MAX_HANDOVER_BYTES: sized(
@@ -106,8 +110,8 @@ export const accountTrials: Trials = {
     async ({ alice }, size, { tablet, entry }) => {
       const handover = randomBytes(size);
       const params = { deviceId: tablet.deviceId };
-      await alice.call(api.approveDevice, { params, body: { entry, handover, cursor: 0 } });
-      const fetched = await (await tablet.fetch(api.getHandover)).json();
+      await alice.call(deviceApi.approveDevice, { params, body: { entry, handover, cursor: 0 } });
+      const fetched = await (await tablet.fetch(deviceApi.getHandover)).json();
       assert(fetched.handover === handover.toString('base64url'));
     },
     {
@@ -127,7 +131,7 @@ export const accountTrials: Trials = {
   MAX_ONE_TIME_PREKEYS: sized('invalid_request', (arena, count) => uploadOneTime(arena, count, 99)),
   APPROVAL_RATE: rated(
     (actor) =>
-      actor.call(api.approveDevice, {
+      actor.call(deviceApi.approveDevice, {
         params: { deviceId: newId() },
         body: { entry: ONE_BYTE, handover: ONE_BYTE, cursor: 0 },
       }),

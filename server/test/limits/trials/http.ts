@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { getMembership, getServerInfo, setPushToken } from '@bulkhead/protocol/accounts';
+import { getMembership, getServerInfo } from '@bulkhead/protocol/accounts';
+import { setPushToken } from '@bulkhead/protocol/devices';
 import { applyChanges } from '@bulkhead/protocol/adminChanges';
 import { importRoster } from '@bulkhead/protocol/adminImport';
 import type { Endpoint } from '@bulkhead/protocol/endpoint';

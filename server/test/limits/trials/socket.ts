@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { setPushToken } from '@bulkhead/protocol/accounts';
+import { setPushToken } from '@bulkhead/protocol/devices';
 import * as frames from '@bulkhead/protocol/frames';
 import { pack } from '@bulkhead/protocol/framing';
 import { SECOND_MS } from '@bulkhead/protocol/limits/units';
