@@ -50,7 +50,8 @@ function WaitingDeviceBanner(): ReactElement | null {
 
 function NotificationOffer(): ReactElement | null {
   const { tw } = useTheme();
-  if (!useObservable(offerNotifications) || !notificationPermission.awaitsTap()) return null;
+  const [askable] = useState(notificationPermission.awaitsTap);
+  if (!useObservable(offerNotifications) || !askable) return null;
   return <PermissionBanner style={tw`mx-5 mb-2`} onDismiss={() => offerNotifications.set(false)} />;
 }
 
