@@ -2,16 +2,18 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { chats, ensureChat } from '../src/chats/chatRow.ts';
 import { MANY_CHATS, recentChats } from '../src/chats/recentChats.ts';
 import { StoreFailure } from '../src/errors.ts';
+import { jobs } from '../src/outbox/jobs.ts';
 import { textOf, when, type TestDevice } from './support/device.ts';
 import { setUp } from './support/setUp.ts';
 
 const pair = () => setUp({ groups: { Team: ['alice', 'bob'] } });
 
-/** The device's next write waits until the result is told how it ends. */
+/** The device's next write to its outbox waits until the result is told how it ends. */
 function holdNextWrite({ platform: { store } }: TestDevice) {
   const { write } = store;
   const outcome = Promise.withResolvers();
   store.write = async (writes) => {
+    if (!writes.some(([key, value]) => value && key.startsWith(jobs.prefix))) return write(writes);
     store.write = write;
     await outcome.promise;
     return store.write(writes);
@@ -63,6 +65,8 @@ it('takes back a message that could not be saved, and keeps its draft', async ()
   await when(thread, ({ messages }) => messages.length === 1);
   stop();
   expect(await alice.chats.loadDraft(chatId)).toBe('second');
+  // Work in the background may have shared that commit.
+  for (const fault of alice.faults.splice(0)) expect(fault).toBeInstanceOf(StoreFailure);
 });
 
 it('starts with the newest of many chats, and has them all before it connects', async () => {
