@@ -8,10 +8,10 @@ import { newPerson, primitives, refuses, WORKSPACE, type Person } from './suppor
 const CHAT = { workspaceId: WORKSPACE, chatId: 'g.example' };
 const NO_CHANGE = { added: [], removed: [], promoted: [], demoted: [] };
 const [ann, ben, cat, dan] = [
-  await newPerson('ann'),
-  await newPerson('ben'),
-  await newPerson('cat'),
-  await newPerson('dan'),
+  await newPerson(),
+  await newPerson(),
+  await newPerson(),
+  await newPerson(),
 ];
 
 const member = ({ userId, identityKey }: Person, manager = false) => ({
@@ -41,22 +41,27 @@ const serverEntry = (members: SeatedMember[]) =>
 
 describe('a manager', () => {
   test('adds, removes and promotes, and newcomers stand last', async () => {
-    expect(withDan.members.map(({ userId }) => userId)).toEqual(['ann', 'ben', 'cat', 'dan']);
-    expect(await judge(first, withDan, ann)).toEqual({ ...NO_CHANGE, added: ['dan'] });
+    expect(withDan.members.map(({ userId }) => userId)).toEqual([
+      ann.userId,
+      ben.userId,
+      cat.userId,
+      dan.userId,
+    ]);
+    expect(await judge(first, withDan, ann)).toEqual({ ...NO_CHANGE, added: [dan.userId] });
     const next = await sign(first, ann, [member(ann), member(ben, true)]);
     expect(await judge(first, next, ann)).toEqual({
       added: [],
-      removed: ['cat'],
-      promoted: ['ben'],
-      demoted: ['ann'],
+      removed: [cat.userId],
+      promoted: [ben.userId],
+      demoted: [ann.userId],
     });
   });
 
   test('re-adds a new identity as a newcomer', async () => {
-    const newBen = await newPerson('ben');
+    const newBen = await newPerson(ben.userId);
     const next = await sign(first, ann, [annSeat, member(newBen), catSeat]);
-    expect(await judge(first, next, ann)).toEqual({ ...NO_CHANGE, added: ['ben'] });
-    expect((await judgeFirst(next, newBen)).added).toEqual(['ben']);
+    expect(await judge(first, next, ann)).toEqual({ ...NO_CHANGE, added: [ben.userId] });
+    expect((await judgeFirst(next, newBen)).added).toEqual([ben.userId]);
   });
 
   test('cannot leave the chat without a manager, or step down while adding', async () => {
@@ -69,7 +74,7 @@ describe('a manager', () => {
     const members = [member(ann, true), member(ben, true), member(dan, true)];
     await refuses(judge(first, await sign(first, ben, members), ben), 'not_allowed');
     await refuses(judge(first, await sign(first, dan, members), dan), 'not_allowed');
-    const impostor = await newPerson('ann');
+    const impostor = await newPerson(ann.userId);
     const forged = await sign(first, impostor, members);
     await refuses(judge(first, forged, impostor), 'identity_changed');
     await refuses(judge(first, forged, ann), 'unknown_signer');
@@ -92,20 +97,20 @@ describe('a manager', () => {
 
 describe('the server', () => {
   test('removes, and the longest-standing active member follows the last manager', async () => {
-    expect(await judge(first, await remove(first, 'ben'))).toEqual({
+    expect(await judge(first, await remove(first, ben.userId))).toEqual({
       ...NO_CHANGE,
-      removed: ['ben'],
+      removed: [ben.userId],
     });
     const heirWhen = async (isActive: (userId: string) => boolean) =>
-      (await judge(first, await remove(first, 'ann', isActive))).promoted;
-    expect(await heirWhen(() => true)).toEqual(['ben']);
-    expect(await heirWhen((userId) => userId !== 'ben')).toEqual(['cat']);
-    expect(await heirWhen(() => false)).toEqual(['ben']);
+      (await judge(first, await remove(first, ann.userId, isActive))).promoted;
+    expect(await heirWhen(() => true)).toEqual([ben.userId]);
+    expect(await heirWhen((userId) => userId !== ben.userId)).toEqual([cat.userId]);
+    expect(await heirWhen(() => false)).toEqual([ben.userId]);
   });
 
   test('may remove the last member', async () => {
     const alone = await sign(CHAT, ann, [annSeat]);
-    expect((await judge(alone, await remove(alone, 'ann'))).removed).toEqual(['ann']);
+    expect((await judge(alone, await remove(alone, ann.userId))).removed).toEqual([ann.userId]);
   });
 
   const promoted = (seat: SeatedMember) => ({ ...seat, manager: true });
@@ -124,8 +129,8 @@ describe('the server', () => {
   });
 
   test('cannot roll back, fork, skip or move a roster', async () => {
-    const rival = await remove(first, 'ben');
-    const afterRival = await remove(rival, 'cat');
+    const rival = await remove(first, ben.userId);
+    const afterRival = await remove(rival, cat.userId);
     await refuses(judge(withDan, first, ann), 'rollback');
     await refuses(judge(withDan, withDan, ann), 'rollback');
     await refuses(judge(withDan, rival), 'fork');
@@ -136,12 +141,12 @@ describe('the server', () => {
 });
 
 test('a newcomer starts only at a signed entry that adds them under their own key', async () => {
-  expect((await judgeFirst(first, ben)).added).toEqual(['ann', 'ben', 'cat']);
-  expect((await judgeFirst(withDan, dan)).added).toEqual(['dan']);
+  expect((await judgeFirst(first, ben)).added).toEqual([ann.userId, ben.userId, cat.userId]);
+  expect((await judgeFirst(withDan, dan)).added).toEqual([dan.userId]);
   await refuses(judgeFirst(withDan, ben), 'not_allowed');
   await refuses(judgeFirst(first, dan), 'not_allowed');
   await refuses(judgeFirst(await serverEntry(withDan.members), dan), 'not_allowed');
-  await refuses(judgeFirst(withDan, await newPerson('dan')), 'identity_changed');
+  await refuses(judgeFirst(withDan, await newPerson(dan.userId)), 'identity_changed');
   await refuses(judgeFirst(withDan, dan, ann, { ...CHAT, chatId: 'g.other' }), 'wrong_context');
   await refuses(judgeFirst(await sign(first, ben, withDan.members), dan, ben), 'not_allowed');
 });

@@ -109,7 +109,9 @@ export async function startS3() {
     ],
     async () => {
       await ask('PUT', '');
-      return (await ask('PUT', '/ready', 'ready')).ok && (await ask('DELETE', '/ready')).ok;
+      // Of several chunks, which need more of its volumes to be up than one small file does.
+      const stored = await ask('PUT', '/ready', 'ready'.repeat(2_000_000));
+      return stored.ok && (await ask('DELETE', '/ready')).ok;
     },
   );
   return {
