@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { freePort } from '../server/test/support/postgres.ts';
 import { startSmtpServer } from '../server/test/support/smtp.ts';
@@ -42,7 +43,8 @@ test('package: installed from its tarball, it serves the app and two people chat
   await bulkhead('workspace create acme --name Acme --admin root@example.com');
   await writeFile(join(site, 'people.csv'), ROSTER);
   await bulkhead('members import people.csv --workspace acme');
-  const server = spawn(command, ['serve'], { ...there, stdio: ['ignore', 'pipe', 'inherit'] });
+  const server = spawn(command, ['serve'], { ...there, stdio: ['ignore', 'pipe', 'pipe'] });
+  const log = text(server.stderr);
   const exit = once(server, 'exit');
   try {
     await Promise.race([once(server.stdout, 'data'), exit]);
@@ -66,4 +68,7 @@ test('package: installed from its tarball, it serves the app and two people chat
     await rm(site, { recursive: true });
   }
   expect(server.exitCode).toBe(0);
+  // Every timed job runs soon after a first start, so a part that the package lacks shows here.
+  expect(await log).toContain('Server listening');
+  expect(await log).not.toMatch(/"level":[56]0/);
 });

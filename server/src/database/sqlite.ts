@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { sql, Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
 import Sqlite from 'better-sqlite3';
@@ -12,6 +13,8 @@ import type { EventListener, Storage } from './storage.ts';
 const EVENT_POLL_MS = 100;
 const CACHED_STATEMENTS = 500;
 const BUSY_TIMEOUT_MS = 30_000;
+/** Beside this file, both as source and in the built package. */
+const VACUUM_PROGRAM = new URL(`sqliteVacuum${extname(import.meta.url)}`, import.meta.url);
 
 /** Kysely prepares a statement for every query, which costs more than running most of them. */
 function reusingStatements(connection: Sqlite.Database): SqliteDatabase {
@@ -91,7 +94,7 @@ export function openSqlite(file: string, log: Logger): Storage {
       // Holding the writer makes writes wait in their queue, where they block nothing else.
       await writer.connection().execute(async () => {
         const workerData = { file, timeout: BUSY_TIMEOUT_MS };
-        await once(new Worker(new URL('sqliteVacuum.ts', import.meta.url), { workerData }), 'exit');
+        await once(new Worker(VACUUM_PROGRAM, { workerData }), 'exit');
       });
     },
     async close() {
