@@ -164,19 +164,12 @@ export async function usePasskey(
 export async function deletePasskeys(
   write: Write,
   userId: string,
-  credentialIds?: readonly string[],
+  passkeyIds?: readonly string[],
 ): Promise<void> {
-  const deleted = await write.db
+  const { numDeletedRows } = await write.db
     .deleteFrom('passkeys')
     .where((row) => row.and({ workspaceId: write.workspaceId, userId }))
-    .$if(credentialIds !== undefined, (query) =>
-      query.where('credentialId', 'in', credentialIds ?? []),
-    )
-    .returning('credentialId')
-    .execute();
-  await noteDeletedPasskeys(
-    write,
-    userId,
-    deleted.map(({ credentialId }) => credentialId),
-  );
+    .$if(passkeyIds !== undefined, (query) => query.where('id', 'in', passkeyIds ?? []))
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows > 0) await noteDeletedPasskeys(write, userId);
 }

@@ -55,12 +55,9 @@ export const accountRoutes: Route[] = [
     }),
   ),
 
-  route(api.listPasskeys, 'account', async ({ caller: { workspaceId, userId }, services }) => {
-    const held = await passkeysOf({ db: services.database.read, workspaceId }, userId);
-    return {
-      passkeys: held.map(({ id, createdAt, deviceName }) => ({ id, createdAt, deviceName })),
-    };
-  }),
+  route(api.listPasskeys, 'account', async ({ caller: { workspaceId, userId }, services }) => ({
+    passkeys: await passkeysOf({ db: services.database.read, workspaceId }, userId),
+  })),
 
   route(
     api.removePasskey,
@@ -71,7 +68,7 @@ export const accountRoutes: Route[] = [
       );
       return {};
     },
-    // Each removal leaves a note on every admin's device.
+    // Each removal sends a note to every admin's device.
     { rate: PROFILE_EDIT_RATE },
   ),
 ];

@@ -106,12 +106,15 @@ export async function admitDevice(
 ): Promise<DeviceStatus> {
   const devices = await devicesOf(write, person.id);
   const active = devices.filter(({ status }) => status === 'active');
+  const wouldBeConsole = await isAdminOnly(services, write, device);
   if (active.some(({ id }) => id === device.id)) {
+    // A restored chain can hold a browser that the policy has not revoked.
+    if (wouldBeConsole) throw browserNotAllowed();
     await describeRestoredDevice(write, device);
     return 'active';
   }
 
-  const status = (await isAdminOnly(services, write, device)) ? 'console' : 'pending';
+  const status = wouldBeConsole ? 'console' : 'pending';
   if (status === 'console' && person.role !== 'admin') throw browserNotAllowed();
   if (status === 'pending' && active.length === 0) {
     throw new Refusal(

@@ -20,8 +20,11 @@ import type { Caller } from '../http/access.ts';
 import { forbidden } from '../walls/gate.ts';
 import { type DevicesNote, noteRevokedDevices } from './notes.ts';
 
-/** A chain holds keys only. The device gives its own name and platform when it signs in. */
-const UNDESCRIBED = { name: 'Restored device', platform: 'web' } as const;
+/**
+ * A chain holds keys only. The device gives its own name and platform when it signs in. Until then
+ * it must not count as a browser, or limiting browsers would revoke a phone.
+ */
+const UNDESCRIBED = { name: 'Restored device', platform: 'node' } as const;
 
 export async function describeRestoredDevice(
   { db, workspaceId }: Write,
@@ -34,11 +37,12 @@ export async function describeRestoredDevice(
     .execute();
 }
 
+/** Returns false if its id is taken. */
 async function link(
   { messaging }: DeviceServices,
   write: Write,
   { id, userId, signingKey, agreementKey }: ChainDevice,
-): Promise<void> {
+): Promise<boolean> {
   const { db, workspaceId, now } = write;
   const active = { status: 'active', expiresAt: null } as const;
   const keys = { signingKey, agreementKey };
@@ -54,8 +58,8 @@ async function link(
     )
     .returning('id')
     .executeTakeFirst();
-  if (!linked) throw forbidden();
-  await messaging.devices.added(write, { userId, deviceId: id });
+  if (linked) await messaging.devices.added(write, { userId, deviceId: id });
+  return linked !== undefined;
 }
 
 /** Whether neither chain contradicts the other, as far as both go. */
@@ -88,19 +92,22 @@ async function judgeChain(
   return { storedLength: stored.length, missing, chain, liveIds };
 }
 
+/** Returns whether it could link every new device. */
 async function extend(
   services: DeviceServices,
   write: Write,
   { storedLength, missing, chain }: Extension,
-): Promise<void> {
+): Promise<boolean> {
   const { workspaceId, userId } = chain;
   for (const [offset, entry] of missing.entries()) {
     const row = { workspaceId, userId, position: storedLength + offset, entry };
     await write.db.insertInto('chainEntries').values(row).execute();
   }
-  for (const device of chain.devices) {
-    if (device.addedAt >= storedLength) await link(services, write, device);
+  let isWhole = true;
+  for (const device of chain.devices.filter(({ addedAt }) => addedAt >= storedLength)) {
+    if (!(await link(services, write, device))) isWhole = false;
   }
+  return isWhole;
 }
 
 /** Returns those that it revoked. */
@@ -126,7 +133,7 @@ export async function adoptChain(
 ): Promise<void> {
   const extension = await judgeChain(write, userId, chain, revoked);
   if (!extension.liveIds.includes(deviceId)) throw forbidden();
-  await extend(services, write, extension);
+  if (!(await extend(services, write, extension))) throw forbidden();
   await revokeAllBut(services, write, userId, extension.liveIds);
 }
 
@@ -144,6 +151,7 @@ export async function revokeAgain(
     throw error;
   });
   if (extension) {
+    // Anyone can claim a lost device's public keys first, and that must not stop the revocation.
     await extend(services, write, extension);
     return revokeAllBut(services, write, userId, extension.liveIds);
   }

@@ -12,6 +12,8 @@ import { chainOf, devicesOf, revocationsIn } from '../devices/queries.ts';
 import { newId } from '../secrets.ts';
 import { idsMissingFrom, type OrganisationChange, type PersonChange } from '../walls/change.ts';
 import type { Edit } from '../walls/edits.ts';
+import { known } from '../walls/gate.ts';
+import type { Organisation } from '../walls/organisation.ts';
 import { inSlices } from '../walls/slices.ts';
 
 export interface DevicesNote {
@@ -22,10 +24,24 @@ export interface DevicesNote {
   revoked: ReportedRevocation[];
 }
 
-export type Note =
-  | DevicesNote
-  | { type: 'passkeys'; userId: string; credentialIds: string[] }
-  | { type: 'edit'; edit: Edit };
+/** Names what is left and not what went, so that one note serves however many are deleted. */
+export interface PasskeysNote {
+  type: 'passkeys';
+  userId: string;
+  /** Of the passkeys that were added before this time, only `keptIds` remain. */
+  before: number;
+  keptIds: string[];
+}
+
+/** People who came to stand behind a separation. A group also gives reach, so it is only reported. */
+export interface SideNote {
+  type: 'side';
+  groupId: string;
+  name: string;
+  userIds: string[];
+}
+
+export type Note = DevicesNote | PasskeysNote | SideNote | { type: 'edit'; edit: Edit };
 
 /** A note replaces an earlier one with the same id. */
 async function store({ db, workspaceId, now }: Write, notes: [id: string, Note][]): Promise<void> {
@@ -42,7 +58,7 @@ async function store({ db, workspaceId, now }: Write, notes: [id: string, Note][
     workspaceId,
     id,
     sequence: first + index,
-    userId: note.type === 'edit' ? null : note.userId,
+    userId: 'userId' in note ? note.userId : null,
     note: JSON.stringify(note),
   }));
   await inSlices(rows, (slice) =>
@@ -71,13 +87,16 @@ export async function noteRevokedDevices(write: Write, userId: string): Promise<
   await store(write, [[hash('sha256', genesis, 'base64url').slice(0, 22), note]]);
 }
 
-export async function noteDeletedPasskeys(
-  write: Write,
-  userId: string,
-  credentialIds: string[],
-): Promise<void> {
-  if (credentialIds.length === 0) return;
-  await store(write, [[newId(), { type: 'passkeys', userId, credentialIds }]]);
+/** Call it after the deletion. */
+export async function noteDeletedPasskeys(write: Write, userId: string): Promise<void> {
+  const { db, workspaceId, now: before } = write;
+  const kept = await db
+    .selectFrom('passkeys')
+    .select('id')
+    .where((row) => row.and({ workspaceId, userId }))
+    .execute();
+  const keptIds = kept.map(({ id }) => id);
+  await store(write, [[userId, { type: 'passkeys', userId, before, keptIds }]]);
 }
 
 function lossesOf({ id, before, after }: PersonChange): Edit[] {
@@ -96,33 +115,58 @@ function lossesOf({ id, before, after }: PersonChange): Edit[] {
   return edits;
 }
 
-function departuresOf(people: readonly PersonChange[]): Edit[] {
-  const departures = people
-    .filter(({ after }) => after.status !== 'removed')
-    .flatMap(({ id, left }) => left.map((groupId) => ({ groupId, id })));
-  const edits: Edit[] = [];
-  for (const [groupId, leavers] of Map.groupBy(departures, ({ groupId }) => groupId)) {
-    while (leavers.length > 0) {
-      const userIds = leavers.splice(0, MAX_PEOPLE_PER_NOTE).map(({ id }) => id);
-      edits.push({ type: 'group.unassign', groupId, userIds });
+interface Seat {
+  groupId: string;
+  userId: string;
+}
+
+function* byGroup(seats: Seat[]): Generator<{ groupId: string; userIds: string[] }> {
+  for (const [groupId, rest] of Map.groupBy(seats, (seat) => seat.groupId)) {
+    while (rest.length > 0) {
+      yield { groupId, userIds: rest.splice(0, MAX_PEOPLE_PER_NOTE).map(({ userId }) => userId) };
     }
   }
-  return edits;
+}
+
+function departuresOf(people: readonly PersonChange[]): Edit[] {
+  const seats = people
+    .filter(({ after }) => after.status !== 'removed')
+    .flatMap(({ id: userId, left }) => left.map((groupId) => ({ groupId, userId })));
+  return Array.from(byGroup(seats), (each) => ({ type: 'group.unassign', ...each }));
+}
+
+/** Those who joined a separated group, and everyone in a group that has its first separation. */
+function sidesOf({ before, after, people, separationsAdded }: OrganisationChange): SideNote[] {
+  const isSeparatedIn = ({ groups }: Organisation, id: string): boolean =>
+    (groups.get(id)?.separatedFrom.size ?? 0) > 0;
+  const newcomers = people.flatMap(({ id: userId, joined }) =>
+    joined
+      .filter((id) => isSeparatedIn(before, id) && isSeparatedIn(after, id))
+      .map((groupId) => ({ groupId, userId })),
+  );
+  const enclosed = after.groups
+    .getAll(new Set(separationsAdded.flat()))
+    .filter(({ id }) => !isSeparatedIn(before, id))
+    .flatMap(({ id: groupId, memberIds }) => [...memberIds].map((userId) => ({ groupId, userId })));
+  return Array.from(byGroup([...newcomers, ...enclosed]), (each) => ({
+    type: 'side',
+    name: known(after.groups.get(each.groupId)).name,
+    ...each,
+  }));
 }
 
 /** In an order in which each edit is lawful alone. */
-export function noteLosses(
-  write: Write,
-  { people, separationsAdded }: OrganisationChange,
-): Promise<void> {
+export function noteLosses(write: Write, change: OrganisationChange): Promise<void> {
+  const { people, separationsAdded } = change;
   const edits = [
     ...people.flatMap(lossesOf),
     ...departuresOf(people),
     ...separationsAdded.map((groupIds): Edit => ({ type: 'separation.add', groupIds })),
   ];
+  const notes = [...edits.map((edit): Note => ({ type: 'edit', edit })), ...sidesOf(change)];
   return store(
     write,
-    edits.map((edit) => [newId(), { type: 'edit', edit }]),
+    notes.map((note) => [newId(), note]),
   );
 }
 

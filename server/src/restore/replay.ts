@@ -5,7 +5,7 @@ import {
   REVOCATION_NOTE_LIFETIME_MS,
 } from '@bulkhead/protocol/limits/restore';
 import type { RevocationNote } from '@bulkhead/protocol/restore';
-import { deletePasskeys } from '../accounts/passkeys.ts';
+import { removePasskeysAgain } from '../accounts/passkeyList.ts';
 import { type AdminWrite, asAdmin } from '../admin/adminWrite.ts';
 import type { Write } from '../database/write.ts';
 import type { Vault } from '../secrets.ts';
@@ -65,7 +65,8 @@ function stillDue(organisation: Organisation, edit: Edit): Edit | null {
 
 async function act(services: CoreServices, admin: AdminWrite, note: Note): Promise<void> {
   const { write, organisation, change, audit } = admin;
-  if (note.type === 'passkeys') return deletePasskeys(write, note.userId, note.credentialIds);
+  if (note.type === 'side') return;
+  if (note.type === 'passkeys') return removePasskeysAgain(services, write, note);
   if (note.type === 'edit') {
     const edit = stillDue(organisation, note.edit);
     if (edit) await change([edit]);
@@ -106,7 +107,8 @@ async function record(
   { id, sequence, note }: Returned,
   problem: string | null,
 ): Promise<void> {
-  const outcome = { problem, note: problem === null ? null : note };
+  const isSpent = problem === null && (JSON.parse(note) as Note).type === 'devices';
+  const outcome = { problem, note: isSpent ? null : note };
   await db
     .insertInto('returnedNotes')
     .values({ workspaceId, id, sequence, ...outcome })

@@ -21,8 +21,9 @@ export interface RevocationNoteRow {
 
 /** A note that a device brought back after a restore. */
 interface ReturnedNoteRow extends Pick<RevocationNoteRow, 'workspaceId' | 'id' | 'sequence'> {
-  /** The code with which the rules refused it, and then the note too. */
+  /** The code with which the rules refused it. */
   problem: string | null;
+  /** For the operator's review. Null for a chain of public keys that has done its job. */
   note: string | null;
 }
 
