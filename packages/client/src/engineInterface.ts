@@ -119,8 +119,11 @@ export interface ChatsApi {
 
   /** Resolves with the message's key once it is safely queued. Works offline. */
   send(chatId: string, draft: Draft): Promise<string>;
-  /** Queues it in my own channel, `broadcastChatIdOf(me)`. It resumes after an interruption. */
-  broadcast(groupIds: readonly string[], text: string): Promise<string>;
+  /**
+   * Queues it in my own channel, `broadcastChatIdOf(me)`. It resumes after an interruption.
+   * `groupNames` stay on this device, and come back as the message's `sentTo`.
+   */
+  broadcast(groupIds: readonly string[], text: string, groupNames?: string[]): Promise<string>;
   retry(key: string): Promise<void>;
   /** Drops a message that is still sending or has failed. */
   discard(key: string): Promise<void>;

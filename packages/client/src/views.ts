@@ -118,6 +118,8 @@ export interface MessageView {
   undelivered: { person: PersonLabel; reason: UndeliveredReason }[];
   /** Recipients served so far, while a broadcast is sending. */
   progress: { done: number; total: number } | null;
+  /** A broadcast's groups as they were then named, on the device that sent it. */
+  sentTo?: string[];
 }
 
 export interface ChatSummary {

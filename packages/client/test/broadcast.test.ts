@@ -5,6 +5,7 @@ import { startTestServer } from '@bulkhead/server/testing/server';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { jobs } from '../src/outbox/jobs.ts';
 import { when } from './support/device.ts';
+import { isNotice } from './support/inspect.ts';
 import { setUp } from './support/setUp.ts';
 import { World } from './support/world.ts';
 
@@ -17,9 +18,12 @@ describe('a broadcast', () => {
     });
     const tablet = await world.link(alice);
     const channel = broadcastChatIdOf(alice.userId);
-    await alice.chats.broadcast(Object.values(workspace.groupIds), 'Office closed');
-    for (const device of [bob, carol, tablet]) await device.sees(channel, 'Office closed');
-    await alice.sees(channel, ({ state }) => state === 'sent');
+    const names = Object.keys(workspace.groupIds);
+    await alice.chats.broadcast(Object.values(workspace.groupIds), 'Office closed', names);
+    for (const device of [bob, carol, tablet]) {
+      expect((await device.sees(channel, 'Office closed')).sentTo).toBeUndefined();
+    }
+    expect((await alice.sees(channel, ({ state }) => state === 'sent')).sentTo).toEqual(names);
 
     expect(bob.chats.list.get()).toMatchObject([
       { title: 'Alice', unread: 1, readOnly: 'broadcast' },
@@ -49,6 +53,22 @@ describe('a broadcast', () => {
     }
     await when(alice.chats.list, ([chat]) => chat!.unread >= 2);
     await expect.poll(capturers, { timeout: 30_000 }).toEqual([bob.userId, carol.userId]);
+  });
+
+  it('tells its broadcaster of a capture, also after they removed a device', async () => {
+    const { world, workspace, alice, bob } = await setUp({
+      admins: ['alice'],
+      announcementGroups: { Staff: ['alice', 'bob'] },
+    });
+    await world.link(alice);
+    const channel = broadcastChatIdOf(alice.userId);
+    await alice.chats.broadcast([workspace.groupIds.Staff], 'Office closed');
+    await bob.sees(channel, 'Office closed');
+    await alice.engine.devices.remove(
+      (await alice.engine.devices.list()).find(({ thisDevice }) => !thisDevice)!,
+    );
+    await bob.chats.reportCapture(channel);
+    await alice.sees(channel, isNotice('captured'));
   });
 
   it('fails for someone without the right', async () => {

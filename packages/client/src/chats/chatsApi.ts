@@ -90,7 +90,7 @@ export function createChatsApi(
     },
 
     send: (chatId, draft) => composing.send(context, unsaved, chatId, draft),
-    broadcast: (groupIds, text) => composing.broadcast(context, unsaved, groupIds, text),
+    broadcast: (...what) => composing.broadcast(context, unsaved, ...what),
     retry: (key) => composing.retry(context, key),
     discard: (key) => composing.discard(context, key),
     deleteForEveryone: (key) => composing.deleteForEveryone(context, key),

@@ -18,6 +18,7 @@ import {
   newMessageKey,
   type MessageJob,
 } from '../outbox/jobs.ts';
+import type { BroadcastContent } from '../outbox/sendBroadcast.ts';
 import type { Unsaved } from '../queries/unsaved.ts';
 import type { Transaction } from '../store/transaction.ts';
 import { people } from '../trust/personRow.ts';
@@ -27,7 +28,7 @@ async function queueText(
   context: Context,
   unsaved: Unsaved,
   chatId: string,
-  draft: Draft,
+  draft: Draft & Pick<BroadcastContent, 'groupNames'>,
   broadcast?: MessageJob['broadcast'],
 ): Promise<string> {
   if (!messageText.safeParse(draft.text).success) {
@@ -64,12 +65,13 @@ export const broadcast = (
   unsaved: Unsaved,
   groupIds: readonly string[],
   text: string,
+  groupNames?: string[],
 ): Promise<string> =>
   queueText(
     context,
     unsaved,
     broadcastChatIdOf(context.me.userId),
-    { text },
+    { text, groupNames },
     { groupIds: [...groupIds], done: 0, total: 0, audienceIds: [] },
   );
 

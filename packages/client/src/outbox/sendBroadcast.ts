@@ -4,11 +4,16 @@ import { pack } from '@bulkhead/protocol/framing';
 import type { MessageHeader } from '@bulkhead/protocol/mail';
 import { unique } from '../collections.ts';
 import type { Context } from '../context.ts';
-import { referenceOf } from '../history/rows.ts';
+import { referenceOf, type TextContent } from '../history/rows.ts';
 import type { Directory } from '../trust/directory.ts';
 import { deliver, ownChainHead } from './fanOut.ts';
 import { updateMessageJob, type MessageJob, type Queued } from './jobs.ts';
 import { payloadOf, settle } from './sendMessage.ts';
+
+/** As the sending device keeps it. The names never travel: a reader must not learn who else got it. */
+export interface BroadcastContent extends TextContent {
+  groupNames?: string[];
+}
 
 export async function sendBroadcast(
   context: Context,

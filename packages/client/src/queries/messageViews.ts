@@ -3,6 +3,7 @@ import type { Context } from '../context.ts';
 import { findMessage } from '../history/history.ts';
 import type { MessageRow, StoredContent } from '../history/rows.ts';
 import { findMessageJob, type MessageJob } from '../outbox/jobs.ts';
+import type { BroadcastContent } from '../outbox/sendBroadcast.ts';
 import { people } from '../trust/personRow.ts';
 import type {
   MessageContent,
@@ -90,6 +91,7 @@ export async function messageViewOf(context: Context, entry: Entry): Promise<Mes
   const row = 'key' in entry ? entry : rowOfJob(context, entry);
   const { key, chatId, senderId, sentAt, expiresAt, delivery } = row;
   const spoken = senderId !== null && row.content.type !== 'notice';
+  const text: BroadcastContent | null = row.content.type === 'text' ? row.content : null;
   const undelivered = (delivery?.undelivered ?? []).map(async ({ userId, reason }) => ({
     person: await labelOf(context, userId),
     reason,
@@ -107,5 +109,6 @@ export async function messageViewOf(context: Context, entry: Entry): Promise<Mes
     failure: job?.failure ?? null,
     undelivered: await Promise.all(undelivered),
     progress: job?.broadcast ? { done: job.broadcast.done, total: job.broadcast.total } : null,
+    sentTo: text?.groupNames,
   };
 }
