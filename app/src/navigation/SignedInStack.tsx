@@ -8,6 +8,7 @@ import { CONTACT_SCREENS } from '../screens/contacts/routes';
 import { DEVICE_SCREENS } from '../screens/device/routes';
 import { FILE_SCREENS } from '../screens/files/routes';
 import { SETTINGS_SCREENS } from '../screens/settings/routes';
+import { RailFrame } from './RailFrame';
 import type { SignedInRoutes } from './routes';
 import type { ScreenList } from './screenList';
 import { Tabs } from './Tabs';
@@ -29,6 +30,7 @@ export function SignedInStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => <RailFrame state={state}>{children}</RailFrame>}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       {Object.entries(screens).map(([name, { component, options }]) => (

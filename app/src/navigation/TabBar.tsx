@@ -1,4 +1,3 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import Settings from 'lucide-react-native/icons/settings';
@@ -7,18 +6,20 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge } from '../components/Badge';
 import { useUnseenCalls } from '../components/calls/useCalls';
 import { Icon, type Glyph } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useEngine } from '../context/EngineContext';
+import { useMembership } from '../context/MembershipContext';
 import { useTheme } from '../context/ThemeContext';
 import { useIsWide } from '../hooks/useIsWide';
 import { useObservable } from '../hooks/useObservable';
-import type { TabRoutes } from './routes';
+import { tabsOf, type TabName } from './tabList';
 
-const ICONS: Record<keyof TabRoutes, Glyph> = {
+const ICONS: Record<TabName, Glyph> = {
   Chats: MessageCircle,
   Calls: Phone,
   Contacts: Users,
@@ -36,10 +37,18 @@ function UnreadBadge(): ReactElement {
 
 const MissedCallsBadge = (): ReactElement => <CountBadge count={useUnseenCalls()} />;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface Props {
+  current: TabName;
+  onSelect: (tab: TabName) => void;
+}
+
+/** A bar along the bottom, or a rail in a wide window. */
+export function TabBar({ current, onSelect }: Props): ReactElement {
   const { tw } = useTheme();
   const { t } = useTranslation();
   const wide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const tabs = tabsOf(useMembership());
   return (
     <View
       role="tablist"
@@ -50,17 +59,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           : { paddingBottom: insets.bottom },
       ]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const selected = index === state.index;
+      {tabs.map((name) => {
+        const selected = name === current;
         const color = selected ? 'brand-ink' : 'tab';
         return (
           <Touchable
-            key={route.key}
+            key={name}
             role="tab"
             aria-label={t(`common.tabs.${name}`)}
             aria-selected={selected}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={() => onSelect(name)}
             style={[
               tw`items-center gap-1 py-2.5 ${wide ? 'w-19 rounded-2xl' : 'flex-1'}`,
               wide && selected && tw`bg-brand-tint`,

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { useMembership } from '../context/MembershipContext';
 import { useOpenChat } from '../hooks/useAppNavigation';
@@ -11,29 +11,42 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { onNotificationOpened } from '../services/push/notificationEvents';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { firstTabOf, tabsOf, type TabName } from './tabList';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const SCREENS = {
+  Chats: ChatsScreen,
+  Calls: CallsScreen,
+  Contacts: ContactsScreen,
+  Settings: SettingsScreen,
+  Admin: AdminScreen,
+};
+
+/** In a wide window `RailFrame` shows the tabs. */
+function BottomBar({ state, navigation }: BottomTabBarProps): ReactElement | null {
+  if (useIsWide()) return null;
+  return (
+    <TabBar
+      current={state.routeNames[state.index] as TabName}
+      onSelect={(tab) => navigation.navigate(tab, undefined, { merge: true })}
+    />
+  );
+}
+
 export function Tabs(): ReactElement {
-  const { adminOnly, me } = useMembership();
-  const wide = useIsWide();
+  const membership = useMembership();
   const openChat = useOpenChat();
   useEffect(() => onNotificationOpened(openChat), [openChat]);
   return (
     <Tab.Navigator
-      initialRouteName={adminOnly && me.role === 'admin' ? 'Admin' : undefined}
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+      initialRouteName={firstTabOf(membership)}
+      tabBar={(props) => <BottomBar {...props} />}
+      screenOptions={{ headerShown: false }}
     >
-      {!adminOnly && (
-        <>
-          <Tab.Screen name="Chats" component={ChatsScreen} />
-          <Tab.Screen name="Calls" component={CallsScreen} />
-          <Tab.Screen name="Contacts" component={ContactsScreen} />
-        </>
-      )}
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-      {me.role === 'admin' && <Tab.Screen name="Admin" component={AdminScreen} />}
+      {tabsOf(membership).map((name) => (
+        <Tab.Screen key={name} name={name} component={SCREENS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }
