@@ -70,12 +70,15 @@ test('groups that changed or began after the backup carry on, also for a member 
 });
 
 test('a device linked after the backup returns by itself, and takes the revoked one away again', async () => {
-  const { alice, bob: lost, world, ...operator } = await firm();
+  const { alice, bob: lost, carol, world, ...operator } = await firm();
   const chatId = await alice.directWith(lost);
   await alice.say(chatId, 'hello');
   await lost.sees(chatId, 'hello');
   await operator.backUp();
   const phone = await world.link(lost);
+  carol.wire.setOnline(false);
+  const signedByLost = await lost.chats.createGroup('Deal', [carol.userId]);
+  await when(phone.chats.detail(signedByLost), (chat) => chat?.members.length);
   const lostId = lost.deviceId;
   await lost.stop();
   await phone.engine.devices.remove(
@@ -87,6 +90,9 @@ test('a device linked after the backup returns by itself, and takes the revoked 
   await operator.comeBack(phone, alice);
   await alice.say(chatId, 'for the new phone');
   await phone.sees(chatId, 'for the new phone');
+  await phone.say(signedByLost, 'for Carol');
+  await operator.comeBack(carol);
+  await carol.sees(signedByLost, 'for Carol');
   expect(await phone.engine.devices.list()).toMatchObject([
     { thisDevice: true, name: 'Test device' },
   ]);

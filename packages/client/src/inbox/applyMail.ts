@@ -103,7 +103,7 @@ export async function applyMail(
       return enqueue(transaction, { type: 'resend', ...resend });
     }
     case 'chat.roster':
-      return applyRoster(context, transaction, item, batch);
+      return applyRoster(context, transaction, item, batch.checks);
     case 'chat.retention':
     case 'chat.standing':
       return applySettings(context, transaction, item);

@@ -9,6 +9,7 @@ import {
   type ChainState,
   type Roster,
   type RosterChange,
+  type SeatedMember,
 } from '@bulkhead/crypto';
 import type { Mail } from '@bulkhead/protocol/mail';
 import { chats, ensureChat, rosters, updateChat } from '../chats/chatRow.ts';
@@ -17,39 +18,40 @@ import { addNotice } from '../history/notices.ts';
 import { enqueueTitle } from '../outbox/jobs.ts';
 import { logRoster } from '../restore/rosterLog.ts';
 import type { Transaction } from '../store/transaction.ts';
-import {
-  chainsOf,
-  people,
-  STRANGER,
-  wasReplaced,
-  isSilenced,
-  type MailMoment,
-} from '../trust/personRow.ts';
+import { chainsOf, hasIdentity, isInGrace, people, STRANGER } from '../trust/personRow.ts';
 import type { NoticeOf } from '../views.ts';
 
 type Item = Mail<'chat.roster'>;
 
-/** The author's chain as far as it agrees with what is pinned. Null for a revoked signer. */
+/**
+ * The author's chain as far as it agrees with what is pinned. Null for a revoked signer. Dates are
+ * not compared: a restored server gets an entry back after it has revoked the signer again.
+ */
 async function signerChain(
   { primitives, me }: Context,
   transaction: Transaction,
   { author }: Roster,
-  item: Item,
-  moment: MailMoment,
+  { authorChain }: Item,
+  checks: number,
 ): Promise<ChainState | null> {
   if (author.kind === 'server') return null;
   const person = (await transaction.get(people, author.userId)) ?? STRANGER;
-  if (isSilenced(person, author.deviceId, moment)) return null;
+  const revocation = person.revoked.find(({ deviceId }) => deviceId === author.deviceId);
+  if (revocation && !isInGrace(revocation, checks)) return null;
   const known = chainsOf(person);
   const holding = known.find(({ devices }) => devices.some(({ id }) => id === author.deviceId));
   if (holding) return holding;
 
   const owner = { workspaceId: me.workspaceId, userId: author.userId };
-  const { revoked } = person;
-  const offered = await verifyChain(primitives, owner, item.authorChain, { revoked });
-  const pinned = known.find(({ identityKey }) => equalBytes(identityKey, offered.identityKey));
-  if (pinned) return verifyChain(primitives, owner, item.authorChain, { pinned, revoked });
-  return wasReplaced(person, offered) ? null : offered;
+  const { identityKey } = await verifyChain(primitives, owner, authorChain.slice(0, 1));
+  const pinned = known.find((chain) => equalBytes(chain.identityKey, identityKey));
+  // No lookup shows the devices that an identity gained before it ended, if I was away for both.
+  const hasEnded = !hasIdentity(person, identityKey);
+  const revoked = person.revoked.map((each) => ({
+    ...each,
+    chainLength: hasEnded && isInGrace(each, checks) ? Infinity : 0,
+  }));
+  return verifyChain(primitives, owner, authorChain, { pinned, revoked });
 }
 
 /** Whether the author was a manager, under the same key, in the last roster that I held. */
@@ -60,11 +62,23 @@ function isVouchedBy(previous: Roster, chain: ChainState | null): boolean {
   );
 }
 
-/** Everyone in `next` who was not in `previous` under the same key. */
-const strangersTo = (previous: Roster, next: Roster): string[] =>
+/**
+ * I have left, or `next` adds me after entries that I missed or refused. That is the only way back
+ * for such a device, and gives the server nothing: it could have written my removal into the gap.
+ */
+function startsAfresh(previous: Roster, next: Roster, myId: string): boolean {
+  const seatIn = ({ members }: Roster): SeatedMember | undefined =>
+    members.find(({ userId }) => userId === myId);
+  if (!seatIn(previous)) return next.index > previous.index;
+  return next.index > previous.index + 1 && seatIn(next)?.since === next.index;
+}
+
+/** Myself, and everyone in `next` who was not in `previous` under the same key. */
+const addedSince = (previous: Roster, next: Roster, myId: string): string[] =>
   next.members
     .filter(
       ({ userId, identityKey }) =>
+        userId === myId ||
         !previous.members.some(
           (seat) => seat.userId === userId && equalBytes(seat.identityKey, identityKey),
         ),
@@ -86,7 +100,7 @@ async function accept(
   context: Context,
   transaction: Transaction,
   item: Item,
-  moment: MailMoment,
+  checks: number,
 ): Promise<void> {
   const { primitives, me } = context;
   const { chatId } = item;
@@ -98,9 +112,9 @@ async function accept(
   // Only a group that I am creating has a title before it has a roster.
   const isMine = next.author.kind === 'manager' && next.author.userId === me.userId;
   if (!previous && chat.title && !isMine) return;
-  const joining = !previous || (chat.left && next.index > previous.index);
+  const joining = !previous || startsAfresh(previous, next, me.userId);
 
-  const chain = await signerChain(context, transaction, next, item, moment);
+  const chain = await signerChain(context, transaction, next, item, checks);
   const myKey = (await transaction.get(people, me.userId))?.chain?.identityKey ?? new Uint8Array();
   const myself = { userId: me.userId, identityKey: myKey };
   const change = joining
@@ -127,7 +141,7 @@ async function accept(
 
   const notices = noticesOf(
     next,
-    rejoining ? { ...change, added: strangersTo(previous, next) } : change,
+    rejoining ? { ...change, added: addedSince(previous, next, me.userId) } : change,
   );
   const pinnedKey = chain && (await transaction.get(people, chain.userId))?.chain?.identityKey;
   if (joining && chain && pinnedKey && !equalBytes(pinnedKey, chain.identityKey)) {
@@ -143,10 +157,10 @@ export async function applyRoster(
   context: Context,
   transaction: Transaction,
   item: Item,
-  moment: MailMoment,
+  checks: number,
 ): Promise<void> {
   try {
-    await transaction.nested((inner) => accept(context, inner, item, moment));
+    await transaction.nested((inner) => accept(context, inner, item, checks));
   } catch (error) {
     if (!isCryptoError(error)) throw error;
     if (!(await transaction.get(rosters, item.chatId))) return;

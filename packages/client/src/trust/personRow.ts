@@ -54,13 +54,6 @@ export const areSendsHeld = (person: PersonRow): boolean =>
 export const chainsOf = (person: PersonRow): ChainState[] =>
   person.chain ? [person.chain, ...person.formerChains] : [];
 
-/**
- * Whether `other`, which is not the pinned identity, is one that the person had before. An identity
- * has only ever one first device, and its revocation is never forgotten.
- */
-export const wasReplaced = ({ chain, revoked }: PersonRow, other: ChainState): boolean =>
-  chain !== null && revoked.some(({ deviceId }) => deviceId === other.devices[0]?.id);
-
 /** The devices that both the person's own signatures and the server vouch for. */
 export const receivingDevices = ({ chain, revoked, deviceIds }: PersonRow): ChainDevice[] =>
   chain ? liveDevices(chain, revoked).filter(({ id }) => deviceIds.includes(id)) : [];
@@ -71,6 +64,10 @@ export interface MailMoment {
   checks: number;
 }
 
+/** Whether what the device sent while it was trusted could still be on its way. */
+export const isInGrace = ({ pinnedAtCheck }: Revocation, checks: number): boolean =>
+  checks < pinnedAtCheck + CHECKS_OF_GRACE;
+
 /** A revoked device is heard only for what it sent before, and only while that could still be on its way. */
 export const isSilenced = (
   person: PersonRow,
@@ -80,7 +77,7 @@ export const isSilenced = (
   person.revoked.some(
     (revocation) =>
       revocation.deviceId === deviceId &&
-      (revocation.at < mailTime || checks >= revocation.pinnedAtCheck + CHECKS_OF_GRACE),
+      (revocation.at < mailTime || !isInGrace(revocation, checks)),
   );
 
 export interface VouchedDevice {

@@ -8,7 +8,7 @@ import {
 } from '@bulkhead/crypto';
 import type { PersonKeys } from '@bulkhead/protocol/people';
 import type { Self } from '../context.ts';
-import { wasReplaced, type PersonRow, type Revocation } from './personRow.ts';
+import type { PersonRow, Revocation } from './personRow.ts';
 
 const FORMER_IDENTITIES_KEPT = 3;
 /** How far our estimate of the server's time may lag, and so how far ahead a revocation is dated. */
@@ -18,6 +18,10 @@ function withRevocations(known: Revocation[], offered: readonly Revocation[]): R
   const ids = new Set(known.map(({ deviceId }) => deviceId));
   return [...known, ...offered.filter(({ deviceId }) => !ids.has(deviceId))];
 }
+
+/** An identity has only ever one first device, and its revocation is never forgotten. */
+const wasReplaced = ({ revoked }: PersonRow, other: ChainState): boolean =>
+  revoked.some(({ deviceId }) => deviceId === other.devices[0]?.id);
 
 /** Null when the offer is a rollback, a fork or a forgery. */
 async function acceptableChain(
@@ -59,12 +63,7 @@ export async function pinned(
   const verified = await acceptableChain(primitives, me, known.chain, offer, judged);
   // Back under its old safety number, a replaced identity could bring a fork by a stolen device.
   const accepted = verified?.replaced && wasReplaced(known, verified.chain) ? null : verified;
-  // A revocation placed beyond the chain's end would leave its device free to sign.
-  const length = (accepted?.chain ?? known.chain)?.hashes.length ?? 0;
-  const reported = withRevocations(
-    known.revoked,
-    claimed.map((each) => ({ ...each, chainLength: Math.min(each.chainLength, length) })),
-  );
+  const reported = withRevocations(known.revoked, claimed);
   const person = { ...known, name: offer.displayName, deviceIds: offer.deviceIds };
   if (!accepted) {
     // Someone with no identity yet has nothing to refuse.

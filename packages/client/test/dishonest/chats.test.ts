@@ -95,6 +95,23 @@ describe('a server that tampers with a group', () => {
     await when(bob.chats.detail(chatId), (chat) => chat?.readOnly === null);
   });
 
+  it('cannot shut me out for good by withholding an entry', async () => {
+    const { alice, bob, carol, chatId } = await group();
+    const withheld = new Promise((resolve) => {
+      bob.wire.inbound = (frame) => (frame.event === 'chat.roster' ? (resolve(null), []) : [frame]);
+    });
+    await alice.chats.makeManager(chatId, carol.userId);
+    await withheld;
+    bob.wire.inbound = null;
+    await alice.chats.removeMember(chatId, bob.userId);
+    await when(bob.chats.detail(chatId), (chat) => chat?.readOnly === 'roster_refused');
+
+    await alice.chats.addMembers(chatId, [bob.userId]);
+    await alice.say(chatId, 'welcome back');
+    await bob.sees(chatId, 'welcome back');
+    expect(await bob.say(chatId, 'thanks')).toMatchObject({ failure: null });
+  });
+
   it('cannot roll the roster back, or fork it', async () => {
     const { alice, bob, carol, chatId, roster, intruder, tell, names } = await group();
     await alice.chats.removeMember(chatId, carol.userId);
