@@ -1,5 +1,5 @@
 /** From a first sign-in to a device that can chat: prekeys, approval if needed, and the handover. */
-import { equalBytes, liveDevices, verifyChain } from '@bulkhead/crypto';
+import { decodeChainEntry, equalBytes, liveDevices, verifyChain } from '@bulkhead/crypto';
 import { deleteHandover, getDeviceStatus, getHandover } from '@bulkhead/protocol/devices';
 import type { Core, Self } from '../context.ts';
 import { UntrustedKeys } from '../errors.ts';
@@ -14,6 +14,11 @@ export type Enrolment = { enrolled: true } | { enrolled: false; identityKey: Uin
 
 export const isEnrolled = async ({ store }: Core): Promise<boolean> =>
   (await store.get(ownChainEntries, 'entries')) !== undefined;
+
+function signerOf(bytes: Uint8Array | undefined): string | undefined {
+  const entry = bytes && decodeChainEntry(bytes);
+  return entry?.kind === 'add' ? entry.signerId : undefined;
+}
 
 /** One step, safe to repeat. */
 export async function enrol(
@@ -44,7 +49,9 @@ export async function enrol(
   const left = isFirstDevice ? null : await api.call(getHandover);
   await store.transact(async (transaction) => {
     if (left) {
-      const approver = chain.devices.find(({ id }) => id === left.fromDeviceId);
+      // Not whichever device the server names, which could be a stolen one that brings false pins.
+      const approverId = signerOf(entries[own.addedAt]);
+      const approver = chain.devices.find(({ id }) => id === approverId);
       if (!approver) throw new UntrustedKeys(me.userId, 'refused');
       await applyHandover({ ...core, me }, transaction, approver, left.handover);
     }

@@ -1,10 +1,17 @@
 import { appendToChain, createChain, generateDeviceKeys, signRoster } from '@bulkhead/crypto';
 import { nodePrimitives as primitives } from '@bulkhead/crypto/adapters/node';
 import { signIn } from '@bulkhead/protocol/accounts';
+import { getHandover } from '@bulkhead/protocol/devices';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
+import { packHandover } from '../../src/account/handover.ts';
+import { accountRecord, selfOf } from '../../src/account/records.ts';
+import { openNodeStore } from '../../src/adapters/nodeStore.ts';
 import { rosters } from '../../src/chats/chatRow.ts';
 import { mailboxState } from '../../src/inbox/inbox.ts';
+import { Store } from '../../src/store/store.ts';
+import { people, STRANGER } from '../../src/trust/personRow.ts';
+import { when } from '../support/device.ts';
 import { setUpDishonestly } from '../support/dishonestServer.ts';
 import { chainOf, entriesOf, forge, keysOf, lookUp, recordRecipients } from './steps.ts';
 
@@ -48,6 +55,62 @@ describe('a server that holds a stolen device', () => {
     await alice.say(await alice.directWith(bob), 'not for the spy');
     expect(recipients).toContain(bob.deviceId);
     expect(recipients).not.toContain(spy.id);
+  });
+
+  it.each(['revoked', 'replaced'])(
+    'cannot change a group through a device that it adds after being %s',
+    async (fate) => {
+      const { world, workspace, alice, bob, mallory, lieAbout } = await setUpDishonestly();
+      const { userId } = bob;
+      const stolen = await keysOf(await world.link(bob));
+      const [entries, state] = [await entriesOf(bob), await chainOf(bob)];
+      const chatId = await bob.chats.createGroup('Matter 7', [alice.userId]);
+      await when(alice.chats.detail(chatId), (chat) => chat?.title);
+      const spy = await generateDeviceKeys(primitives);
+      const other = await createChain(primitives, { workspaceId: workspace.id, userId }, stolen);
+      const revoked = [{ deviceId: stolen.id, at: Date.now() + 1000, chainLength: 999 }];
+      lieAbout(userId, () => ({ revoked, chain: fate === 'replaced' ? [other.entry] : entries }));
+      await lookUp(alice, userId);
+      for (const text of fate === 'replaced' ? ['one check', 'another'] : []) {
+        await alice.restart();
+        await alice.say(await alice.directWith(mallory), text);
+      }
+
+      const added = await appendToChain(primitives, state, stolen, { kind: 'add', device: spy });
+      const roster = (await alice.store().get(rosters, chatId))!;
+      const members = [...roster.members, { ...(await chainOf(mallory)), manager: false }];
+      const { bytes: entry } = await signRoster(primitives, roster, members, { ...spy, userId });
+      const authorChain = [...entries, added.entry];
+      const item = { chatId, order: 1, entry, authorChain, retentionSeconds: null };
+      forge(alice, { event: 'chat.roster', ...item });
+      await when(alice.chats.detail(chatId), (chat) => chat?.readOnly === 'roster_refused');
+    },
+  );
+
+  it('cannot have it write the handover for a device that another approved', async () => {
+    const { world, alice, bob, lies } = await setUpDishonestly();
+    const thief = await world.link(bob);
+    const me = selfOf((await thief.store().get(accountRecord, 'account'))!.keyring!);
+    await thief.stop();
+    await bob.engine.devices.remove(
+      (await bob.engine.devices.list()).find(({ id }) => id === me.deviceId)!,
+    );
+    const store = new Store(openNodeStore(':memory:'), primitives, primitives.randomBytes(32));
+    const owner = { workspaceId: me.workspaceId, userId: alice.userId };
+    const { state: chain } = await createChain(primitives, owner, me.device);
+    const falsePin = { ...STRANGER, chain, verifiedKey: chain.identityKey };
+    await store.transact((transaction) => transaction.put(people, alice.userId, falsePin));
+    const tablet = await world.knock(bob);
+    const { device } = selfOf((await tablet.store().get(accountRecord, 'account'))!.keyring!);
+    const { handover } = await packHandover({ primitives, store, api: bob.engine.api, me }, device);
+    const forged = z.encode(getHandover.response, { fromDeviceId: me.deviceId, handover });
+    lies.set(getHandover.path, () => forged);
+
+    await bob.engine.devices.approve(
+      (await bob.engine.devices.list()).find(({ linkCode }) => linkCode)!,
+    );
+    await tablet.restart();
+    expect(tablet.engine.account.state.get()).toMatchObject({ reason: 'approval_refused' });
   });
 });
 
