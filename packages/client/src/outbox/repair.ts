@@ -72,6 +72,10 @@ export class SessionRepair {
   async sendControl({ to, payload, fresh = false }: ControlJob): Promise<void> {
     const context = this.#context;
     const { connection, me } = context;
+    // A reader hears of no revocation, and one revoked device would fail the claim for all.
+    if (payload.type === 'capture' && to !== 'my_devices') {
+      await this.#directory.refresh(to.map(({ userId }) => userId));
+    }
     const devices = await (to === 'my_devices'
       ? this.#directory.devicesOf([me.userId])
       : this.#resolve(to));
