@@ -1,4 +1,4 @@
-/** Who may call a route. Every route names one rule, and the rule is applied before the body is read. */
+/** Who may call a route. Every route names one rule, applied before and after its body is read. */
 import type { DeviceStatus } from '@bulkhead/protocol/devices';
 import type { DevicePlatform } from '@bulkhead/protocol/accountValues';
 import { Refusal } from '@bulkhead/protocol/errors';

@@ -3,7 +3,7 @@ import { isRefusal, Refusal } from '@bulkhead/protocol/errors';
 import { MAX_BODY_BYTES } from '@bulkhead/protocol/limits/accounts';
 import { MINUTE_MS } from '@bulkhead/protocol/limits/units';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
-import { authenticate } from '../devices/tokens.ts';
+import { authenticate, callerOf } from '../devices/tokens.ts';
 import { requireNotHeld } from '../restore/hold.ts';
 import type { Services } from '../services.ts';
 import { networkOf } from '../socket/network.ts';
@@ -58,6 +58,14 @@ async function admit(
   return caller;
 }
 
+/** A body, even where none is expected, can be dripped for days and its sender cut off meanwhile. */
+async function admitAgain(services: Services, route: Route, caller: Caller): Promise<Caller> {
+  if (route.access === 'public' || route.endpoint.method === 'GET') return caller;
+  const present = await callerOf(services, caller.tokenHash);
+  requireAccess(present, route.access);
+  return present;
+}
+
 function toFastifyRoute(
   services: Services,
   inProgress: RequestsInProgress,
@@ -85,12 +93,14 @@ function toFastifyRoute(
     async handler(request, reply) {
       const input = { params: request.params, query: request.query, body: request.body };
       const caller = callers.get(request) ?? null;
-      const call = { ...input, caller, services, request, reply } as Parameters<
-        Route['handler']
-      >[0];
+      async function serve(): Promise<unknown> {
+        const present = caller && (await admitAgain(services, route, caller));
+        const call = { ...input, caller: present, services, request, reply };
+        return route.handler(call as Parameters<Route['handler']>[0]);
+      }
       const { heavy, streamsBody, streamsReply } = route.options;
-      if (!caller || heavy || streamsBody || streamsReply) return route.handler(call);
-      return inProgress.inTurn(caller.deviceId, () => route.handler(call));
+      if (!caller || heavy || streamsBody || streamsReply) return serve();
+      return inProgress.inTurn(caller.deviceId, serve);
     },
   };
 }

@@ -4,6 +4,7 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getMembership, getServerInfo, lookUpWorkspace } from '@bulkhead/protocol/accounts';
+import { searchMembers } from '@bulkhead/protocol/adminMembers';
 import { SOCKET_PATH } from '@bulkhead/protocol/frames';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
@@ -11,6 +12,7 @@ import type { Environment } from '../../src/config/config.ts';
 import { ROUTES } from '../../src/http/routeTable.ts';
 import { setBranding } from '../../src/workspaces/branding.ts';
 import { MINUTE_MS, seedFirm, useServer } from '../accounts/fixture.ts';
+import { beginSending } from '../files/transfers.ts';
 import { apiAt, outcomeOf } from '../support/api.ts';
 import { seedDevices } from '../support/seed.ts';
 import { startTestServer } from '../support/server.ts';
@@ -198,6 +200,33 @@ test('the OpenAPI document lists every route, with bytes as the text that travel
   expect(documented.sort()).toEqual(declared.sort());
   expect(JSON.stringify(paths['/device/handover'])).toContain('"handover":{"type":"string"');
 });
+
+test.each([
+  [{ role: 'member' }, 'forbidden'],
+  [{ status: 'removed' }, 'account_removed'],
+] as const)(
+  'an admin who is made %j gains nothing by holding a request open',
+  async (loss, code) => {
+    const { people, change } = await seedFirm(server);
+    const { alice, bob } = await seedDevices(server, people);
+    const { sending, answer } = beginSending(
+      server.url + searchMembers.path,
+      'POST',
+      alice,
+      JSON_TYPE,
+    );
+    sending.write('{');
+    const [incoming] = await once(server.running.app.server, 'request');
+    await expect.poll(() => incoming.readableDidRead).toBe(true);
+
+    await change(
+      { type: 'person.update', id: bob.userId, role: 'admin' },
+      { type: 'person.update', id: alice.userId, ...loss },
+    );
+    sending.end('}');
+    expect(await answer).toMatchObject({ code });
+  },
+);
 
 test('a request in progress when the server stops is still answered', async () => {
   const own = await serverWith({});
