@@ -3,7 +3,13 @@ import { equalBytes } from '@bulkhead/crypto';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { RequestFields, RequestResult, sendMessage } from '@bulkhead/protocol/frames';
 import { expiryOf, retentionAtSend } from '@bulkhead/protocol/retention';
-import { type Chat, createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
+import {
+  type Chat,
+  type ChatContext,
+  createChat,
+  requireOpenChat,
+  staleRefusal,
+} from '../chats/chat.ts';
 import type { Write } from '../database/write.ts';
 import { refusalForRevoked, requireGoodStanding } from '../devices/tokens.ts';
 import type { Caller } from '../http/access.ts';
@@ -95,37 +101,61 @@ async function accept(context: LiveContext, send: Send, key: string): Promise<Me
   const { memberIds } = chat;
   await requireExactDevices(write, envelopes, { owners: route.owners, senderDeviceId, memberIds });
   await context.quota.require(write, senderId, envelopes);
-  const expiresAt = expiryOf(write.now, retentionSeconds);
   if (attachmentIds.length > 0) {
+    const expiresAt = expiryOf(write.now, retentionSeconds);
     const recipientIds = [...route.devicesByUser.keys()];
     const message = { chatId, senderId, messageId, attachmentIds, recipientIds, expiresAt };
     for (const hook of context.hooks.attached) await hook(write, message);
   }
 
-  if (!chat.isStored) await createChat(write, routing, chat);
-  if (!route.audienceIsStored) await storeAudienceOf(write, routing, route);
-  const sentAt = write.now;
-  const order = nextPlace(write);
-  const message: MessageRow = {
-    key,
-    workspaceId: write.workspaceId,
-    senderId,
-    senderDeviceId,
-    chatId,
-    audienceId: route.audienceId,
-    sentAt,
-    order,
-    retentionSeconds,
-    sweepAt: sweepTimeOf(sentAt, expiresAt, organisation.policy),
-  };
+  await storeRoute(context, chat, route);
+  const stamp = { sentAt: write.now, order: nextPlace(write) };
+  const message = recordOf(organisation, route, key, send, stamp);
   postMessage(
     write,
     envelopes,
-    { event: 'message.send', header, senderId, senderDeviceId, sentAt, order },
+    { event: 'message.send', header, senderId, senderDeviceId, ...stamp },
     dropTimeOf(message, header.kind),
     context.isListening,
   );
   return message;
+}
+
+/** The chat and the audience that a message's record refers to. */
+export async function storeRoute(
+  { write, routing }: ChatContext,
+  chat: Chat,
+  route: Route,
+): Promise<void> {
+  if (!chat.isStored) await createChat(write, routing, chat);
+  if (!route.audienceIsStored) await storeAudienceOf(write, routing, route);
+}
+
+export function recordOf(
+  { workspaceId, policy }: Organisation,
+  { audienceId }: Route,
+  key: string,
+  { caller, header: { chatId, retentionSeconds } }: Pick<Send, 'caller' | 'header'>,
+  { sentAt, order }: Stamp,
+): MessageRow {
+  return {
+    key,
+    workspaceId,
+    senderId: caller.userId,
+    senderDeviceId: caller.deviceId,
+    chatId,
+    audienceId,
+    sentAt,
+    order,
+    retentionSeconds,
+    sweepAt: sweepTimeOf(sentAt, expiryOf(sentAt, retentionSeconds), policy),
+  };
+}
+
+export function requireLatestRoster({ rosterHash }: Send['header'], chat: Chat): void {
+  if (chat.rosterHash && !(rosterHash && equalBytes(rosterHash, chat.rosterHash))) {
+    throw staleRefusal('stale_roster', chat);
+  }
 }
 
 function requireFittingHeader(
@@ -137,9 +167,7 @@ function requireFittingHeader(
   if (header.attempt !== 0 || (rosterHash === null) !== (chat.rosterHash === null)) {
     throw new Refusal('invalid_request', 'The header does not fit a first send in this chat.');
   }
-  if (rosterHash && chat.rosterHash && !equalBytes(rosterHash, chat.rosterHash)) {
-    throw staleRefusal('stale_roster', chat);
-  }
+  requireLatestRoster(header, chat);
   if (header.kind === 'title') {
     if (!chat.managerIds.has(caller.userId)) throw forbidden();
     if (retentionSeconds !== null) throw new Refusal('invalid_request', 'A title has no timer.');

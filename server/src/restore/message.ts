@@ -1,56 +1,32 @@
 /** Takes again a message that was waiting when the server was lost. It keeps its place and expiry. */
-import { equalBytes } from '@bulkhead/crypto';
 import type { RequestFields } from '@bulkhead/protocol/frames';
 import type { restoreMessage } from '@bulkhead/protocol/restore';
-import { effectiveRetention, expiryOf, shorterRetention } from '@bulkhead/protocol/retention';
-import { createChat, requireOpenChat, staleRefusal } from '../chats/chat.ts';
+import { effectiveRetention, shorterRetention } from '@bulkhead/protocol/retention';
+import { requireOpenChat } from '../chats/chat.ts';
 import { isOneOf } from '../database/bulk.ts';
 import type { Caller } from '../http/access.ts';
 import { openParcels } from '../mailbox/parcels.ts';
 import { postEnvelopes } from '../mailbox/post.ts';
-import { storeAudienceOf } from '../messages/audiences.ts';
-import {
-  dropTimeOf,
-  insertMessages,
-  isLive,
-  loadMessage,
-  messageKey,
-  sweepTimeOf,
-} from '../messages/ledger.ts';
-import type { SendContext } from '../messages/send.ts';
+import { dropTimeOf, insertMessages, isLive, loadMessage, messageKey } from '../messages/ledger.ts';
+import { recordOf, requireLatestRoster, type SendContext, storeRoute } from '../messages/send.ts';
 import { forbidden } from '../walls/gate.ts';
 import type { RestoreRow } from './tables.ts';
 
 export async function adoptMessage(
   context: Omit<SendContext, 'hooks'>,
   { restoredAt }: RestoreRow,
-  { userId: senderId, deviceId: senderDeviceId }: Caller,
+  caller: Caller,
   { header, envelopes, ...claimed }: RequestFields<typeof restoreMessage>,
 ): Promise<void> {
   const { write, organisation, routing, quota } = context;
-  const { chatId, rosterHash, retentionSeconds } = header;
+  const { userId: senderId, deviceId: senderDeviceId } = caller;
+  const { chatId, retentionSeconds } = header;
   const chat = await requireOpenChat(context, senderId, chatId);
-  if (chat.rosterHash && !(rosterHash && equalBytes(rosterHash, chat.rosterHash))) {
-    throw staleRefusal('stale_roster', chat);
-  }
+  requireLatestRoster(header, chat);
   const route = await routing.route(write, organisation, chat);
   const key = messageKey(senderId, header.messageId);
   const recorded = await loadMessage(write, key);
-  const message = recorded ?? {
-    ...claimed,
-    key,
-    workspaceId: write.workspaceId,
-    senderId,
-    senderDeviceId,
-    chatId,
-    audienceId: route.audienceId,
-    retentionSeconds,
-    sweepAt: sweepTimeOf(
-      claimed.sentAt,
-      expiryOf(claimed.sentAt, retentionSeconds),
-      organisation.policy,
-    ),
-  };
+  const message = recorded ?? recordOf(organisation, route, key, { caller, header }, claimed);
   const { sentAt, order } = message;
   const dropAt = dropTimeOf(message, 'message') ?? 0;
   const longest = effectiveRetention(null, organisation.policy);
@@ -76,8 +52,7 @@ export async function adoptMessage(
   await quota.require(write, senderId, [...deliverable]);
 
   if (!recorded) {
-    if (!chat.isStored) await createChat(write, routing, chat);
-    if (!route.audienceIsStored) await storeAudienceOf(write, routing, route);
+    await storeRoute(context, chat, route);
     await insertMessages(write, [message]);
   }
   const item = { event: 'message.send', header, senderId, senderDeviceId, sentAt, order } as const;
