@@ -1,5 +1,6 @@
 /** One declaration per HTTP call, shared by the server's route, its OpenAPI entry and the client. */
 import { z } from 'zod';
+import { toBase64Url } from './values.ts';
 
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -22,3 +23,11 @@ export type EndpointInput<E extends Endpoint> = {
   [Part in InputPart & keyof E]: z.output<E[Part]>;
 };
 export type EndpointOutput<E extends Endpoint> = z.output<E['response']>;
+
+/** Not `z.encode`, which would throw its own error for input that the server refuses with a code. */
+export const jsonBodyOf = (body: unknown): string =>
+  JSON.stringify(body, function (this: Record<string, unknown>, key, value: unknown) {
+    // By now `toJSON` has turned a Buffer's `value` into an array.
+    const original = this[key];
+    return original instanceof Uint8Array ? toBase64Url(original) : value;
+  });

@@ -1,4 +1,9 @@
-import type { Endpoint, EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint';
+import {
+  type Endpoint,
+  type EndpointInput,
+  type EndpointOutput,
+  jsonBodyOf,
+} from '@bulkhead/protocol/endpoint';
 import { Refusal, type RefusalBody } from '@bulkhead/protocol/errors';
 import { z } from 'zod';
 
@@ -10,16 +15,6 @@ export interface Api {
 }
 
 type Input = { params?: object; query?: object; body?: unknown };
-
-/** A replacer would come too late: `toJSON` has by then turned a Buffer into an array. */
-function withBytesAsText(value: unknown): unknown {
-  if (value instanceof Uint8Array) return Buffer.from(value).toString('base64url');
-  if (Array.isArray(value)) return value.map(withBytesAsText);
-  if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(
-    Object.entries(value).map(([key, each]) => [key, withBytesAsText(each)]),
-  );
-}
 
 export function apiAt(url: string, token?: string, headers: Record<string, string> = {}): Api {
   function send(endpoint: Endpoint, { params = {}, query = {}, body }: Input = {}) {
@@ -39,7 +34,7 @@ export function apiAt(url: string, token?: string, headers: Record<string, strin
         ...headers,
       },
       // Not validated here, so that a test can send what the server must refuse.
-      body: JSON.stringify(withBytesAsText(body)),
+      body: jsonBodyOf(body),
     });
   }
 
