@@ -1,6 +1,6 @@
-import { watchPresence } from '@bulkhead/protocol/frames';
+import { deleteMessage, watchPresence } from '@bulkhead/protocol/frames';
 import { HELLO_ALLOWANCE } from '@bulkhead/protocol/limits/traffic';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { newId } from '../../src/secrets.ts';
 import { sendLive } from '../../src/socket/live.ts';
 import {
@@ -90,6 +90,80 @@ test('a device, roster, wall or suspension from one node binds the other from it
   expect(await carol.socket.waitForLive('session.ended')).toMatchObject([
     { code: 'account_suspended' },
   ]);
+});
+
+describe('a parcel that the first node has stored', () => {
+  const names = Array.from({ length: 10 }, (_, index) => `member${index}` as const);
+
+  /** Alice has written to ten people who listen on her node, and to Bob on the other. */
+  async function inFlight() {
+    const people = await openOffice(first, { groups: { legal: ['alice', 'bob', ...names] } });
+    const { alice, bob, workspace, rows } = people;
+    await Promise.all([bob.socket.closed, connect(second, bob)]);
+    const near = names.map((name) => people[name]) as [Client, Client, ...Client[]];
+    const roster = await setMembers(alice, [alice, bob, ...near]);
+    const { database, messaging } = first.services;
+    const allListen = () =>
+      database.write(workspace.id, async (write) =>
+        near.map(({ deviceId }) => deviceId).every(messaging.delivery.listenersFor(write)),
+      );
+    await vi.waitUntil(allListen, 10_000);
+    const sent = await send(alice, roster, [bob, ...near]);
+    expect(await rows('parcels')).toHaveLength(1);
+    await Promise.all([bob, ...near].map(({ socket }) => socket.waitForMail('message.send')));
+    const envelopes = async () => [
+      ...(await rows('parcels')),
+      ...(await rows('mail')).filter(({ kind }) => kind === 'message'),
+    ];
+    return { ...people, near, roster, sent, envelopes };
+  }
+
+  test('follows devices to the second, in order, and earns one receipt from each', async () => {
+    const { alice, bob, near, roster, sent, envelopes } = await inFlight();
+    const [acknowledging, forgetful, ...rest] = near;
+    const { seq: cursor } = acknowledging.socket.mail.at(-1)!;
+    await connect(second, acknowledging, { epoch: alice.socket.greeting.epoch, cursor });
+    const later = await send(bob, roster, [alice, ...near]);
+    await connect(second, forgetful);
+
+    const everyone = [alice, bob, ...near];
+    for (const { socket } of [alice, acknowledging]) await socket.waitForMail('message.send');
+    for (const { socket } of rest) await socket.waitForMail('message.send', 2);
+    expect(messageIdsOf(acknowledging)).toEqual([later.messageId]);
+    for (const client of [forgetful, ...rest]) {
+      expect(messageIdsOf(client)).toEqual([sent.messageId, later.messageId]);
+    }
+    expect(forgetful.socket.mailOf('message.send')[0]!.ciphertext).toEqual(sent.envelopes[2]![1]);
+
+    await Promise.all(everyone.map(({ socket }) => socket.acknowledgeAll()));
+    expect(await envelopes()).toEqual([]);
+    await expect
+      .poll(() =>
+        alice.socket
+          .mailOf('message.ack')
+          .flatMap(({ userIds }) => userIds)
+          .sort(),
+      )
+      .toEqual([bob, ...near].map(({ userId }) => userId).sort());
+  });
+
+  test('is emptied by a deletion on the second', async () => {
+    const { alice, sent, envelopes } = await inFlight();
+    await connect(second, alice);
+    await alice.socket.request(deleteMessage, sent.name);
+    expect(await envelopes()).toEqual([]);
+  });
+
+  test('loses the copy that a wall on the second cuts off', async () => {
+    const { near, workspace } = await inFlight();
+    const { database, walls } = second.services;
+    const groupId = workspace.groupIds.legal;
+    await database.write(workspace.id, (write) =>
+      walls.change(write, [{ type: 'group.unassign', groupId, userIds: [near[0].userId] }]),
+    );
+    const [walled, spared] = await Promise.all([connect(first, near[0]), connect(first, near[1])]);
+    expect([walled, spared].map((client) => messageIdsOf(client).length)).toEqual([0, 1]);
+  });
 });
 
 test('presence, wake-ups and live frames of any size cross nodes', async () => {
