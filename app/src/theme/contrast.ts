@@ -2,7 +2,7 @@
 
 export const WHITE = '#FFFFFF';
 export const BLACK = '#000000';
-export const READABLE_CONTRAST = 4.5;
+const READABLE_CONTRAST = 4.5;
 
 const MIX_STEPS = 50;
 

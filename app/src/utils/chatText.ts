@@ -3,6 +3,7 @@ import type { ChatSummary, MessageView, Notice, PersonLabel } from '@bulkhead/cl
 import { safeFileName } from '@bulkhead/protocol/attachments';
 import { t } from '../translations';
 import { nameOf } from './names';
+import { firstOf } from './phrases';
 import { retentionLabel } from './time';
 
 const MOST_NAMED = 4;
@@ -15,11 +16,7 @@ export function titleOf(chat: ChatSummary, myId: string): string {
   return chat.title ?? t(chat.type === 'group' ? 'chats.untitledGroup' : 'common.unknownPerson');
 }
 
-export function listOf(names: string[]): string {
-  const named = names.slice(0, MOST_NAMED).join(', ');
-  const count = names.length - MOST_NAMED;
-  return count > 0 ? t('conversation.notice.others', { names: named, count }) : named;
-}
+export const listOf = (names: string[]): string => firstOf(names, MOST_NAMED);
 
 function sentenceOf(notice: Notice, name: (person: PersonLabel | null) => string): string {
   const by = 'by' in notice ? name(notice.by) : '';

@@ -3,6 +3,7 @@ import type { PersonLabel } from '@bulkhead/protocol/adminValues';
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { firstOf } from '../../utils/phrases';
 import { Button } from '../Button';
 import { CheckRow } from '../Row';
 import { Sheet } from '../Sheet';
@@ -11,7 +12,6 @@ import { ChipBar, FilterChip } from './ChipBar';
 import { PeriodSheet, type Period } from './dateSheets';
 import { GroupSheet, MemberSheet } from './pickers';
 import type { NamedGroup } from './proposals';
-import { someOf } from './wording';
 
 export interface AuditChoices {
   actions?: AuditAction[];
@@ -51,7 +51,7 @@ export function AuditFilters({ choices, onChange }: Props): ReactElement {
     set({ actions: next.length > 0 ? next : undefined });
   };
   const values: [keyof AuditChoices, string | undefined][] = [
-    ['actions', someOf(actions.slice(0, 1).map(actionText), actions.length) || undefined],
+    ['actions', firstOf(actions.map(actionText), 1) || undefined],
     ['actor', actor?.displayName],
     ['person', person?.displayName],
     ['group', group?.name],

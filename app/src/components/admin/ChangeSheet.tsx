@@ -19,19 +19,9 @@ import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { LoadingState } from '../States';
 import { Text } from '../Text';
-import { Impact, NamedPeople, RightsLost } from './Impact';
-
-export interface Proposal {
-  title: string;
-  text: string;
-  confirmLabel: string;
-  done: string;
-  danger?: boolean;
-  /** It concerns rights alone, so that "nobody loses anyone" would say nothing. */
-  keepsReach?: boolean;
-  changes: AdminChange[];
-  onApplied?: () => void;
-}
+import { Impact, RightsLost } from './Impact';
+import { NamedPeople } from './NamedPeople';
+import type { Proposal } from './proposals';
 
 function conflictIn(error: unknown): SeparationConflict | undefined {
   if (!isRefusal(error, 'in_separated_groups')) return undefined;

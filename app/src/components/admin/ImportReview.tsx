@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { firstOf } from '../../utils/phrases';
 import { Avatar } from '../Avatar';
 import { Tag } from '../Badge';
 import { Banner } from '../Banner';
@@ -15,11 +16,10 @@ import { EmptyState } from '../States';
 import { Text } from '../Text';
 import { Figures } from './Figures';
 import { Impact } from './Impact';
-import { someOf } from './wording';
 
 const NAMES_LISTED = 20;
 
-const firstOf = (names: string[]): string => someOf(names.slice(0, NAMES_LISTED), names.length);
+const listed = (names: string[]): string => firstOf(names, NAMES_LISTED);
 
 function Line({ line }: { line: ImportedMember | ImportError }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ function Line({ line }: { line: ImportedMember | ImportError }): ReactElement {
   return (
     <Row
       label={line.name}
-      hint={`${line.email}\n${firstOf(line.groups)}`.trim()}
+      hint={`${line.email}\n${listed(line.groups)}`.trim()}
       leading={<Avatar name={line.name} size={36} />}
       trailing={line.role === 'admin' && <Tag label={t('settings.profile.roles.admin')} />}
     />
@@ -76,10 +76,10 @@ export function ImportReview(props: { report: ImportReport; children: ReactNode 
               <Text>{t('willInvite', { count: invited })}</Text>
             )}
             {!faulty && newGroups.length > 0 && (
-              <Text>{t('newGroups', { names: firstOf(newGroups) })}</Text>
+              <Text>{t('newGroups', { names: listed(newGroups) })}</Text>
             )}
             {ignoredColumns.length > 0 && (
-              <Text>{t('ignored', { names: firstOf(ignoredColumns) })}</Text>
+              <Text>{t('ignored', { names: listed(ignoredColumns) })}</Text>
             )}
           </View>
           {preview && <Impact preview={preview} />}

@@ -9,11 +9,11 @@ import { useConfirm } from '../../context/PromptContext';
 import { useToast } from '../../context/ToastContext';
 import { useAction } from '../../hooks/useAction';
 import { useEndpointMutation } from '../../hooks/useEndpoint';
+import { dotted } from '../../utils/phrases';
 import { whenPhrase } from '../../utils/time';
 import { DeviceRow } from '../profile/DeviceRow';
 import { Row } from '../Row';
 import { Section } from '../Section';
-import { dotted } from './wording';
 
 export type MemberDetail = EndpointOutput<typeof getMember>;
 type Device = MemberDetail['devices'][number];

@@ -9,24 +9,13 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { touches, type GroupLink, type OverlapGraph } from './overlapGraph';
+import { layOut } from './overlapLayout';
 
-const ROW_HEIGHT = 60;
-const NODE_X = 16;
-const NODE_RADIUS = { least: 6, most: 14 };
-const LINE_WIDTH = { least: 2, most: 7 };
-const MARK_SIZE = 24;
-/** How far the arc between neighbours bulges. Longer arcs share out the remaining width. */
-const LEAST_BULGE = 40;
-const MOST_BULGE_PER_ROW = 48;
 /** Beyond this many links, overlaps recede and lose their counts until a group is selected. */
 const MOST_MARKED_LINKS = 24;
 const FADED = 0.12;
 const RECEDED = 0.4;
 const WALL_DASHES = '6 5';
-
-/** By the square root, so that one huge group does not shrink the others to nothing. */
-const scaled = (range: { least: number; most: number }, value: number, top: number): number =>
-  range.least + (range.most - range.least) * Math.sqrt(Math.max(0, value - 1) / Math.max(9, top));
 
 function Legend(): ReactElement {
   const { tw, colors } = useTheme();
@@ -61,22 +50,15 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
   const { tw, colors } = useTheme();
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const rowHeight = ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const layout = layOut(graph, width, useWindowDimensions().fontScale);
   const { groups, overlaps, walls } = graph;
   const links = [...overlaps, ...walls];
-  const span = ({ first, second }: GroupLink): number => second.row - first.row;
-  const room = width - NODE_X - LEAST_BULGE - MARK_SIZE;
-  const step = Math.min(MOST_BULGE_PER_ROW, room / Math.max(1, Math.max(...links.map(span)) - 1));
-  const bulge = (link: GroupLink): number => LEAST_BULGE + (span(link) - 1) * step;
-  const yOf = (row: number): number => (row + 0.5) * rowHeight;
   const arc = (link: GroupLink): { d: string; opacity: number } => ({
-    d: `M${NODE_X} ${yOf(link.first.row)}A${bulge(link)} ${(span(link) * rowHeight) / 2} 0 0 1 ${NODE_X} ${yOf(link.second.row)}`,
+    d: layout.pathOf(link),
     opacity: touches(link, selectedId) ? 1 : FADED,
   });
   const crowded = selectedId === null && links.length > MOST_MARKED_LINKS;
   const marked = crowded ? walls : links.filter((link) => touches(link, selectedId));
-  const largestGroup = Math.max(...groups.map(({ memberCount }) => memberCount));
-  const largestOverlap = Math.max(...overlaps.map(({ total }) => total));
 
   return (
     <View style={tw`py-3`}>
@@ -95,7 +77,7 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
               onPress={() => onSelect(id === selectedId ? null : id)}
               style={[
                 tw`items-end justify-center rounded-xl px-2 ${id === selectedId ? 'bg-brand-tint' : ''}`,
-                { height: rowHeight },
+                { height: layout.rowHeight },
               ]}
             >
               <Text variant="caption" numberOfLines={2} style={tw`max-w-full text-right`}>
@@ -116,7 +98,7 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
           style={tw`flex-1`}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <Svg width={width} height={groups.length * rowHeight}>
+          <Svg width={width} height={groups.length * layout.rowHeight}>
             <G fill="none">
               {overlaps.map((link) => (
                 <Path
@@ -124,7 +106,7 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
                   {...arc(link)}
                   stroke={colors['brand-ink']}
                   strokeOpacity={crowded ? RECEDED : 1}
-                  strokeWidth={scaled(LINE_WIDTH, link.total, largestOverlap)}
+                  strokeWidth={layout.thicknessOf(link)}
                 />
               ))}
               {walls.map((link) => (
@@ -132,19 +114,17 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
                   key={link.key}
                   {...arc(link)}
                   stroke={colors.ink}
-                  strokeWidth={LINE_WIDTH.least}
+                  strokeWidth={2}
                   strokeDasharray={WALL_DASHES}
                 />
               ))}
             </G>
-            {groups.map(({ id, row, kind, memberCount }) => (
+            {groups.map((group) => (
               <Circle
-                key={id}
-                cx={NODE_X}
-                cy={yOf(row)}
-                r={scaled(NODE_RADIUS, memberCount, largestGroup)}
-                fill={kind === 'ordinary' ? colors['brand-ink'] : colors.card}
-                stroke={kind === 'ordinary' ? colors.card : colors['brand-ink']}
+                key={group.id}
+                {...layout.nodeOf(group)}
+                fill={group.kind === 'ordinary' ? colors['brand-ink'] : colors.card}
+                stroke={group.kind === 'ordinary' ? colors.card : colors['brand-ink']}
                 strokeWidth={2}
               />
             ))}
@@ -154,10 +134,7 @@ export function OverlapChart({ graph, selectedId, onSelect }: Props): ReactEleme
               key={link.key}
               style={[
                 tw`absolute h-6 min-w-6 items-center justify-center rounded-full px-1 ${'total' in link ? 'border border-brand-ink bg-card' : 'bg-destroy'}`,
-                {
-                  left: NODE_X + bulge(link) - MARK_SIZE / 2,
-                  top: yOf((link.first.row + link.second.row) / 2) - MARK_SIZE / 2,
-                },
+                layout.markOf(link),
               ]}
             >
               {'total' in link ? (

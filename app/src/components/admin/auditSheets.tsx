@@ -5,13 +5,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../context/EngineContext';
 import { useAttempt } from '../../hooks/useAttempt';
+import { someOf } from '../../utils/phrases';
 import { Banner } from '../Banner';
 import { Loaded } from '../Loaded';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { actionText, actorText, detailText, personText } from './auditWording';
-import { CopyButton, Fact } from './ShownInvite';
-import { exactTime, groupsText, someOf } from './wording';
+import { CopyButton, Fact } from './Fact';
+import { exactTime, groupsText } from './wording';
 
 const withEmail = (person: AuditPerson): string =>
   person.email ? `${personText(person)} (${person.email})` : personText(person);

@@ -6,8 +6,9 @@ import type {
 } from '@bulkhead/protocol/adminAudit';
 import { policy, type Policy } from '@bulkhead/protocol/workspace';
 import { t } from '../../translations';
+import { dotted, someOf } from '../../utils/phrases';
 import { retentionLabel } from '../../utils/time';
-import { dotted, groupsText, someOf } from './wording';
+import { groupsText } from './wording';
 
 type ActionKey<Action> = Action extends `${infer Area}.${infer Verb}` ? `${Area}_${Verb}` : never;
 

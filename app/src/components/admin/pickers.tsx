@@ -5,12 +5,12 @@ import type { EndpointInput } from '@bulkhead/protocol/endpoint';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
+import { useSearch } from '../../hooks/useSearch';
 import { PagedList, type Paged } from '../PagedList';
 import { Sheet } from '../Sheet';
 import { EmptyState, NoMatches } from '../States';
 import { NewGroupSheet } from './NewGroupSheet';
 import { GroupRow, MemberRow } from './rows';
-import { useSearch } from './useSearch';
 
 export type MemberFilter = EndpointInput<typeof searchMembers>['body'];
 

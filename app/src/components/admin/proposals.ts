@@ -4,11 +4,22 @@ import type { PersonLabel } from '@bulkhead/protocol/adminValues';
 import type { Role } from '@bulkhead/protocol/workspace';
 import { t } from '../../translations';
 import type { admin } from '../../translations/en/admin';
-import type { Proposal } from './ChangeSheet';
 
 export interface NamedGroup {
   id: string;
   name: string;
+}
+
+export interface Proposal {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  done: string;
+  danger?: boolean;
+  /** It concerns rights alone, so that "nobody loses anyone" would say nothing. */
+  keepsReach?: boolean;
+  changes: AdminChange[];
+  onApplied?: () => void;
 }
 
 type Kind = keyof typeof admin.changes;

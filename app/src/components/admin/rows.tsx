@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { t as translate } from '../../translations';
+import { dotted, firstOf } from '../../utils/phrases';
 import { Avatar } from '../Avatar';
 import { Tag } from '../Badge';
 import { IconDisc, type Glyph } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
-import { dotted, GROUP_ICONS, groupsText, someOf, STATUS_TONES } from './wording';
+import { GROUP_ICONS, groupsText, STATUS_TONES } from './wording';
 
 const GROUPS_NAMED_IN_A_ROW = 3;
 
 export function memberHint({ email, groups, status }: Member): string {
   if (status === 'removed') return email;
-  const named = groups.slice(0, GROUPS_NAMED_IN_A_ROW).map(({ name }) => name);
-  return `${email}\n${someOf(named, groups.length) || translate('admin.member.inNoGroup')}`;
+  const names = groups.map(({ name }) => name);
+  return `${email}\n${firstOf(names, GROUPS_NAMED_IN_A_ROW) || translate('admin.member.inNoGroup')}`;
 }
 
 interface MemberProps {

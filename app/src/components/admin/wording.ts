@@ -4,7 +4,7 @@ import type { MemberStatus } from '@bulkhead/protocol/workspace';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Users from 'lucide-react-native/icons/users';
 import moment from 'moment';
-import { t } from '../../translations';
+import { someOf } from '../../utils/phrases';
 import type { Glyph, Tone } from '../Icon';
 
 export const GROUP_ICONS: Record<GroupKind, Glyph> = { ordinary: Users, announcement: Megaphone };
@@ -16,13 +16,6 @@ export const STATUS_TONES: Record<MemberStatus, Tone> = {
   removed: 'danger',
 };
 
-/** "Ana, Ben and 3 more", where `names` are the first of `total`. */
-export function someOf(names: string[], total: number = names.length): string {
-  const listed = names.join(', ');
-  const count = total - names.length;
-  return count > 0 ? t('admin.andMore', { listed, count }) : listed;
-}
-
 export const peopleText = (people: PersonLabel[], total?: number): string =>
   someOf(
     people.map(({ displayName }) => displayName),
@@ -31,9 +24,6 @@ export const peopleText = (people: PersonLabel[], total?: number): string =>
 
 export const groupsText = (groups: { name: string }[]): string =>
   someOf(groups.map(({ name }) => name));
-
-export const dotted = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 /** Evidence is dated in full and to the second, never as "yesterday". */
 export const exactTime = (at: number): string => moment(at).format('ll, LTS');

@@ -1,3 +1,4 @@
+import type { HistoryEntry } from '@bulkhead/client/calls/index';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import { useObservable } from '../../hooks/useObservable';
 import { clockTime } from '../../utils/time';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import type { HistoryEntry } from '@bulkhead/client/calls/index';
 import { glyphOf, summarise } from './wording';
 
 const useRecord = (callId: string): HistoryEntry | undefined =>

@@ -1,4 +1,3 @@
-import Users from 'lucide-react-native/icons/users';
 import {
   useLayoutEffect,
   useRef,
@@ -11,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
 import { showOverLockScreen } from '../../services/calls/callWindow';
 import { useDialogKeys } from '../../services/dialogKeys';
-import { Avatar } from '../Avatar';
 
 interface Props {
   label: string;
@@ -50,22 +48,6 @@ export function CallSurface({ label, onBack, children }: Props): ReactElement {
     >
       <StatusBar barStyle="light-content" />
       <View style={tw`w-full max-w-column flex-1 self-center`}>{children}</View>
-    </View>
-  );
-}
-
-interface AvatarProps {
-  title: string;
-  conference: boolean;
-  size?: number;
-}
-
-/** The rim keeps it apart from the call's ground, which a dark brand matches exactly. */
-export function CallAvatar({ title, conference, size = 110 }: AvatarProps): ReactElement {
-  const { tw } = useTheme();
-  return (
-    <View style={tw`rounded-full bg-white/25 p-0.5`}>
-      <Avatar name={title} icon={conference ? Users : undefined} size={size - 4} />
     </View>
   );
 }

@@ -14,7 +14,6 @@ import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
 import { participantIds } from './wording';
 
 export function EncryptionBadge({ onPress }: { onPress: () => void }): ReactElement {

@@ -6,7 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
-import { nameOf } from '../../utils/names';
+import { folded, nameOf } from '../../utils/names';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { List } from '../PagedList';
@@ -14,7 +14,7 @@ import { PeoplePicker } from '../PeoplePicker';
 import { CheckRow } from '../Row';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
-import { EmptyState } from '../States';
+import { NoMatches } from '../States';
 
 const MAX_OTHERS = MAX_CALL_PEOPLE - 1;
 
@@ -70,12 +70,12 @@ export function RingMembersSheet(
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [userIds, setUserIds] = useState<string[]>([]);
-  const wanted = search.trim().toLowerCase();
+  const wanted = folded(search.trim());
   return (
     <RingSheet {...sheet} title={t('calls.choosePeople', { limit: MAX_OTHERS })} userIds={userIds}>
       <SearchField label={t('common.picker.search')} value={search} onChange={setSearch} />
       <List
-        items={members.filter((member) => nameOf(member).toLowerCase().includes(wanted))}
+        items={members.filter((member) => folded(nameOf(member)).includes(wanted))}
         keyOf={({ id }) => id}
         renderItem={(member) => (
           <CheckRow
@@ -90,7 +90,7 @@ export function RingMembersSheet(
             }
           />
         )}
-        empty={<EmptyState title={t('common.noMatches')} text={t('common.noMatchesHint')} />}
+        empty={<NoMatches />}
       />
     </RingSheet>
   );

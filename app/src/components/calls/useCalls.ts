@@ -4,6 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useObservable } from '../../hooks/useObservable';
 import { t } from '../../translations';
 import { nameOf } from '../../utils/names';
+import { someOf } from '../../utils/phrases';
 
 const NAMES_SHOWN = 3;
 
@@ -24,9 +25,8 @@ export function useCallTitle(chatId: string | null, userIds: readonly string[]):
   );
   return useSyncExternalStore(subscribe, () => {
     const group = chats.list.get().find(({ id, type }) => id === chatId && type === 'group');
-    const names = views.map((view) => nameOf(view.get())).join(', ') || t('calls.call');
-    const count = userIds.length - views.length;
-    return group?.title ?? (count > 0 ? t('calls.namesAndMore', { names, count }) : names);
+    const names = views.map((view) => nameOf(view.get()));
+    return group?.title ?? (someOf(names, userIds.length) || t('calls.call'));
   });
 }
 

@@ -14,6 +14,7 @@ import { offerNotifications } from '../../services/push/preferences';
 import { notificationPermission } from '../../services/push/tray';
 import { t } from '../../translations';
 import { titleOf } from '../../utils/chatText';
+import { folded } from '../../utils/names';
 import { mayBroadcast } from '../../utils/rights';
 import { Avatar } from '../Avatar';
 import { Banner } from '../Banner';
@@ -26,12 +27,6 @@ import { SearchField } from '../SearchField';
 import { EmptyState, NoMatches } from '../States';
 import { ChatRow } from './ChatRow';
 import { usePreviewsAhead } from './previews';
-
-const folded = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 
 function WaitingDeviceBanner(): ReactElement | null {
   const { tw } = useTheme();

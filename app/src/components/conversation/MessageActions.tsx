@@ -9,13 +9,14 @@ import { useMembership } from '../../context/MembershipContext';
 import { useConfirm } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useToast } from '../../context/ToastContext';
-import { copyText } from '../../services/platform/clipboard';
+import { useCopy } from '../../hooks/useCopy';
 import { t } from '../../translations';
 import { authorOf, excerptOf } from '../../utils/chatText';
 import { mayDeleteForEveryone } from '../../utils/rights';
 import { dayAndTime } from '../../utils/time';
 import { ActionTile } from '../ActionTile';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { Excerpt } from './Excerpt';
 import type { RowActions } from './MessageRow';
 
@@ -31,6 +32,7 @@ export function MessageActions({ message, onReply, onClose }: Props): ReactEleme
   const membership = useMembership();
   const confirm = useConfirm();
   const toast = useToast();
+  const copy = useCopy();
   const { key, content, state } = message;
   const text = content.type === 'text' ? content.text : '';
   const unsent = state === 'sending' || state === 'failed';
@@ -39,10 +41,6 @@ export function MessageActions({ message, onReply, onClose }: Props): ReactEleme
   const closing = (work: () => unknown) => (): void => {
     onClose();
     Promise.resolve().then(work).catch(toast.error);
-  };
-  const copy = async (): Promise<void> => {
-    await copyText(text);
-    toast.done(t('conversation.message.copied'));
   };
   const deleteForEveryone = async (): Promise<void> => {
     const confirmed = await confirm({
@@ -63,6 +61,11 @@ export function MessageActions({ message, onReply, onClose }: Props): ReactEleme
         heading={`${authorOf(message.sender, myId)} · ${dayAndTime(message.sentAt, engine.now())}`}
         text={excerptOf(message, myId)}
       />
+      {message.sentTo && (
+        <Text variant="detail" color="muted">
+          {t('conversation.message.sentTo', { groups: message.sentTo.join(', ') })}
+        </Text>
+      )}
       <View style={tw`flex-row justify-center gap-2`}>
         {onReply && !unsent && (
           <ActionTile
@@ -72,7 +75,11 @@ export function MessageActions({ message, onReply, onClose }: Props): ReactEleme
           />
         )}
         {text !== '' && (
-          <ActionTile icon={Copy} label={t('conversation.message.copy')} onPress={closing(copy)} />
+          <ActionTile
+            icon={Copy}
+            label={t('conversation.message.copy')}
+            onPress={closing(() => copy(text))}
+          />
         )}
         {unsent && (
           <ActionTile

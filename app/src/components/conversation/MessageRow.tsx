@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import { useEngine } from '../../context/EngineContext';
 import { useMembership } from '../../context/MembershipContext';
 import { useTheme } from '../../context/ThemeContext';
-import { noticeText } from '../../utils/chatText';
+import { t } from '../../translations';
+import { listOf, noticeText } from '../../utils/chatText';
 import { nameOf } from '../../utils/names';
-import { dayLabel, isSameDay } from '../../utils/time';
+import { dotted } from '../../utils/phrases';
+import { clockTime, dayLabel, isSameDay } from '../../utils/time';
 import { Avatar } from '../Avatar';
 import { CallNotice } from '../calls/CallNotice';
 import { Text } from '../Text';
@@ -30,7 +32,7 @@ function DaySeparator({ at }: { at: number }): ReactElement {
   );
 }
 
-function NoticeLine({ notice }: { notice: Notice }): ReactElement {
+function NoticeLine({ notice, at }: { notice: Notice; at: number }): ReactElement {
   const { tw } = useTheme();
   const { me } = useMembership();
   if (notice.type === 'call') return <CallNotice callId={notice.callId} />;
@@ -38,7 +40,7 @@ function NoticeLine({ notice }: { notice: Notice }): ReactElement {
     notice.type === 'refused' || notice.type === 'key_changed' || notice.type === 'captured';
   return (
     <Text variant="hint" color={alarming ? 'warning' : 'muted'} style={tw`px-8 py-1.5 text-center`}>
-      {noticeText(notice, me.id)}
+      {dotted(noticeText(notice, me.id), notice.type === 'captured' && clockTime(at))}
     </Text>
   );
 }
@@ -53,7 +55,7 @@ interface Props extends Pick<RowActions, 'onOptions'> {
 export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
   const { message, earlier, showsSenders, onOptions } = props;
   const { tw } = useTheme();
-  const { key, content, mine, sender } = message;
+  const { key, content, mine, sender, sentTo } = message;
   const newDay = !earlier || !isSameDay(earlier.sentAt, message.sentAt);
   const named = showsSenders && !mine && (newDay || earlier.sender?.id !== sender?.id);
   const openOptions = content.type === 'text' ? () => onOptions(key) : undefined;
@@ -61,7 +63,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
     <>
       {newDay && <DaySeparator at={message.sentAt} />}
       {content.type === 'notice' ? (
-        <NoticeLine notice={content.notice} />
+        <NoticeLine notice={content.notice} at={message.sentAt} />
       ) : (
         <SwipeRow
           messageKey={content.type === 'text' ? key : null}
@@ -75,6 +77,15 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactElement {
                 {nameOf(sender)}
               </Text>
             </View>
+          )}
+          {sentTo && (
+            <Text
+              variant="hint"
+              color="muted"
+              style={tw`max-w-[78%] px-1 text-right font-semibold`}
+            >
+              {t('conversation.message.sentTo', { groups: listOf(sentTo) })}
+            </Text>
           )}
           <Bubble message={message} onLongPress={openOptions} />
           <MessageStamp message={message} onPress={openOptions} />

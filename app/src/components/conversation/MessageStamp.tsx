@@ -64,7 +64,7 @@ export function MessageStamp({ message, onPress }: Props): ReactElement {
       style={tw`flex-row items-center gap-1.5 px-1`}
     >
       <Text variant="stamp" color="muted">
-        {progress ? t('conversation.message.progress', progress) : clockTime(message.sentAt)}
+        {progress?.total ? t('conversation.message.progress', progress) : clockTime(message.sentAt)}
       </Text>
       {expiresAt !== null && <Countdown expiresAt={expiresAt} />}
       {state && message.content.type === 'text' && (

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,15 +26,18 @@ export function PermissionBanner({ style, onDismiss }: Props): ReactElement | nu
     enabled: useAppInView(),
   });
   const turnOn = useAction(async () => {
-    if (!(await notificationPermission.request()))
+    if (!(await notificationPermission.request())) {
+      // A browser that has been told no does not ask again, so the offer could only fail.
+      onDismiss?.();
       throw new Problem(t('device.notifications.blocked'));
+    }
     await permission.refetch();
   });
   if (permission.data !== false) return null;
   return (
     <Banner
       tone={onDismiss ? 'brand' : 'warning'}
-      icon={BellOff}
+      icon={onDismiss ? Bell : BellOff}
       text={t(onDismiss ? 'device.notifications.offer' : 'device.notifications.off')}
       actions={[
         ...(onDismiss ? [{ label: t('device.notifications.notNow'), onPress: onDismiss }] : []),

@@ -10,6 +10,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isInlinePhoto, kindOf } from '../../services/files/previews';
+import { dotted } from '../../utils/phrases';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
@@ -83,7 +84,7 @@ function FileFace({ message: { mine }, attachment, opening }: FaceProps): ReactE
           {name}
         </Text>
         <Text variant="hint" color={mine ? 'on-brand' : 'muted'}>
-          {[type, sizeText(attachment.sizeBytes)].filter(Boolean).join(' · ')}
+          {dotted(type, sizeText(attachment.sizeBytes))}
         </Text>
       </View>
     </Touchable>

@@ -7,7 +7,6 @@ import { ChipBar, FilterChip } from '../../components/admin/ChipBar';
 import { GroupSheet } from '../../components/admin/pickers';
 import { changeMembers, type NamedGroup } from '../../components/admin/proposals';
 import { memberHint } from '../../components/admin/rows';
-import { useSearch } from '../../components/admin/useSearch';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -20,6 +19,7 @@ import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
+import { useSearch } from '../../hooks/useSearch';
 import { Problem } from '../../utils/errors';
 import type { AdminScreenProps } from './routes';
 

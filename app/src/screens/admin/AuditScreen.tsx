@@ -16,7 +16,7 @@ import { AuditFilters, filterOf, type AuditChoices } from '../../components/admi
 import { EntrySheet, VerificationSheet } from '../../components/admin/auditSheets';
 import { actionText, actorText, subjectText } from '../../components/admin/auditWording';
 import { useSaveText } from '../../components/admin/files';
-import { dotted, exactTime } from '../../components/admin/wording';
+import { exactTime } from '../../components/admin/wording';
 import { Button } from '../../components/Button';
 import { IconDisc, type Glyph } from '../../components/Icon';
 import { PagedList } from '../../components/PagedList';
@@ -28,6 +28,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useEndpointMutation, usePagedEndpoint } from '../../hooks/useEndpoint';
 import { Problem } from '../../utils/errors';
+import { dotted } from '../../utils/phrases';
 import type { AdminScreenProps } from './routes';
 
 /** By the part of an action before its dot. */

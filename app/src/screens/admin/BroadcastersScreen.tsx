@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { useProposal } from '../../components/admin/ChangeSheet';
 import { MemberSheet } from '../../components/admin/pickers';
 import { changeGrant } from '../../components/admin/proposals';
-import { useSearch } from '../../components/admin/useSearch';
 import { groupsText } from '../../components/admin/wording';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -16,6 +15,7 @@ import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { EmptyState, NoMatches } from '../../components/States';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
+import { useSearch } from '../../hooks/useSearch';
 
 interface RightsProps {
   member: Member;

@@ -17,7 +17,7 @@ import { MemberSheet } from '../../components/admin/pickers';
 import { deleteGroup } from '../../components/admin/proposals';
 import { MemberRow } from '../../components/admin/rows';
 import { TileRow } from '../../components/admin/TileRow';
-import { dotted, GROUP_ICONS } from '../../components/admin/wording';
+import { GROUP_ICONS } from '../../components/admin/wording';
 import { Avatar } from '../../components/Avatar';
 import { IconDisc } from '../../components/Icon';
 import { Loaded } from '../../components/Loaded';
@@ -28,6 +28,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEndpoint, useEndpointMutation } from '../../hooks/useEndpoint';
+import { dotted } from '../../utils/phrases';
 import type { AdminScreenProps } from './routes';
 
 /** The rest are a tap away, so that a large group does not bury its rules. */

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/admin/ChipBar';
 import { NewGroupSheet } from '../../components/admin/NewGroupSheet';
 import { GroupRow } from '../../components/admin/rows';
-import { useSearch } from '../../components/admin/useSearch';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { EmptyState, NoMatches } from '../../components/States';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
+import { useSearch } from '../../hooks/useSearch';
 
 const VIEWS = ['all', 'separated', 'announcement'] as const;
 

@@ -21,7 +21,7 @@ import { changeMembers, changeRole, changeStanding } from '../../components/admi
 import { RowWithAction } from '../../components/admin/rows';
 import { TileRow } from '../../components/admin/TileRow';
 import { useErasure } from '../../components/admin/useErasure';
-import { dotted, GROUP_ICONS, STATUS_TONES } from '../../components/admin/wording';
+import { GROUP_ICONS, STATUS_TONES } from '../../components/admin/wording';
 import { Avatar } from '../../components/Avatar';
 import { Tag } from '../../components/Badge';
 import { IconDisc } from '../../components/Icon';
@@ -32,6 +32,7 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEndpoint, useEndpointMutation } from '../../hooks/useEndpoint';
+import { dotted } from '../../utils/phrases';
 import type { AdminScreenProps } from './routes';
 
 interface PartProps {

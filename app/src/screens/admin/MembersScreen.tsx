@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../../components/admin/ChipBar';
 import type { MemberFilter } from '../../components/admin/pickers';
 import { MemberRow } from '../../components/admin/rows';
-import { useSearch } from '../../components/admin/useSearch';
 import { Button } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -13,6 +12,7 @@ import { Caption } from '../../components/Section';
 import { EmptyState, NoMatches } from '../../components/States';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePagedEndpoint } from '../../hooks/useEndpoint';
+import { useSearch } from '../../hooks/useSearch';
 
 const VIEWS = ['all', 'invited', 'suspended', 'admins', 'removed'] as const;
 type MembersView = (typeof VIEWS)[number];

@@ -10,17 +10,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AudioRouteControl } from '../../components/calls/AudioRouteControl';
+import { CallAvatar, SpeakingRing } from '../../components/calls/CallAvatar';
 import { CallClock } from '../../components/calls/CallClock';
 import { CallControl } from '../../components/calls/CallControl';
-import { CallAvatar, CallSurface } from '../../components/calls/CallSurface';
+import { CallNote, ParticipantNote } from '../../components/calls/CallNotes';
+import { CallSurface } from '../../components/calls/CallSurface';
 import { EncryptionBadge, KeyChangeWarning } from '../../components/calls/Encryption';
-import {
-  CallNote,
-  ParticipantGrid,
-  ParticipantNote,
-  QualityBars,
-  SpeakingRing,
-} from '../../components/calls/Participants';
+import { ParticipantGrid } from '../../components/calls/ParticipantGrid';
+import { QualityBars } from '../../components/calls/QualityBars';
 import { useCallTitle } from '../../components/calls/useCalls';
 import { participantIds } from '../../components/calls/wording';
 import { Icon } from '../../components/Icon';

@@ -1,5 +1,4 @@
 import type { HistoryEntry, OngoingCall } from '@bulkhead/client/calls/index';
-import { useIsFocused } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,7 +18,7 @@ import { useConfirm } from '../../context/PromptContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useAction } from '../../hooks/useAction';
 import { useObservable } from '../../hooks/useObservable';
-import { useAppInView } from '../../services/lock/useLock';
+import { useOnScreen } from '../../hooks/useOnScreen';
 import { reportFault } from '../../services/platform/faults';
 
 export function CallsScreen(): ReactElement {
@@ -31,11 +30,10 @@ export function CallsScreen(): ReactElement {
   const ongoing = useObservable(calls.ongoing);
   const [picking, setPicking] = useState(false);
   const unseen = useUnseenCalls();
-  const isFocused = useIsFocused();
-  const isInView = useAppInView();
+  const onScreen = useOnScreen();
   useEffect(() => {
-    if (unseen > 0 && isFocused && isInView) calls.markHistorySeen().catch(reportFault);
-  }, [calls, unseen, isFocused, isInView]);
+    if (unseen > 0 && onScreen) calls.markHistorySeen().catch(reportFault);
+  }, [calls, unseen, onScreen]);
 
   const confirm = useConfirm();
   const clear = useAction(async () => {

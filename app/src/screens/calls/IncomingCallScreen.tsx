@@ -12,8 +12,9 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
+import { CallAvatar } from '../../components/calls/CallAvatar';
 import { CallControl } from '../../components/calls/CallControl';
-import { CallAvatar, CallSurface } from '../../components/calls/CallSurface';
+import { CallSurface } from '../../components/calls/CallSurface';
 import { KeyChangeWarning } from '../../components/calls/Encryption';
 import { useCallTitle } from '../../components/calls/useCalls';
 import { participantIds } from '../../components/calls/wording';

@@ -75,7 +75,9 @@ export function BroadcastScreen(): ReactElement {
   const targets = useEndpoint(listBroadcastTargets, {});
 
   const send = async ({ groupIds, text }: typeof BLANK): Promise<void> => {
-    await engine.chats.broadcast(groupIds, text.trim());
+    const chosen = targets.data?.groups.filter(({ id }) => groupIds.includes(id));
+    const names = chosen?.map(({ name }) => name);
+    await engine.chats.broadcast(groupIds, text.trim(), names);
     openChat(broadcastChatIdOf(me.id));
   };
 

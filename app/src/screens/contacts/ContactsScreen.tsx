@@ -1,16 +1,15 @@
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/PagedList';
 import { ContactRow } from '../../components/profile/ContactRow';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { Caption } from '../../components/Section';
 import { EmptyState, NoMatches } from '../../components/States';
 import { useMembership } from '../../context/MembershipContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContactsByGroup } from '../../hooks/useContactsByGroup';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useSearch } from '../../hooks/useSearch';
 
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,11 +19,10 @@ export function ContactsScreen(): ReactElement {
     label: t('contacts.setUp'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Admin' }),
   };
-  const [typed, setTyped] = useState('');
-  const search = useDebounced(typed.trim());
+  const { search, field } = useSearch(t('contacts.search'));
   return (
     <Screen root title={t('common.tabs.Contacts')}>
-      <SearchField label={t('contacts.search')} value={typed} onChange={setTyped} />
+      {field}
       <PagedList
         query={useContactsByGroup(search)}
         keyOf={({ key }) => key}

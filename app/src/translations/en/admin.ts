@@ -4,7 +4,6 @@ import { adminSettings } from './adminSettings';
 import { adminWalls } from './adminWalls';
 
 export const admin = {
-  andMore: '{{listed}} and {{count, number}} more',
   pair: '{{first}} and {{second}}',
   erasedPerson: 'Erased person',
   status: { invited: 'Invited', active: 'Active', suspended: 'Suspended', removed: 'Removed' },

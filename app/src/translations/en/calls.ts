@@ -19,7 +19,6 @@ export const calls = {
   addParticipant: 'Add participant',
   minimise: 'Minimise',
   returnToCall: 'Return to call',
-  namesAndMore: '{{names}} and {{count}} more',
   ring_zero: 'Call',
   ring_one: 'Call {{count}} person',
   ring_other: 'Call {{count}} people',
@@ -99,8 +98,6 @@ export const calls = {
     clearText: 'It is erased from this device and the server. Your other devices keep their own.',
     clearConfirm: 'Clear',
     ongoing: 'Conference in progress',
-    unseen_one: '{{count}} missed call',
-    unseen_other: '{{count}} missed calls',
   },
   summary: {
     one_to_one: {

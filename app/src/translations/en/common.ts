@@ -20,6 +20,8 @@ export const common = {
   noConnection: 'No connection',
   noConnectionHint: 'Check your network, then try again.',
   clearSearch: 'Clear search',
+  andMore: '{{listed}} and {{count, number}} more',
+  copied: 'Copied',
   noMatches: 'No matches',
   noMatchesHint: 'Check the spelling, or try fewer letters.',
   today: 'Today',

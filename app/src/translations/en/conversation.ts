@@ -21,7 +21,6 @@ export const conversation = {
     options: 'Message options',
     reply: 'Reply',
     copy: 'Copy',
-    copied: 'Copied',
     discard: 'Discard',
     delete: 'Delete for everyone',
     deleteTitle: 'Delete for everyone?',
@@ -30,6 +29,7 @@ export const conversation = {
       'Everyone in the chat will see that you deleted it, and the audit log records it.',
     deleteConfirm: 'Delete',
     failed: 'Not sent. {{reason}}',
+    sentTo: 'To {{groups}}',
     progress: 'Sending to {{done, number}} of {{total, number}}',
     disappearsIn: 'Disappears in {{left}}',
     hoursLeft: '{{count}} h',
@@ -75,7 +75,6 @@ export const conversation = {
   },
   notice: {
     you: 'you',
-    others: '{{names}} and {{count}} more',
     created: '{{by}} created the group',
     added: '{{by}} added {{people}}',
     removed: {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useDebounced } from '../../hooks/useDebounced';
-import { SearchField } from '../SearchField';
+import { SearchField } from '../components/SearchField';
+import { useDebounced } from './useDebounced';
 
 /** A search field, and its text once typing pauses. */
 export function useSearch(label: string): { search: string; field: ReactElement } {
