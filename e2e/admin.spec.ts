@@ -106,6 +106,7 @@ test('a new workspace leads its admin to a first group and a first colleague', a
   await field(dana, 'Group name').fill('Tax');
   await agree(dana, 'Create group');
   await button(dana, 'Send invite').click();
+  await expect(shown(dana, 'Invite sent to cleo@example.com')).toBeVisible();
   await openAdmin(dana, 'Members');
   await expect(row(dana, 'cleo')).toContainText('Tax');
   await expect(row(dana, 'Dana')).toContainText('In no group');
@@ -122,7 +123,7 @@ test('a new workspace leads its admin to a first group and a first colleague', a
   const email = 'cleo@example.com';
   await join({ email, link: inviteLink(server.url, code, await server.mail.invite(email)) });
   await openTab(dana, 'Contacts');
-  await expect(shown(dana, email)).toBeVisible();
+  await expect(row(dana, email)).toBeVisible();
 });
 
 test('invites that could not be emailed are shown to the admin, and work', async ({

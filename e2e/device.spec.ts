@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { DEFAULT_POLICY, type Policy } from '@bulkhead/protocol/workspace';
+import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
 import { seedDevice, seedWorkspace } from '../server/test/support/seed.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
@@ -19,12 +19,10 @@ import {
   tab,
 } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
+import { OPEN_POLICY, PAIR } from './support/workspaces.ts';
 import { leaveTab, notificationsOf, returnToTab, watchNotifications } from './device/system.ts';
 
 const PASSCODE = 'correct horse';
-const pair = (policy: Partial<Policy>) =>
-  ({ groups: { Litigation: ['alice', 'bob'] }, policy }) as const;
-const PREVIEWS = pair({ notificationPreview: true, screenshotBlock: false });
 
 async function turnOnLock(page: Page): Promise<void> {
   await openTab(page, 'Settings');
@@ -54,7 +52,10 @@ test('acceptance 7: with the block on a browser marks the screen, prints blank a
   server,
   join,
 }) => {
-  const { people, change } = await seedWorkspace(server, pair({ screenshotBlock: true }));
+  const { people, change } = await seedWorkspace(server, {
+    ...PAIR,
+    policy: { screenshotBlock: true },
+  });
   const [alice, bob] = await Promise.all([join(people.alice), join(people.bob)]);
   await startChat(alice, 'Bob');
   await send(alice, 'offer 4.2m');
@@ -85,12 +86,21 @@ test('a notification shows text only while policy and the member allow it, and g
   server,
   join,
 }) => {
-  const { people, change } = await seedWorkspace(server, PREVIEWS);
+  const { people, change } = await seedWorkspace(server, PAIR);
+  const prepare = (page: Page) => watchNotifications(page, 'default');
   const [alice, bob] = await Promise.all([
-    join(people.alice),
-    join(people.bob, { prepare: watchNotifications }),
+    join(people.alice, { prepare }),
+    join(people.bob, { prepare }),
   ]);
+  const offer = (page: Page) => shown(page, 'Get notified of messages and calls.');
+  await expect(offer(bob)).toHaveCount(0);
   await startChat(alice, 'Bob');
+  await send(alice, 'hello');
+  await expect(offer(bob)).toBeVisible();
+  await photograph(bob, 'notification-offer');
+  await button(bob, 'Turn on').click();
+  await expect(offer(bob)).toHaveCount(0);
+
   await leaveTab(bob);
   await send(alice, 'first');
   await send(alice, 'offer 4.2m');
@@ -102,7 +112,7 @@ test('a notification shows text only while policy and the member allow it, and g
 
   await change({ type: 'policy.set', policy: DEFAULT_POLICY });
   await expect.poll(() => notificationsOf(bob)).toEqual(['New message']);
-  await change({ type: 'policy.set', policy: { ...DEFAULT_POLICY, ...PREVIEWS.policy } });
+  await change({ type: 'policy.set', policy: { ...DEFAULT_POLICY, ...OPEN_POLICY } });
 
   await returnToTab(bob);
   await openChat(bob, 'Alice');
@@ -115,13 +125,21 @@ test('a notification shows text only while policy and the member allow it, and g
   await leaveTab(bob);
   await send(alice, 'second');
   await expect.poll(() => notificationsOf(bob)).toEqual(['New message']);
+
+  await openTab(alice, 'Chats');
+  await button(alice, 'Not now').click();
+  await expect(offer(alice)).toHaveCount(0);
+  await openTab(alice, 'Settings');
+  await row(alice, 'Notifications').click();
+  await expect(shown(alice, 'Notifications are off for this app.')).toBeVisible();
+  await photograph(alice, 'notifications-off');
 });
 
 test('nothing shows or is marked read behind the app lock, and a draft survives it', async ({
   server,
   join,
 }) => {
-  const { people } = await seedWorkspace(server, PREVIEWS);
+  const { people } = await seedWorkspace(server, PAIR);
   const [alice, bob] = await Promise.all([
     join(people.alice),
     join(people.bob, { prepare: watchNotifications }),
@@ -154,7 +172,7 @@ test('before its first unlock the app announces a message and a call without a n
   server,
   join,
 }) => {
-  const { people } = await seedWorkspace(server, PREVIEWS);
+  const { people } = await seedWorkspace(server, PAIR);
   const [alice, bob] = await Promise.all([
     join(people.alice, { permissions: ['microphone'] }),
     join(people.bob, { prepare: watchNotifications }),
@@ -180,7 +198,7 @@ test('before its first unlock the app says that messages are still to be sent', 
   server,
   join,
 }) => {
-  const { people } = await seedWorkspace(server, PREVIEWS);
+  const { people } = await seedWorkspace(server, PAIR);
   await seedDevice(server, people.alice);
   const bob = await join(people.bob);
   await turnOnLock(bob);
@@ -206,7 +224,7 @@ for (const [when, lock] of [
   ['while the app runs', (page: Page) => row(page, 'Lock now').click()],
 ] as const) {
   test(`a forgotten passcode erases the device ${when}`, async ({ server, join }) => {
-    const { people, code } = await seedWorkspace(server, PREVIEWS);
+    const { people, code } = await seedWorkspace(server, PAIR);
     const bob = await join(people.bob);
     await turnOnLock(bob);
     await lock(bob);
@@ -222,7 +240,7 @@ test('a removed member’s device wipes itself without waiting to be unlocked', 
   server,
   join,
 }) => {
-  const { people, change } = await seedWorkspace(server, PREVIEWS);
+  const { people, change } = await seedWorkspace(server, PAIR);
   const bob = await join(people.bob);
   await turnOnLock(bob);
   await bob.reload();
@@ -235,7 +253,7 @@ test('one tab owns a profile at a time, and the invite leaves the address bar', 
   server,
   join,
 }) => {
-  const { people } = await seedWorkspace(server, PREVIEWS);
+  const { people } = await seedWorkspace(server, PAIR);
   const first = await join(people.alice);
   expect(first.url()).toBe(`${server.url}/`);
 

@@ -16,8 +16,7 @@ import {
   stateMark,
 } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
-
-const policy = { notificationPreview: true, screenshotBlock: false };
+import { OPEN_POLICY } from './support/workspaces.ts';
 
 test('a group is created, joined, renamed and left, and a newcomer sees nothing earlier', async ({
   server,
@@ -25,7 +24,7 @@ test('a group is created, joined, renamed and left, and a newcomer sees nothing 
 }) => {
   const { people } = await seedWorkspace(server, {
     groups: { Litigation: ['alice', 'bob', 'carol'], Tax: ['alice', 'dana'] },
-    policy,
+    policy: OPEN_POLICY,
   });
   await seedDevice(server, people.dana);
   const [alice, bob, carol] = await Promise.all([
@@ -80,10 +79,15 @@ test('acceptance 9: a broadcast reaches its group, whose members have no reply b
   join,
 }) => {
   const { people, groupIds, change } = await seedWorkspace(server, {
-    announcementGroups: { 'All staff': ['alice', 'bob', 'carol'] },
-    policy,
+    announcementGroups: {
+      'All staff': ['alice', 'bob', 'carol'],
+      'Second floor': ['alice', 'bob'],
+    },
+    policy: { ...OPEN_POLICY, screenshotBlock: true },
   });
-  await change({ type: 'grant.add', groupId: groupIds['All staff'], userId: people.alice.id });
+  for (const groupId of Object.values(groupIds)) {
+    await change({ type: 'grant.add', groupId, userId: people.alice.id });
+  }
   const [alice, ...staff] = await Promise.all([
     join(people.alice),
     join(people.bob),
@@ -95,11 +99,11 @@ test('acceptance 9: a broadcast reaches its group, whose members have no reply b
   await composer(alice).fill(text);
   await button(alice, 'Send broadcast').click();
   await expect(shown(alice, 'Choose at least one group')).toBeVisible();
-  await choosePeople(alice, ['All staff']);
+  await choosePeople(alice, ['All staff', 'Second floor']);
   await photograph(alice, 'broadcast');
   await button(alice, 'Send broadcast').click();
   await expect(stateMark(alice, text, /Sent|Delivered|Read/)).toBeVisible();
-  await photograph(alice, 'my-channel', ['phone']);
+  await expect(message(alice, text)).toContainText('To All staff, Second floor');
 
   for (const member of staff) {
     await expect(chatRow(member, 'Alice')).toBeVisible();
@@ -108,8 +112,21 @@ test('acceptance 9: a broadcast reaches its group, whose members have no reply b
     await expect(message(member, text)).toBeVisible();
     await expect(shown(member, 'Replies are off')).toBeVisible();
     await expect(member.getByRole('textbox')).toHaveCount(0);
+    await expect(member.getByText('Second floor')).toHaveCount(0);
   }
   await photograph(staff[0], 'channel', ['phone']);
+
+  await openTab(alice, 'Chats');
+  await staff[0].keyboard.press('PrintScreen');
+  await expect(chatRow(alice, 'My broadcasts')).toContainText('Bob captured the screen');
+  await photograph(alice, 'captured-preview');
+  await openChat(alice, 'My broadcasts');
+  await expect(shown(alice.getByTestId('thread'), 'Bob captured the screen')).toBeVisible();
+  await photograph(alice, 'my-channel');
+  await message(alice, text).getByRole('button').click();
+  await expect(alice.getByRole('dialog')).toContainText('To All staff, Second floor');
+  await photograph(alice, 'broadcast-options');
+
   await openTab(staff[0], 'Contacts');
   await expect(shown(staff[0], 'No colleagues yet')).toBeVisible();
 });

@@ -12,6 +12,7 @@ import {
   startChat,
 } from './support/screens.ts';
 import { photograph } from './support/screenshots.ts';
+import { OPEN_POLICY } from './support/workspaces.ts';
 
 const MINUTE_MS = 60_000;
 const groups = { Litigation: ['alice', 'bob'] } as const;
@@ -23,7 +24,7 @@ test('acceptance 4: a message on a five-minute timer disappears on both devices'
 }) => {
   const { people } = await seedWorkspace(server, {
     groups,
-    policy: { notificationPreview: true, screenshotBlock: false },
+    policy: OPEN_POLICY,
   });
   const prepare = (page: Page) => page.clock.install();
   const pages = await Promise.all([join(people.alice, { prepare }), join(people.bob, { prepare })]);

@@ -3,11 +3,16 @@ import type { Page } from '@playwright/test';
 
 declare const tray: Set<{ title: string; body?: string }>;
 
-export const watchNotifications = (page: Page): Promise<unknown> =>
-  page.addInitScript(() => {
+/** From `default`, the member says yes when asked. */
+export const watchNotifications = (
+  page: Page,
+  permission: NotificationPermission = 'granted',
+): Promise<unknown> =>
+  page.addInitScript((permission) => {
     const open = new Set();
     class Notification {
-      static permission = 'granted';
+      static permission = permission;
+      static requestPermission = async () => (Notification.permission = 'granted');
       constructor(title: string, options: NotificationOptions) {
         open.add(Object.assign(this, { title }, options));
       }
@@ -16,7 +21,7 @@ export const watchNotifications = (page: Page): Promise<unknown> =>
       }
     }
     Object.assign(window, { Notification, tray: open });
-  });
+  }, permission);
 
 export const notificationsOf = (page: Page): Promise<string[]> =>
   page.evaluate(() => [...tray].map(({ title, body }) => (body ? `${title}: ${body}` : title)));

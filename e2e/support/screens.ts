@@ -32,12 +32,10 @@ export const stateMark = (page: Page, text: string, state: string | RegExp): Loc
 
 /** Goes back until the tabs show. */
 export async function openTab(page: Page, name: string): Promise<void> {
-  const back = button(page, 'Back');
-  for (;;) {
-    await tab(page, name).or(back).first().waitFor();
-    if (await tab(page, name).isVisible()) return tab(page, name).click();
-    await back.click();
-  }
+  const wanted = tab(page, name);
+  // A screen may leave by itself meanwhile, so the click takes whichever is there by then.
+  while (!(await wanted.isVisible())) await wanted.or(button(page, 'Back')).first().click();
+  await wanted.click();
 }
 
 export async function openChat(page: Page, title: string): Promise<void> {
