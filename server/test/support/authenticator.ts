@@ -1,5 +1,12 @@
 /** A passkey in software, following the WebAuthn specification's layouts. */
-import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
+import {
+  createHash,
+  createPrivateKey,
+  generateKeyPairSync,
+  type JsonWebKey,
+  randomBytes,
+  sign,
+} from 'node:crypto';
 import type {
   PasskeyAssertion,
   PasskeyOptions,
@@ -16,6 +23,18 @@ type Cbor = Parameters<typeof isoCBOR.encode>[0];
 const sha256 = (data: string | Buffer): Buffer => createHash('sha256').update(data).digest();
 const text = (bytes: Uint8Array): string => Buffer.from(bytes).toString('base64url');
 
+export interface Credential {
+  id: string;
+  key: JsonWebKey;
+  counter: number;
+}
+
+const newCredential = (): Credential => ({
+  id: text(randomBytes(16)),
+  key: generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({ format: 'jwk' }),
+  counter: 0,
+});
+
 export class Authenticator {
   /** The page or app that asks. */
   origin: string;
@@ -24,16 +43,16 @@ export class Authenticator {
     format: 'none',
     statement: new Map(),
   };
-  readonly #id = randomBytes(16);
-  readonly #keys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  #counter = 0;
+  readonly credential: Credential;
 
-  constructor(origin: string) {
+  constructor(origin: string, credential = newCredential()) {
     this.origin = origin;
+    this.credential = credential;
   }
 
   create(options: PasskeyOptions): PasskeyRegistration {
-    const { x, y } = this.#keys.publicKey.export({ format: 'jwk' });
+    const { x, y } = this.credential.key;
+    const id = Buffer.from(this.credential.id, 'base64url');
     const coseKey = new Map<number, Cbor>([
       [1, 2],
       [3, -7],
@@ -44,8 +63,8 @@ export class Authenticator {
     const authData = Buffer.concat([
       this.#authenticatorData((options.rp as { id: string }).id, HAS_CREDENTIAL),
       Buffer.alloc(16),
-      Buffer.of(0, this.#id.length),
-      this.#id,
+      Buffer.of(0, id.length),
+      id,
       isoCBOR.encode(coseKey),
     ]);
     const attestation = new Map<string, Cbor>([
@@ -53,7 +72,7 @@ export class Authenticator {
       ['attStmt', this.attestation.statement],
       ['authData', authData],
     ]);
-    return this.#credential({
+    return this.#answer({
       clientDataJSON: text(this.#clientData('webauthn.create', options)),
       attestationObject: text(isoCBOR.encode(attestation)),
     });
@@ -63,15 +82,17 @@ export class Authenticator {
     const authenticatorData = this.#authenticatorData(options.rpId as string, 0);
     const clientData = this.#clientData('webauthn.get', options);
     const signed = Buffer.concat([authenticatorData, sha256(clientData)]);
-    return this.#credential({
+    const key = createPrivateKey({ key: this.credential.key, format: 'jwk' });
+    return this.#answer({
       clientDataJSON: text(clientData),
       authenticatorData: text(authenticatorData),
-      signature: text(sign('sha256', signed, this.#keys.privateKey)),
+      signature: text(sign('sha256', signed, key)),
     });
   }
 
-  #credential<Response>(response: Response) {
-    return { id: text(this.#id), rawId: text(this.#id), type: 'public-key' as const, response };
+  #answer<Response>(response: Response) {
+    const { id } = this.credential;
+    return { id, rawId: id, type: 'public-key' as const, response };
   }
 
   #clientData(type: string, { challenge }: PasskeyOptions): Buffer {
@@ -80,7 +101,7 @@ export class Authenticator {
 
   #authenticatorData(relyingPartyId: string, extraFlags: number): Buffer {
     const counter = Buffer.alloc(4);
-    counter.writeUInt32BE(++this.#counter);
+    counter.writeUInt32BE(++this.credential.counter);
     const flags = USER_PRESENT | (this.verifiesUser ? USER_VERIFIED : 0) | extraFlags;
     return Buffer.concat([sha256(relyingPartyId), Buffer.of(flags), counter]);
   }

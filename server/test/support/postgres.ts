@@ -23,6 +23,9 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
+/** Debian keeps PostgreSQL's programs off the usual one. */
+export const PATH = [...globSync('/usr/lib/postgresql/*/bin'), process.env.PATH].join(':');
+
 const postgresId = (flag: string): number => Number(execFileSync('id', [flag, 'postgres']));
 
 export async function startPostgres(): Promise<Postgres> {
@@ -30,8 +33,6 @@ export async function startPostgres(): Promise<Postgres> {
   // PostgreSQL refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: postgresId('-u'), gid: postgresId('-g') } : null;
   if (owner) await chown(directory, owner.uid, owner.gid);
-  // Debian keeps these programs off the PATH.
-  const PATH = [...globSync('/usr/lib/postgresql/*/bin'), process.env.PATH].join(':');
   async function run(program: string, ...args: string[]): Promise<void> {
     const options = { ...owner, cwd: directory, env: { PATH, LC_ALL: 'C' } };
     await promisify(execFile)(program, ['-D', join(directory, 'data'), ...args], options);
