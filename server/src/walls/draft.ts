@@ -1,6 +1,7 @@
 import type { GroupKind } from '@bulkhead/protocol/reach';
 import type { Policy } from '@bulkhead/protocol/workspace';
 import { foldForSearch, type Group, type Organisation, type Person } from './organisation.ts';
+import type { ShardedEdit } from './shardedMap.ts';
 
 type PersonFields = Omit<Person, 'searchText'>;
 
@@ -17,28 +18,30 @@ export class Draft {
   policy: Policy;
   settingsVersion: number;
   readonly #base: Organisation;
-  readonly #people = new Map<string, Person>();
+  readonly #people: ShardedEdit<Person>;
   /** The sets of groups that this draft has copied, and so may change in place. */
   readonly #ownGroupIds = new Map<string, Set<string>>();
-  readonly #idsByEmail = new Map<string, string | undefined>();
+  readonly #idsByEmail: ShardedEdit<string>;
   readonly #groups = new Map<string, DraftGroup | undefined>();
 
   constructor(base: Organisation) {
     this.#base = base;
+    this.#people = base.people.edit();
+    this.#idsByEmail = base.idsByEmail.edit();
     this.policy = base.policy;
     this.settingsVersion = base.settingsVersion;
   }
 
   person(id: string): Person | undefined {
-    return this.#people.get(id) ?? this.#base.people.get(id);
+    return this.#people.map.get(id);
   }
 
   hasEmail(email: string): boolean {
-    return this.#idByEmail(email) !== undefined;
+    return this.#idsByEmail.map.get(email) !== undefined;
   }
 
   group(id: string): Group | undefined {
-    return this.#groups.has(id) ? this.#groups.get(id) : this.#base.groups.get(id);
+    return this.#groups.get(id) ?? (this.#groups.has(id) ? undefined : this.#base.groups.get(id));
   }
 
   putPerson({ id, displayName, email, role, status, groupIds, grantIds }: PersonFields): void {
@@ -51,7 +54,8 @@ export class Draft {
     }
     if (old?.email !== email) {
       // When catching up, the address's next owner may already have been read.
-      if (old && this.#idByEmail(old.email) === id) this.#idsByEmail.set(old.email, undefined);
+      if (old && this.#idsByEmail.map.get(old.email) === id)
+        this.#idsByEmail.set(old.email, undefined);
       this.#idsByEmail.set(email, id);
     }
     const searchText =
@@ -97,33 +101,29 @@ export class Draft {
   }
 
   finish(version: number): Organisation {
+    const groups = this.#base.groups.edit();
+    for (const [id, group] of this.#groups) groups.set(id, group);
     return {
       workspaceId: this.#base.workspaceId,
       version,
-      people: this.#base.people.with(this.#people),
-      idsByEmail: this.#base.idsByEmail.with(this.#idsByEmail),
-      groups: this.#base.groups.with(this.#groups),
+      people: this.#people.map,
+      idsByEmail: this.#idsByEmail.map,
+      groups: groups.map,
       policy: this.policy,
       settingsVersion: this.settingsVersion,
     };
   }
 
-  #idByEmail(email: string): string | undefined {
-    return (this.#idsByEmail.has(email) ? this.#idsByEmail : this.#base.idsByEmail).get(email);
-  }
-
   #ownGroup(id: string): DraftGroup | undefined {
-    if (!this.#groups.has(id)) {
-      const group = this.#base.groups.get(id);
-      this.#groups.set(
-        id,
-        group && {
-          ...group,
-          memberIds: new Set(group.memberIds),
-          separatedFrom: new Set(group.separatedFrom),
-        },
-      );
-    }
-    return this.#groups.get(id);
+    const own = this.#groups.get(id);
+    if (own || this.#groups.has(id)) return own;
+    const group = this.#base.groups.get(id);
+    const copy = group && {
+      ...group,
+      memberIds: new Set(group.memberIds),
+      separatedFrom: new Set(group.separatedFrom),
+    };
+    this.#groups.set(id, copy);
+    return copy;
   }
 }

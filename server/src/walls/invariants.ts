@@ -26,6 +26,7 @@ export function straddlers({ after, people, separationsAdded }: OrganisationChan
   }
   return after.people.getAll(suspectIds).flatMap((person) => {
     for (const group of after.groups.getAll(person.groupIds)) {
+      if (group.separatedFrom.size === 0) continue;
       const [other] = after.groups.getAll(group.separatedFrom.intersection(person.groupIds));
       if (other) return { person, groups: [group, other] };
     }

@@ -50,18 +50,21 @@ async function readGroupIds(
   return new Map(rows.map(({ userId, groupIds }) => [userId, groupIds]));
 }
 
-/** Without `ids`, everyone. */
+/** The `ids` come from the workspace's own journal. Without them, everyone. */
 async function readPeople(write: Write, draft: Draft, ids?: string[]): Promise<void> {
   const memberships = await readGroupIds(write, 'groupMembers', ids);
   const grants = await readGroupIds(write, 'broadcastGrants', ids);
   const query = write.db
     .selectFrom('users')
-    .select(['id', 'displayName', 'email', 'role', 'status'])
-    .where('workspaceId', '=', write.workspaceId);
+    .select(['id', 'displayName', 'email', 'role', 'status']);
+  // Given both conditions, SQLite would walk the whole workspace for each slice of ids.
+  const chosen = ids
+    ? query.where('id', 'in', ids)
+    : query.where('workspaceId', '=', write.workspaceId);
   // Each group's own id, so that its members share one string.
   const setOf = (spaced: string | undefined): ReadonlySet<string> =>
     spaced ? new Set(spaced.split(' ').map((id) => draft.group(id)?.id ?? id)) : NO_IDS;
-  await inSlices(await (ids ? query.where('id', 'in', ids) : query).execute(), (users) => {
+  await inSlices(await chosen.execute(), (users) => {
     for (const { id, displayName, email, role, status } of users) {
       const [groupIds, grantIds] = [setOf(memberships.get(id)), setOf(grants.get(id))];
       draft.putPerson({ id, displayName, email, role, status, groupIds, grantIds });

@@ -7,6 +7,13 @@ function shardOf(key: string): number {
   return hash & (SHARD_COUNT - 1);
 }
 
+export interface ShardedEdit<Value> {
+  /** It changes with every `set`, so hand it on only after the last. */
+  readonly map: ShardedMap<Value>;
+  /** A value of `undefined` deletes its key. */
+  set(key: string, value: Value | undefined): void;
+}
+
 /** An immutable map whose versions share storage, so that both changing and comparing are cheap. */
 export class ShardedMap<Value> {
   readonly #shards: readonly (ReadonlyMap<string, Value> | undefined)[];
@@ -39,19 +46,19 @@ export class ShardedMap<Value> {
     return values;
   }
 
-  /** A value of `undefined` deletes its key. */
-  with(entries: Iterable<readonly [string, Value | undefined]>): ShardedMap<Value> {
+  /** The next version, which copies each shard when it first changes it. */
+  edit(): ShardedEdit<Value> {
     const shards = [...this.#shards];
-    const copies = new Map<number, Map<string, Value>>();
-    for (const [key, value] of entries) {
-      const index = shardOf(key);
-      const copy = copies.get(index) ?? new Map(shards[index]);
-      copies.set(index, copy);
-      shards[index] = copy;
-      if (value === undefined) copy.delete(key);
-      else copy.set(key, value);
-    }
-    return new ShardedMap(shards);
+    const copies: (Map<string, Value> | undefined)[] = [];
+    return {
+      map: new ShardedMap(shards),
+      set(key, value) {
+        const index = shardOf(key);
+        const copy = (shards[index] = copies[index] ??= new Map(shards[index]));
+        if (value === undefined) copy.delete(key);
+        else copy.set(key, value);
+      },
+    };
   }
 
   /** The keys whose values are not the same object in both maps. */

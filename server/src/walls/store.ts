@@ -10,21 +10,30 @@ type Stamped = Pick<Write, 'db' | 'engine' | 'workspaceId'> & { at: number };
 
 const PERIOD = { workspaceId: 'text', since: 'bigint', until: 'bigint' } as const;
 const LINK = { ...PERIOD, userId: 'text', groupId: 'text' } as const;
+const SAME_PERIOD = { shared: ['workspaceId', 'since', 'until'] } as const;
 
 /** The tables that an import fills by the thousand. */
 const INSERT = {
-  users: bulkInsert('users', {
-    id: 'text',
-    workspaceId: 'text',
-    email: 'text',
-    displayName: 'text',
-    role: 'text',
-    status: 'text',
-    createdAt: 'bigint',
-  }),
-  standings: bulkInsert('standings', { ...PERIOD, userId: 'text', status: 'text', role: 'text' }),
-  groupMembers: bulkInsert('groupMembers', LINK),
-  broadcastGrants: bulkInsert('broadcastGrants', LINK),
+  users: bulkInsert(
+    'users',
+    {
+      id: 'text',
+      workspaceId: 'text',
+      email: 'text',
+      displayName: 'text',
+      role: 'text',
+      status: 'text',
+      createdAt: 'bigint',
+    },
+    { shared: ['workspaceId', 'createdAt'] },
+  ),
+  standings: bulkInsert(
+    'standings',
+    { ...PERIOD, userId: 'text', status: 'text', role: 'text' },
+    SAME_PERIOD,
+  ),
+  groupMembers: bulkInsert('groupMembers', LINK, SAME_PERIOD),
+  broadcastGrants: bulkInsert('broadcastGrants', LINK, SAME_PERIOD),
 };
 
 const USER_FIELDS = ['email', 'displayName', 'role', 'status'] as const;
