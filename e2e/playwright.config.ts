@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './support/browser.ts';
+import { launchOptions, NO_ADDRESS_BAR_POPUPS } from './support/browser.ts';
 
 export default defineConfig({
   testDir: '.',
@@ -15,5 +15,9 @@ export default defineConfig({
   // needed its second try is listed as flaky.
   retries: process.env.CI ? 1 : 0,
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: launchOptions([NO_ADDRESS_BAR_POPUPS]),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

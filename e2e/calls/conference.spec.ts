@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { chunksOf } from '../../packages/client/src/collections.ts';
 import { button } from '../support/screens.ts';
 import { NAMES, onStage, type Caller } from './support/stage.ts';
 import {
@@ -74,6 +75,9 @@ test('calls: a third person is added, and the muted, the departed and the suspen
     await expectNothingOpen(carol);
   }));
 
+/** Enough to fill two cores, and few enough that none waits long for its turn. */
+const SIGNED_IN_TOGETHER = 3;
+
 /** Each speaks in turn, and is then the only one whom the rest hear. Returns the pairs heard. */
 async function goRound(people: Caller[]): Promise<number> {
   let pairs = 0;
@@ -99,7 +103,9 @@ test('calls: twelve people hear all 132 pairs, and again after the starter leave
   test.setTimeout(480_000);
   return onStage({}, async ({ signIn }) => {
     const everyone: Caller[] = [];
-    for (const name of NAMES) everyone.push(await signIn(name));
+    for (const names of chunksOf(NAMES, SIGNED_IN_TOGETHER)) {
+      everyone.push(...(await Promise.all(names.map((name) => signIn(name)))));
+    }
     const [starter, second, ...others] = everyone as [Caller, Caller, ...Caller[]];
     const newcomer = others.pop()!;
 

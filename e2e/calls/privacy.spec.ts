@@ -19,7 +19,7 @@ const RTP_HEADER_BYTES = 12;
 async function nextAudio(tap: Tap, count: number): Promise<Buffer[]> {
   const start = tap.captured.length;
   const packets = () => audioPackets(tap.captured.slice(start));
-  await expect.poll(() => packets().length).toBeGreaterThanOrEqual(count);
+  await expect.poll(() => packets().length, { intervals: [50] }).toBeGreaterThanOrEqual(count);
   return packets().map(({ payload }) => payload);
 }
 

@@ -14,6 +14,24 @@ const NO_BACKGROUND_TRAFFIC = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE *.localhost, EXCLUDE 127.0.0.1',
 ];
 
+/** Only the last `--disable-features` counts, so ours repeats what matters of Playwright's. */
+const DISABLED_BY_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+/** Each profile's window loads them as hidden pages, at a quarter of the cost of signing in. */
+export const NO_ADDRESS_BAR_POPUPS = `--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,${DISABLED_BY_PLAYWRIGHT.join()}`;
+
 export function chromiumPath(): string {
   const candidates = (process.env.PATH ?? '')
     .split(delimiter)

@@ -6,7 +6,7 @@ import { startEmbeddedRelay } from '../../../server/src/relay/embedded.ts';
 import { startCoturn } from '../../../server/test/relay/coturn.ts';
 import { seedWorkspace } from '../../../server/test/support/seed.ts';
 import { startTestServer } from '../../../server/test/support/server.ts';
-import { chromiumPath, launchOptions } from '../../support/browser.ts';
+import { chromiumPath, launchOptions, NO_ADDRESS_BAR_POPUPS } from '../../support/browser.ts';
 import { openDevice, type DeviceOptions } from '../../support/device.ts';
 import { tab } from '../../support/screens.ts';
 import { signInWithInvite } from '../../support/signIn.ts';
@@ -82,7 +82,7 @@ async function buildStage(
     await startTestServer({ env: { APP_DIRECTORY: process.env.APP_DIRECTORY, ...env } }),
   );
   const workspace = await seedWorkspace(server, { groups: { Litigation: NAMES } });
-  const browserArguments = [...MEDIA_ARGUMENTS];
+  const browserArguments = [...MEDIA_ARGUMENTS, NO_ADDRESS_BAR_POPUPS];
   if (network || delayMs > 0) {
     const listener = await network?.listenTcp(0);
     const gateway = kept(await startGateway(server.running.port, { delayMs, listener }));
