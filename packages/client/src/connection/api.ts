@@ -1,5 +1,9 @@
-import type { Endpoint, EndpointInput, EndpointOutput } from '@bulkhead/protocol/endpoint';
-import { toBase64Url } from '@bulkhead/protocol/values';
+import {
+  type Endpoint,
+  type EndpointInput,
+  type EndpointOutput,
+  jsonBodyOf,
+} from '@bulkhead/protocol/endpoint';
 import axios from 'axios';
 import { z } from 'zod';
 import { Unreachable } from '../errors.ts';
@@ -98,10 +102,3 @@ export class Api {
     return refusal;
   }
 }
-
-/** Not `z.encode`, which would throw its own error for input that the server refuses with a code. */
-const jsonBodyOf = (body: unknown): string =>
-  JSON.stringify(body, function (this: Record<string, unknown>, key, value: unknown) {
-    const original = this[key];
-    return original instanceof Uint8Array ? toBase64Url(original) : value;
-  });
