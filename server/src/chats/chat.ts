@@ -4,6 +4,7 @@ import { addressOf, directPeerOf } from '@bulkhead/protocol/chatId';
 import { Refusal } from '@bulkhead/protocol/errors';
 import type { Queries } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
+import type { MailboxQuota } from '../mailbox/quota.ts';
 import type { Routing } from '../mailbox/routing.ts';
 import { forbidden, requireSharedSeat } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
@@ -20,6 +21,12 @@ export interface ChatContext {
   write: Write;
   organisation: Organisation;
   routing: Routing;
+}
+
+/** For a change that a member asks for. What it posts waits for ever, so it counts as theirs. */
+export interface ChangeContext extends ChatContext {
+  quota: MailboxQuota;
+  callerId: string;
 }
 
 const NOBODY: ReadonlySet<string> = new Set();

@@ -19,13 +19,13 @@ import { staleDevicesRefusal } from '../messages/envelopes.ts';
 import { forbidden, requireEveryPair } from '../walls/gate.ts';
 import {
   blankChat,
+  type ChangeContext,
   type Chat,
-  type ChatContext,
   createChat,
   frozenRefusal,
   staleRefusal,
 } from './chat.ts';
-import { appendRoster, latestRoster, thawIfResolved } from './rosters.ts';
+import { appendRoster, latestRoster, requireRoomFor, thawIfResolved } from './rosters.ts';
 
 const invalidRoster = (): Refusal =>
   new Refusal('invalid_roster', 'The roster entry is not valid.');
@@ -72,7 +72,7 @@ async function requirePresentIdentities(
 }
 
 export async function acceptRoster(
-  context: ChatContext,
+  context: ChangeContext,
   caller: Caller,
   { chatId, entry }: { chatId: string; entry: Uint8Array },
 ): Promise<void> {
@@ -103,6 +103,7 @@ export async function acceptRoster(
     );
     await requirePresentIdentities(write, roster, added);
   }
+  await requireRoomFor(context, roster, authorChain);
   if (!chat.isStored) await createChat(write, routing, chat);
   await thawIfResolved(context, await appendRoster(context, chat, roster, authorChain));
 }

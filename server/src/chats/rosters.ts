@@ -5,7 +5,15 @@ import { firstConflict } from '@bulkhead/protocol/reach';
 import { isOneOf } from '../database/bulk.ts';
 import { nextPlace, post } from '../mailbox/post.ts';
 import { forbidden } from '../walls/gate.ts';
-import { addSeats, type Chat, type ChatContext, chatFrom, unheardIn, updateChat } from './chat.ts';
+import {
+  addSeats,
+  type ChangeContext,
+  type Chat,
+  type ChatContext,
+  chatFrom,
+  unheardIn,
+  updateChat,
+} from './chat.ts';
 import { setStanding } from './standing.ts';
 
 export function latestRoster({ rosterEntry }: Chat): Promise<Roster> {
@@ -13,9 +21,23 @@ export function latestRoster({ rosterEntry }: Chat): Promise<Roster> {
   return readRoster(nodePrimitives, rosterEntry);
 }
 
+/** Only those who stay are measured, so that a full mailbox never keeps its owner in a group. */
+export async function requireRoomFor(
+  { write, routing, quota, callerId }: ChangeContext,
+  { members, bytes }: Roster,
+  authorChain: Uint8Array[],
+): Promise<void> {
+  const deviceIds = await routing.mailboxesOf(
+    write,
+    members.map(({ userId }) => userId),
+  );
+  const size = authorChain.reduce((sum, { length }) => sum + length, bytes.length);
+  await quota.requireBytes(write, callerId, deviceIds, size);
+}
+
 /** Returns the chat as it then is. `unheardIds` are told neither of this entry nor of later ones. */
 export async function appendRoster(
-  context: ChatContext,
+  context: ChatContext & { callerId?: string },
   chat: Chat,
   roster: Roster,
   authorChain: Uint8Array[],
@@ -57,14 +79,19 @@ export async function appendRoster(
     new Set([...chat.memberIds, ...next.memberIds]).difference(unheard),
   );
   const order = nextPlace(write);
-  post(write, deviceIds, {
-    event: 'chat.roster',
-    chatId,
-    order,
-    entry: roster.bytes,
-    authorChain,
-    retentionSeconds,
-  });
+  post(
+    write,
+    deviceIds,
+    {
+      event: 'chat.roster',
+      chatId,
+      order,
+      entry: roster.bytes,
+      authorChain,
+      retentionSeconds,
+    },
+    context.callerId,
+  );
   return next;
 }
 

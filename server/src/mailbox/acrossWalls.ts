@@ -40,6 +40,8 @@ export async function findWalledMail(
     .select(['deviceId', 'seq', 'kind', 'senderId', 'chatId', 'messageId', 'devices.userId'])
     .where('devices.workspaceId', '=', workspaceId)
     .where('senderId', 'is not', null)
+    // Later roster entries build on these.
+    .where('kind', '!=', 'state')
     .where((row) =>
       row.or([isOneOf(source, 'senderId', narrowedIds), isOneOf(source, 'userId', narrowedIds)]),
     )

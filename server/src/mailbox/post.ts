@@ -78,13 +78,17 @@ function reporterOf(notice: Notice): string | null {
 }
 
 /** The same item to each of `deviceIds`, which must be distinct. */
-export function post(write: Write, deviceIds: readonly string[], notice: Notice): void {
+export function post(
+  write: Write,
+  deviceIds: readonly string[],
+  notice: Notice,
+  senderId = reporterOf(notice),
+): void {
   if (deviceIds.length === 0) return;
   const { workspaceId } = write;
   const seq = nextPlace(write);
   const frame = packFrame({ ...notice, seq, at: queuedAt(seq) });
   const kind = kindOf(notice);
-  const senderId = reporterOf(notice);
   const waits = kind === 'state' || notice.event === 'message.delete';
   const dropAt = waits ? null : write.now + ENVELOPE_LIFETIME_MS;
   const { rows } = postingOf(write);

@@ -12,7 +12,7 @@ export interface MailRow {
   deviceId: string;
   seq: number;
   kind: MailKind;
-  /** Whose words or receipt it is. Null for a merged receipt, and for what the server says itself. */
+  /** Whose words, receipt or change it is. Null for a merged receipt and for the server's own. */
   senderId: string | null;
   /** Both set for a `message` or `title` only. */
   chatId: string | null;

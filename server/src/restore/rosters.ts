@@ -11,9 +11,22 @@ import {
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import { firstConflict, maySitTogether } from '@bulkhead/protocol/reach';
 import type { LoggedRoster } from '@bulkhead/protocol/restore';
-import { blankChat, type Chat, type ChatContext, createChat, requireSeat } from '../chats/chat.ts';
+import {
+  blankChat,
+  type ChangeContext,
+  type Chat,
+  type ChatContext,
+  createChat,
+  requireSeat,
+} from '../chats/chat.ts';
 import { orInvalid } from '../chats/rosterChange.ts';
-import { appendRoster, latestRoster, thawIfResolved, unseat } from '../chats/rosters.ts';
+import {
+  appendRoster,
+  latestRoster,
+  requireRoomFor,
+  thawIfResolved,
+  unseat,
+} from '../chats/rosters.ts';
 import { setStanding } from '../chats/standing.ts';
 import { chainOf, devicesOf, revocationsIn } from '../devices/queries.ts';
 import { forbidden } from '../walls/gate.ts';
@@ -112,12 +125,11 @@ export async function replaceLostManagers(
 }
 
 export async function adoptRosters(
-  context: ChatContext,
+  context: ChangeContext,
   restore: RestoreRow,
-  callerId: string,
   { chatId, entries }: { chatId: string; entries: LoggedRoster[] },
 ): Promise<void> {
-  const { write, organisation, routing } = context;
+  const { write, organisation, routing, callerId } = context;
   const offers: Offer[] = [];
   for (const { entry, authorChain } of entries) {
     offers.push({ roster: await orInvalid(readRoster(nodePrimitives, entry)), authorChain });
@@ -140,6 +152,7 @@ export async function adoptRosters(
     const unheard = walledFrom(organisation, chat, roster, { callerId, added });
     // A member who stays can bring it without cutting the others off.
     if (!staysToTheEnd && unheard.length > 0) break;
+    await requireRoomFor(context, roster, authorChain);
     if (!chat.isStored) await createChat(write, routing, chat);
     chat = await appendRoster(context, chat, roster, authorChain, unheard);
   }

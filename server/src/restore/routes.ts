@@ -52,9 +52,10 @@ export const recoveryHandlers: FrameHandler[] = [
     writeAs(call, async (write, organisation) => {
       const { caller, fields, services } = call;
       const restore = await requireRecovery(write, caller.deviceId);
-      const context = { write, organisation, routing: services.messaging.routing };
+      const { routing, quota } = services.messaging;
+      const context = { write, organisation, routing, quota, callerId: caller.userId };
       await (fields.entries.length > 0
-        ? adoptRosters(context, restore, caller.userId, fields)
+        ? adoptRosters(context, restore, fields)
         : replaceLostManagers(context, caller.userId, fields.chatId));
       return null;
     }),
