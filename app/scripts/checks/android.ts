@@ -26,6 +26,9 @@ const PERMISSIONS = [
   'RECEIVE_BOOT_COMPLETED',
 ];
 
+/** The first target level at which an app needs permission to reach an on-premises server's network. */
+const LOCAL_NETWORK_GUARDED_FROM = 37;
+
 const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
@@ -60,6 +63,7 @@ export const checkAndroid: Check = () => {
     name?.startsWith('.') ? [name] : [],
   );
   const gradle = read('android/app/build.gradle');
+  const targetLevel = Number(/targetSdkVersion = (\d+)/.exec(read('android/build.gradle'))?.[1]);
   const hoistedPaths = [...gradle.matchAll(/"\$nodeModules\/([^"%]+)/g)].map(
     ([, path]) => `../node_modules/${path}`,
   );
@@ -86,6 +90,9 @@ export const checkAndroid: Check = () => {
       'no cleartext traffic in a release':
         application.networkSecurityConfig === '@xml/network_security_config' &&
         !read(`${ANDROID_MAIN}/res/xml/network_security_config.xml`).includes('Permitted="true"'),
+      'a release reaches a server on the local network':
+        targetLevel < LOCAL_NETWORK_GUARDED_FROM ||
+        granted.includes('android.permission.ACCESS_LOCAL_NETWORK'),
       'no debug key in a release': !gradle.includes('signingConfigs.debug'),
       'no exported service or receiver': [...service, ...receiver].every(
         ({ exported }) => exported !== 'true',
