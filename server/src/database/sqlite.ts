@@ -42,10 +42,9 @@ function connect(file: string, pragmas: string[]): Queries {
 /** Reads have a connection of their own, so they never wait for a write or see an open one. */
 export function openSqlite(file: string, log: Logger): Storage {
   const writer = connect(file, [
-    // The default page holds only four envelopes, and a commit pays by the page.
-    'page_size = 8192',
     'journal_mode = WAL',
-    'wal_autocheckpoint = 4000',
+    // Each message dirties a random page of an index, and rarer checkpoints copy it less often.
+    'wal_autocheckpoint = 8000',
     // In WAL mode the default does not fsync a commit.
     'synchronous = FULL',
     'secure_delete = ON',
