@@ -1,5 +1,5 @@
-/** Every check, the quickest first. */
-import { run } from './run.ts';
+/** Every check. */
+import { run, runMeanwhile } from './run.ts';
 import { installSystemPrograms } from './systemPrograms.ts';
 
 const STEPS: [title: string, command: string, ...args: string[]][] = [
@@ -16,15 +16,21 @@ const STEPS: [title: string, command: string, ...args: string[]][] = [
     // It starts a PostgreSQL of its own in the pass above.
     '--exclude=server/test/care/backup.test.ts',
   ],
-  ['Phone projects', 'npm', 'run', '-s', 'check', '--workspace', 'app'],
   ['Phone screens', 'npm', 'test', '-s', '--workspace', 'app'],
   ['Soak', 'node', 'soak/main.ts', '--messages', '2000'],
   ['Browser tests', 'node', 'scripts/e2e.ts'],
 ];
 
-installSystemPrograms();
-for (const [title, command, ...args] of STEPS) {
+const announce = (title: string): void =>
   console.log(`\n== ${title} (${Math.round(process.uptime())} s in)`);
+
+installSystemPrograms();
+// Bundling takes minutes and times nothing, so it can use the moments in which the tests wait.
+const finishPhoneProjects = runMeanwhile('npm', ['run', '-s', 'check', '--workspace', 'app']);
+for (const [title, command, ...args] of STEPS) {
+  announce(title);
   run(command, args);
 }
+announce('Phone projects');
+await finishPhoneProjects();
 console.log(`\nAll checks passed in ${Math.round(process.uptime())} s.`);
