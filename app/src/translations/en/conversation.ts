@@ -55,7 +55,7 @@ export const conversation = {
     left: 'You are no longer a member of this group.',
     broadcast: 'This is a broadcast channel. Replies are off.',
     roster_refused:
-      'This chat is paused, because its member list could not be verified. Tell your admin.',
+      'This chat is paused, because its member list could not be verified. Ask a group manager to remove you and add you again.',
     rejoined:
       'You were added back by someone who was not a manager when you left. Check the members before you write.',
     checkMembers: 'Check members',
