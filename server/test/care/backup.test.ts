@@ -2,6 +2,7 @@ import { appendFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as pause } from 'node:timers/promises';
 import { generateDeviceKeys, removeFromRoster } from '@bulkhead/crypto';
 import { nodePrimitives } from '@bulkhead/crypto/adapters/node';
 import { RECOVERY_WINDOW_MS } from '@bulkhead/protocol/limits/restore';
@@ -31,13 +32,17 @@ import { uploadFile } from '../walls/upload.ts';
 
 const SECRET = { SERVER_SECRET: 'the same on the old server and the new' };
 const PLAN = { groups: { legal: ['alice', 'bob', 'carol'], tax: ['dave'] } } as const;
+/** Often enough to land within each step of a backup, without taking its core away. */
+const SEND_EVERY_MS = 5;
 
 let postgres: Postgres;
 beforeAll(async () => void (postgres = await startPostgres()));
 afterAll(() => postgres.close());
 
 async function newPlace(engine: string): Promise<Place> {
-  const place = await createPlace(engine === 'postgres' ? postgres.url : null);
+  const place = await createPlace(engine === 'postgres' ? postgres.url : null, {
+    isDurable: false,
+  });
   onTestFinished(() => place.remove());
   return { ...place, env: { ...place.env, ...SECRET } };
 }
@@ -83,7 +88,7 @@ test.each([
   const folder = newFolder();
   let isBackingUp = true;
   const backup = succeeds(old.place, 'backup', folder).finally(() => (isBackingUp = false));
-  while (isBackingUp) await sendDirect(alice, bob);
+  while (isBackingUp) await Promise.all([sendDirect(alice, bob), pause(SEND_EVERY_MS)]);
   await backup;
   const { ciphertext } = bob.socket.mailOf('message.send')[0]!;
   expect(readFileSync(join(folder, 'backup.sqlite')).includes(Buffer.from(ciphertext))).toBe(false);

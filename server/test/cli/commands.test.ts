@@ -12,6 +12,7 @@ import type { Environment } from '../../src/config/config.ts';
 import { seedFirm, useServer } from '../accounts/fixture.ts';
 import { apiAt, outcomeOf } from '../support/api.ts';
 import { CLI_FILE, runCli } from '../support/cli.ts';
+import { COMPILE_CACHE } from '../support/compileCache.ts';
 import { inviteIn, passcodeIn } from '../support/mail.ts';
 import { createPlace } from '../support/place.ts';
 import { seedDevice } from '../support/seed.ts';
@@ -36,7 +37,7 @@ async function emptyPlace() {
 
 /** Runs a server as an operator would, and reads its terminal. */
 async function launch(args: string[], env: Environment) {
-  const child = spawn(process.execPath, args, { env });
+  const child = spawn(process.execPath, args, { env: { ...COMPILE_CACHE, ...env } });
   const exited = once(child, 'exit');
   onTestFinished(() => void child.kill('SIGKILL'));
   let output = '';

@@ -1,10 +1,9 @@
 import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import type { Environment } from '../../src/config/config.ts';
+import { COMPILE_CACHE } from './compileCache.ts';
 
 export const CLI_FILE = join(import.meta.dirname, '../../src/cli/main.ts');
-/** Compiling is most of what a command costs. */
-const NODE_COMPILE_CACHE = join(import.meta.dirname, '../../../.cache/node');
 
 /** Runs `bulkhead …` with only these settings, such as a test server's `place.env`. */
 export const runCli = (
@@ -15,7 +14,7 @@ export const runCli = (
     execFile(
       process.execPath,
       [CLI_FILE, ...args],
-      { env: { NODE_COMPILE_CACHE, ...env }, maxBuffer: Infinity },
+      { env: { ...COMPILE_CACHE, ...env }, maxBuffer: Infinity },
       (error, stdout, stderr) =>
         resolve({ code: error ? Number(error.code ?? 1) : 0, stdout, stderr }),
     );

@@ -8,6 +8,7 @@ import { createLog } from '../../src/log.ts';
 import type { Mail } from '../../src/mail/mailer.ts';
 import { closeServices, openServices } from '../../src/services.ts';
 import { TestClock } from './clock.ts';
+import { COMPILE_CACHE } from './compileCache.ts';
 import { Inbox } from './mail.ts';
 import { createPlace } from './place.ts';
 import { keepLog, type TestServerOptions, type TestTarget } from './server.ts';
@@ -56,7 +57,7 @@ export async function startServerProcess(
   async function start(): Promise<ChildProcess> {
     const mailMode = options.mail === 'configured' ? 'configured' : 'captured';
     const child = fork(new URL('serverMain.ts', import.meta.url), [`${clock.offsetMs}`, mailMode], {
-      env: { PATH: process.env.PATH, ...env },
+      env: { PATH: process.env.PATH, ...COMPILE_CACHE, ...env },
       execArgv: options.heapMb ? [`--max-old-space-size=${options.heapMb}`] : [],
       serialization: 'advanced',
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],

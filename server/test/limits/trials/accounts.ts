@@ -110,7 +110,9 @@ export const accountTrials: Trials = {
     async ({ alice }, size, { tablet, entry }) => {
       const handover = randomBytes(size);
       const params = { deviceId: tablet.deviceId };
-      await alice.call(deviceApi.approveDevice, { params, body: { entry, handover, cursor: 0 } });
+      // JSON would first spell a Buffer out as an array of millions of numbers.
+      const body = { entry, handover: new Uint8Array(handover), cursor: 0 };
+      await alice.call(deviceApi.approveDevice, { params, body });
       const fetched = await (await tablet.fetch(deviceApi.getHandover)).json();
       assert(fetched.handover === handover.toString('base64url'));
     },

@@ -30,7 +30,7 @@ const assignToMore = (arena: Arena, groupIds: string[]) => (more: number) =>
 
 /** `why` tells this limit's error from any other in the file. */
 async function importing({ alice }: Arena, csv: string, why: RegExp) {
-  const body = { file: Buffer.from(csv), dryRun: false };
+  const body = { file: new TextEncoder().encode(csv), dryRun: false };
   const { errors } = await alice.call(importRoster, { body });
   if (errors.length === 0) return 'accepted';
   assert.match(errors[0].message, why);

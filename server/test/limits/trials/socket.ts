@@ -47,8 +47,10 @@ function nested(depth: number): Uint8Array {
 /** Sends a message of `count` frames so many times, and returns how many of those were accepted. */
 async function spend(raw: RawSocket, message: Uint8Array, count: number, repeats: number) {
   raw.frames.length = 0;
-  for (let sent = 0; sent < repeats; sent++) raw.socket.send(message);
-  await raw.until(() => answersOf(raw).length === count * repeats);
+  for (let index = 0; index < repeats; index++) raw.socket.send(message);
+  const sent = count * repeats;
+  // The cheap half first, since this is asked after each of thousands of answers.
+  await raw.until(() => raw.frames.length >= sent && answersOf(raw).length === sent);
   const { reply = [], refusal = [] } = Object.groupBy(answersOf(raw), ({ event }) => event);
   assert(refusal.every(({ code, details }) => code === 'rate_limited' && details.retryAfterMs > 0));
   return reply.length / count;
