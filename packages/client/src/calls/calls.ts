@@ -51,6 +51,7 @@ export class Calls {
   readonly #driver: CallDriver;
   readonly #keys: KeyWatch;
   #machineView: CallView | null = null;
+  #hangUps = 0;
   readonly #subscriptions: (() => void)[];
   /** Pressed on the notification while the app was starting, before the call showed here. */
   #earlyAction: { event: DeviceEvent & { kind: 'action' }; until: number } | null = null;
@@ -97,12 +98,16 @@ export class Calls {
   async accept(callId: string): Promise<void> {
     if (this.#current.get()?.callId === callId && this.#isInCall()) return;
     const ongoing = this.#ongoing.get().find((call) => call.callId === callId);
+    const hangUps = this.#hangUps;
     const roster = await this.#host.rosterOf(ongoing?.chatId ?? null);
-    if (await this.#mayTalk()) this.#driver.dispatch({ type: 'accept', callId, roster });
+    // The member can still decline while the system asks about the microphone.
+    if (!(await this.#mayTalk()) || hangUps !== this.#hangUps) return;
+    this.#driver.dispatch({ type: 'accept', callId, roster });
   }
 
   /** Declines, cancels or leaves. */
   hangUp(): void {
+    this.#hangUps += 1;
     this.#driver.dispatch({ type: 'hang_up' });
   }
 
@@ -198,7 +203,7 @@ export class Calls {
     this.#keys.follow(call?.participants.map(({ userId }) => userId) ?? []);
     this.#machineView = call;
     this.#showCurrent();
-    setIfChanged(this.#ongoing, ongoingCallsOf(state, me.userId));
+    setIfChanged(this.#ongoing, ongoingCallsOf(state, this.#host));
     setIfChanged(this.#phase, this.#phaseOf(call));
     const early = this.#earlyAction;
     if (!early || early.event.callId !== call?.callId) return;

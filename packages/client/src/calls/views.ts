@@ -1,6 +1,7 @@
 /** What the call screens are given, and how it follows from the machine's state. */
 import { isJoined, isPresent, type CallRecord, type Seat } from '@bulkhead/protocol/calls';
 import { LINK_FAILED_AFTER_MS } from '@bulkhead/protocol/limits/calls';
+import type { CallHost } from '../callHost.ts';
 import type { EndReason, MachineState, Session } from './machine/state.ts';
 import { currentCall, seatOf, talkingSince } from './machine/turn.ts';
 import type { AudioRoute, LinkQuality } from './media/index.ts';
@@ -141,12 +142,18 @@ export function callViewOf(state: MachineState, myId: string, now: number): Call
   };
 }
 
-export function ongoingCallsOf({ known, session }: MachineState, myId: string): OngoingCall[] {
+export function ongoingCallsOf(
+  { known, session }: MachineState,
+  host: Pick<CallHost, 'me' | 'chatMemberIds'>,
+): OngoingCall[] {
   return Object.values(known).flatMap(({ call }) => {
     const { callId, record, open, seats } = call;
-    const mySeat = seatOf(call, myId);
+    const mySeat = seatOf(call, host.me.userId);
     if (!open || !mySeat || isPresent(mySeat) || callId === session?.callId) return [];
     const joinedIds = seats.filter(isJoined).map(({ userId }) => userId);
-    return [{ callId, chatId: record.chatId, joinedIds }];
+    // Only the server says that it is this chat's call, so it takes a member to bear that out.
+    const memberIds = record.chatId === null ? null : host.chatMemberIds(record.chatId);
+    const hasMember = joinedIds.some((userId) => memberIds?.includes(userId));
+    return [{ callId, chatId: hasMember ? record.chatId : null, joinedIds }];
   });
 }

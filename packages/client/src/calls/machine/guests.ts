@@ -47,8 +47,17 @@ function send(turn: Turn, session: Session, to: DeviceAddress, signal: CallSigna
   turn.effects.push({ type: 'signal', callId, to: { userId, deviceId, identityKey }, signal });
 }
 
+/**
+ * Who may welcome me. After crossed calls I have accepted unasked, so only someone I dialled. If I
+ * join a group's call, only a member. Null lets anyone, since I am then shown who it is.
+ */
+function trustedIdsOf({ invitation, dialled, identities }: Session): readonly string[] | null {
+  const memberIds = identities.length > 0 ? identities.map(({ userId }) => userId) : null;
+  return invitation?.guestIds ?? dialled?.userIds ?? memberIds;
+}
+
 export function knockIfNeeded(turn: Turn, session: Session): void {
-  const { invitation, dialled } = session;
+  const { invitation } = session;
   const call = currentCall(turn);
   const mySeat = seatOf(call, turn.me.userId);
   if (!call || !mySeat || !isPresent(mySeat) || turn.now < session.knockAt) return;
@@ -58,8 +67,7 @@ export function knockIfNeeded(turn: Turn, session: Session): void {
     : mySeat;
   if (!subject) return;
 
-  // After crossed calls I have accepted unasked, so only someone I dialled may welcome me.
-  const trustedIds = invitation?.guestIds ?? dialled?.userIds;
+  const trustedIds = trustedIdsOf(session);
   const peers = joinedPeers(turn, turn.me.userId)
     .filter(({ userId }) => trustedIds?.includes(userId) ?? true)
     .sort(
