@@ -4,7 +4,9 @@ import { expect, test } from './support/fixtures.ts';
 import {
   button,
   chatRow,
+  choosePeople,
   composer,
+  confirm,
   message,
   openChat,
   openTab,
@@ -77,6 +79,16 @@ test('in a wide window: drafts survive, long text is held back, and a moved wall
   await photograph(alice, 'rail', ['desktop']);
   await tab(alice, 'Chats').click();
   await expect(composer(alice)).toHaveValue('Half a thought');
+
+  await button(alice, 'New chat').click();
+  await row(alice, 'New group').click();
+  await choosePeople(alice, ['Bob']);
+  await button(alice, /^Next/).click();
+  await alice.getByRole('textbox', { name: 'Group name' }).fill('Unsaved');
+  await tab(alice, 'Calls').click();
+  await confirm(alice, 'Discard');
+  await expect(shown(alice, 'No calls yet')).toBeVisible();
+  await tab(alice, 'Chats').click();
 
   await alice.getByRole('searchbox').fill('car');
   await expect(alice.getByTestId('chat-row').filter({ visible: true })).toHaveText([/Carol/]);

@@ -1,5 +1,5 @@
 /** Finding things by what a member sees, and the steps that many tests share. */
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 type Scope = Page | Locator;
 
@@ -33,9 +33,14 @@ export const stateMark = (page: Page, text: string, state: string | RegExp): Loc
 /** Goes back until the tabs show. */
 export async function openTab(page: Page, name: string): Promise<void> {
   const wanted = tab(page, name);
-  // A screen may leave by itself meanwhile, so the click takes whichever is there by then.
-  while (!(await wanted.isVisible())) await wanted.or(button(page, 'Back')).first().click();
-  await wanted.click();
+  const briefly = { timeout: 5000 };
+  // A screen may come or go by itself meanwhile. So a click takes whichever is there by then, and
+  // one that is stuck on something now covered starts over.
+  await expect(async () => {
+    while (!(await wanted.isVisible()))
+      await wanted.or(button(page, 'Back')).first().click(briefly);
+    await wanted.click(briefly);
+  }).toPass({ timeout: 30_000 });
 }
 
 export async function openChat(page: Page, title: string): Promise<void> {
