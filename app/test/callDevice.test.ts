@@ -8,7 +8,7 @@ import { phone } from './standIns/phone';
 
 const mockInForeground = new Signal(true);
 const mockPreviewsWanted = new Signal(true);
-const mockWindow = { shown: false, delays: [] as (() => void)[] };
+const mockWindow = { shown: false, delays: [] as (() => void)[], destroyActivity() {} };
 
 jest.mock('../src/services/platform/foreground', () => ({ inForeground: mockInForeground }));
 jest.mock('../src/services/push/preferences', () => ({ previewsWanted: mockPreviewsWanted }));
@@ -16,6 +16,7 @@ jest.mock('../src/native/NativeCallAudio', () => null);
 jest.mock('../src/native/NativeCallWindow', () => ({
   setShownOverLockScreen: (shown) => (mockWindow.shown = shown),
   delay: () => new Promise((resolve) => mockWindow.delays.push(() => resolve(undefined))),
+  onActivityDestroyed: (listener) => (mockWindow.destroyActivity = listener),
 }));
 jest.mock('react-native-quick-base64', () => ({}));
 jest.mock('react-native-incall-manager', () => {
@@ -159,6 +160,21 @@ test('a newly connected headset takes the call from the speaker, once', () => {
     available: ['earpiece', 'speaker', 'bluetooth'],
     selected: 'earpiece',
   });
+});
+
+test('a call keeps its audio mode and its speaker when the app is swiped away', async () => {
+  mockWindow.destroyActivity();
+  expect(InCallManager.start).not.toHaveBeenCalled();
+
+  talk();
+  device.selectRoute('speaker');
+  jest.clearAllMocks();
+  jest.mocked(InCallManager.requestAudioFocus).mockResolvedValueOnce('AUDIOFOCUS_REQUEST_GRANTED');
+  mockWindow.destroyActivity();
+  await settle();
+  expect(InCallManager.start).toHaveBeenCalledTimes(1);
+  expect(jest.mocked(InCallManager.chooseAudioRoute).mock.calls).toEqual([['SPEAKER_PHONE']]);
+  expect(events).toEqual([{ kind: 'interruption', interrupted: false }]);
 });
 
 test('a cancelled native timer does not fire', async () => {

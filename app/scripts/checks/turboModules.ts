@@ -32,6 +32,9 @@ function checkKotlin(scratch: string, spec: string, source: string): string[] {
         source.includes(`override fun ${method}(`),
       ]),
     ),
+    [`${spec} has every event that Kotlin emits`]: captures(source, /\b(emit\w+\()/g).every(
+      (call) => generated.includes(`void ${call}`),
+    ),
   });
 }
 

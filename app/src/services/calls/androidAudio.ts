@@ -3,6 +3,7 @@ import type { AudioRoute } from '@bulkhead/client/calls/media/index';
 import { RING_TIMEOUT_MS } from '@bulkhead/protocol/limits/calls';
 import { DeviceEventEmitter } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
+import NativeCallWindow from '../../native/NativeCallWindow';
 import { startBackgroundTimer } from './callWindow';
 import type { AudioSession, Emit } from './types';
 
@@ -26,10 +27,13 @@ interface DeviceChange {
 export function createAndroidAudio(emit: Emit): AudioSession {
   let inCall = false;
   let known: AudioRoute[] | null = null;
+  let chosen: AudioRoute | null = null;
   let cancelRetry: (() => void) | undefined;
 
-  const selectRoute = (route: AudioRoute): void =>
+  function selectRoute(route: AudioRoute): void {
+    chosen = route;
     void InCallManager.chooseAudioRoute(DEVICES[route]);
+  }
 
   function setInterrupted(interrupted: boolean): void {
     cancelRetry?.();
@@ -70,10 +74,20 @@ export function createAndroidAudio(emit: Emit): AudioSession {
     emit({ kind: 'routes', available, selected });
   });
 
+  // The library leaves call mode and gives up focus with the activity, though the call goes on.
+  NativeCallWindow?.onActivityDestroyed(() => {
+    if (!inCall) return;
+    cancelRetry?.();
+    InCallManager.start({ media: 'audio' });
+    if (chosen) selectRoute(chosen);
+    void regainFocus();
+  });
+
   return {
     setInCall(next) {
       inCall = next;
       known = null;
+      chosen = null;
       cancelRetry?.();
       if (next) InCallManager.start({ media: 'audio' });
       else InCallManager.stop();
