@@ -77,6 +77,15 @@ describe('a timed message', () => {
     await alice.sees(chatId, 'still here');
   });
 
+  it('is not lost when it arrives just after the clock was set forward', async () => {
+    const { alice, bob, chatId } = await timedChat();
+    await bob.sees(chatId, isNotice('retention'));
+    bob.clock.skewMs = HOUR;
+    const { key } = await alice.say(chatId, 'just now');
+    await alice.sees(chatId, (message) => message.key === key && message.state === 'delivered');
+    expect(await bob.texts(chatId)).toEqual(['just now']);
+  });
+
   it('stays hidden after a restart on a wound-back clock, until the server gives the time', async () => {
     const { alice, chatId } = await timedChat();
     await alice.say(chatId, 'hidden');
@@ -178,6 +187,40 @@ describe('deleting for everyone', () => {
       expect(await storeHolds(device, 'mistake')).toBe(false);
       expect(device.chats.list.get()[0]!.unread).toBe(0);
     }
+  });
+
+  it('does not overtake its message when a busy store commits both together', async () => {
+    const { alice, bob, chatId } = await timedChat(null);
+    await alice.say(chatId, 'first');
+    const [busy, free] = [Promise.withResolvers(), Promise.withResolvers()];
+    alice.wrapStore = (store) => ({
+      ...store,
+      async get(keys) {
+        // The send is about to encrypt, and has to queue behind this write.
+        if (keys[0]?.includes('sessions/')) void alice.chats.saveDraft('other', 'slow');
+        return store.get(keys);
+      },
+      async write(writes) {
+        if (writes.some(([key]) => key.endsWith('drafts/other'))) {
+          setImmediate(busy.resolve);
+          await free.promise;
+        }
+        return store.write(writes);
+      },
+    });
+    await bob.sees(chatId, 'first');
+    await bob.stop();
+    await alice.restart();
+    const key = await alice.chats.send(chatId, { text: 'mistake' });
+    await busy.promise;
+    const deleting = alice.chats.deleteForEveryone(key);
+    free.resolve(null);
+    await deleting;
+
+    await alice.say(chatId, 'last');
+    await bob.start();
+    await bob.sees(chatId, 'last');
+    await expect.poll(() => bob.texts(chatId)).toEqual(['first', 'last']);
   });
 
   it('is still carried out after signing out and in again', async () => {

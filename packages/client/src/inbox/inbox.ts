@@ -100,7 +100,12 @@ export class Inbox {
   }
 
   async #take(stream: Stream, frames: Frame[]): Promise<void> {
-    const { store, time, lifetime } = this.#context;
+    const { store, time, connection, lifetime } = this.#context;
+    // By a clock that was set forward, timed messages would be thrown away as they arrive.
+    if (time.hasLeapt()) {
+      await connection.probe();
+      if (stream !== this.#stream) return;
+    }
     const { epoch, serverTime } = stream.welcome;
     const before =
       this.#state.epoch === epoch ? this.#state : { ...this.#state, epoch, cursor: 0, failed: [] };
