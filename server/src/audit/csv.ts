@@ -8,7 +8,16 @@ import { entryView, readEntries } from './read.ts';
 
 const ROWS_PER_TURN = 500;
 const COLUMNS = ['entry', 'time', 'actor', 'action', 'person', 'groups', 'detail', 'hash'];
-const FORMAT = { quoted_string: true, escape_formulas: true, record_delimiter: 'windows' } as const;
+
+/** In many languages Excel splits at semicolons, quoted or not, so a cell can start after one. */
+const SEMICOLON_BEFORE_FORMULA = /;(?=[\s"]*[=+\-@＝＋－＠])/g;
+
+const FORMAT = {
+  quoted_string: true,
+  escape_formulas: true,
+  record_delimiter: 'windows',
+  cast: { string: (text: string): string => text.replace(SEMICOLON_BEFORE_FORMULA, ";'") },
+} as const;
 
 /** No cell is a bare name, which a spreadsheet might take for a number or a date. */
 const personCell = ({ id, displayName, email }: AuditPerson): string =>

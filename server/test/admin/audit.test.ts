@@ -61,6 +61,19 @@ test('exported cells stay text in a spreadsheet', async () => {
   });
 });
 
+test('they stay text where the spreadsheet splits at semicolons', async () => {
+  const { officer, ben, apply } = await newFirm();
+  await ben.call(updateProfile, { body: { displayName: 'Ben;=1+1; @A1;"-2;Jr' } });
+  await apply({ type: 'member.suspend', userId: ben.userId });
+  const { csv } = await officer.call(exportAudit, { body: { actorId: officer.userId } });
+  expect(csv.split(';').slice(1, 5)).toEqual([
+    "'=1+1",
+    "' @A1",
+    `'""-2`,
+    expect.stringMatching(/^Jr </),
+  ]);
+});
+
 test.each([
   [
     'a changed time',
