@@ -1,4 +1,5 @@
 /** How an attachment follows its message, the walls around it and the people it names. */
+import { directPeerOf } from '@bulkhead/protocol/chatId';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import { maySitTogether } from '@bulkhead/protocol/reach';
@@ -71,6 +72,23 @@ async function dropWalledReaders(write: Write, change: OrganisationChange): Prom
     .execute();
 }
 
+/** An erasure takes the person's direct chats, so the other side could never delete these. */
+async function dropDirectChatsOf(write: Write, erasedIds: readonly string[]): Promise<void> {
+  if (erasedIds.length === 0) return;
+  const chats = await write.db
+    .selectFrom('attachments')
+    .select('chatId')
+    .distinct()
+    .where('workspaceId', '=', write.workspaceId)
+    .where('state', '=', 'attached')
+    .$narrowType<{ chatId: string }>()
+    .execute();
+  const chatIds = chats
+    .map(({ chatId }) => chatId)
+    .filter((chatId) => erasedIds.some((id) => directPeerOf(chatId, id) !== null));
+  await dropAttachments(write, (row) => row.and([isOneOf(write, 'chatId', chatIds)]));
+}
+
 async function followChange(write: Write, change: OrganisationChange): Promise<void> {
   const { before, after } = change;
   await dropWalledReaders(write, change);
@@ -81,6 +99,9 @@ async function followChange(write: Write, change: OrganisationChange): Promise<v
   if (goneIds.length > 0) {
     await dropAttachments(write, (row) => row.and([isOneOf(write, 'uploaderId', goneIds)]));
   }
+  const erasedIds = change.people.filter((person) => isErased(person.after)).map(({ id }) => id);
+  await dropDirectChatsOf(write, erasedIds);
+
   const dropAt = forgetTime(after, write.now);
   if (dropAt === null || before.policy.metadataMode === after.policy.metadataMode) return;
   await write.db

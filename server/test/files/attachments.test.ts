@@ -199,6 +199,24 @@ describe('access to an attachment', () => {
     expect(readdirSync(blobFolderOf(server.services.config))).not.toContain(id);
   });
 
+  it('goes with the direct chat of a recipient who is erased, and stays in a group', async () => {
+    const { alice, bob, carol, workspace, sendFile, rows } = await team();
+    const { id } = await sendFile();
+    const keptIds: string[] = [];
+    for (const [chat, recipients] of [
+      [await setMembers(alice, [alice, bob, carol]), [bob, carol]],
+      [between(alice, carol), [carol]],
+    ] as const) {
+      keptIds.push((await upload(server.url, alice)).storageKey!);
+      await attach(alice, chat, [...recipients], keptIds.at(-1)!);
+    }
+    await workspace.change({ type: 'person.erase', id: bob.userId });
+    await server.advance(MINUTE_MS);
+    expect(JSON.stringify(await rows('attachments'))).not.toContain(bob.userId);
+    expect(readdirSync(blobFolderOf(server.services.config))).not.toContain(id);
+    for (const keptId of keptIds) expect((await download(carol, keptId)).status).toBe(200);
+  });
+
   it('is forgotten after 30 days under metadata mode none, and not otherwise', async () => {
     const [discreet, ordinary] = [await team(), await team()];
     await discreet.sendFile();
