@@ -24,7 +24,7 @@ import { sendLive } from '../socket/live.ts';
 import { forbidden, requireSharedSeat } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
 import { arbitrate } from './arbitrate.ts';
-import { eraseHistoryOf, readHistory } from './history.ts';
+import { eraseHistoryOf, readHistory, requireUnusedCallId } from './history.ts';
 import { maySignal } from './liveCall.ts';
 import { loadCalls } from './store.ts';
 import type { Switchboard } from './switchboard.ts';
@@ -37,7 +37,9 @@ interface Request {
 function admissionTo({ caller, services }: Request, call: CallState): CallAdmission {
   const { workspaceId, userId } = caller;
   const isIn = call.seats.some((seat) => seat.userId === userId && isPresent(seat));
-  const relay = isIn ? services.relay.issue({ workspaceId, callId: call.callId, userId }) : null;
+  // With its start, because a caller chooses the id and could agree on one with someone out of reach.
+  const callId = `${call.callId} ${call.record.startedAt}`;
+  const relay = isIn ? services.relay.issue({ workspaceId, callId, userId }) : null;
   return { call, relay };
 }
 
@@ -55,9 +57,10 @@ function admit(
   const { userId } = request.caller;
   return writeAs(request, async (write, organisation) => {
     const scope = { callId, userIds: [userId, ...inviteeIds] };
-    const { result, switchboard } = await arbitrate(write, organisation, scope, (board) =>
-      decide(board, write, organisation),
-    );
+    const { result, switchboard } = await arbitrate(write, organisation, scope, async (board) => {
+      await requireUnusedCallId(write, inviteeIds, { callId, startedAt: board.startOf(callId) });
+      return decide(board, write, organisation);
+    });
     const call = switchboard.statesFor(userId).find((state) => state.callId === result);
     if (!call) throw forbidden();
     return admissionTo(request, call);

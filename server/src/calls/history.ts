@@ -2,9 +2,11 @@
 import type { CallRecord } from '@bulkhead/protocol/calls';
 import { CALL_HISTORY_LENGTH, CALL_HISTORY_LIFETIME_MS } from '@bulkhead/protocol/limits/calls';
 import { WHOLE_SERVER, type Database } from '../database/database.ts';
+import { isOneOf } from '../database/bulk.ts';
 import type { Write } from '../database/write.ts';
 import type { TimedJob } from '../jobs/scheduler.ts';
 import type { OrganisationChange } from '../walls/change.ts';
+import { forbidden } from '../walls/gate.ts';
 import type { Organisation } from '../walls/organisation.ts';
 import type { Announcement } from './switchboard.ts';
 
@@ -70,6 +72,24 @@ export async function readHistory(
     .limit(CALL_HISTORY_LENGTH)
     .execute();
   return rows.map(({ record }) => JSON.parse(record) as CallRecord);
+}
+
+/** A caller chooses the id, and an earlier call's would replace what these people have of that one. */
+export async function requireUnusedCallId(
+  write: Write,
+  userIds: readonly string[],
+  { callId, startedAt }: { callId: string; startedAt: number | null },
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const rows = await write.db
+    .selectFrom('callHistory')
+    .select('record')
+    .where((row) => row.and({ workspaceId: write.workspaceId, callId }))
+    .where(isOneOf(write, 'userId', userIds))
+    .execute();
+  if (rows.some(({ record }) => (JSON.parse(record) as CallRecord).startedAt !== startedAt)) {
+    throw forbidden();
+  }
 }
 
 export async function eraseHistoryOf({ db, workspaceId }: Write, userId: string): Promise<void> {

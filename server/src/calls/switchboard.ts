@@ -200,6 +200,10 @@ export class Switchboard {
     }
   }
 
+  startOf(callId: string): number | null {
+    return this.#calls.get(callId)?.startedAt ?? null;
+  }
+
   chatIdOf(callId: string): string | null {
     return this.#calls.get(callId)?.chatId ?? null;
   }

@@ -1,7 +1,9 @@
+import { inviteToCall } from '@bulkhead/protocol/calls';
 import { directChatIdOf } from '@bulkhead/protocol/chatId';
 import { CALL_HISTORY_LIFETIME_MS, CALL_INVITE_RATE } from '@bulkhead/protocol/limits/calls';
 import { DEFAULT_POLICY } from '@bulkhead/protocol/workspace';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { readTicket } from '../../src/relay/credentials.ts';
 import { newId } from '../../src/secrets.ts';
 import { HOUR_MS, setMembers } from '../messaging/office.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
@@ -17,6 +19,9 @@ const firm = (policy = {}) =>
     groups: { buyers: ['ann', 'bob', 'cat'], sellers: ['ann', 'bob', 'dan'], audit: ['eve'] },
     policy,
   });
+
+const dial = (caller, callId, { userId }) =>
+  caller.socket.request(inviteToCall, { callId, chatId: null, userIds: [userId] });
 
 const rowsOf = async ({ id }, ...tables) => {
   const { read } = server.services.database;
@@ -87,6 +92,17 @@ describe('walls', () => {
     expect(JSON.stringify(dan.socket.frames)).not.toContain(cat.userId);
   });
 
+  test('dialling under one id in turn does not join two sides of a wall at the relay', async () => {
+    const { ann, bob, cat, dan } = await firm();
+    const callId = newId();
+    const ticketOf = ({ relay }) => readTicket(relay.username)!.call;
+    const buyers = ticketOf(await dial(cat, callId, ann));
+    expect(ticketOf(await ann.accept(callId))).toBe(buyers);
+    await cat.end(callId);
+    server.clock.advance(1);
+    expect(ticketOf(await dial(dan, callId, bob))).not.toBe(buyers);
+  });
+
   test('naming a direct chat does not reveal that someone out of reach is suspended', async () => {
     const { ann, bob, eve, workspace } = await firm();
     await workspace.change({ type: 'person.update', id: eve.userId, status: 'suspended' });
@@ -153,6 +169,32 @@ describe('history', () => {
       policy: { ...DEFAULT_POLICY, metadataMode: 'none' },
     });
     expect(await rowsOf(workspace, 'callHistory')).toEqual([]);
+  });
+
+  test("a colleague cannot replace a record by using its call's id again", async () => {
+    const { ann, bob, cat } = await firm();
+    const callId = await conference(ann, [bob]);
+    await ann.end(callId);
+    const before = await bob.history();
+    server.clock.advance(1);
+    const direct = await refusalOf(dial(ann, callId, bob));
+    await ann.end(callId);
+    await dial(ann, callId, cat);
+    const added = await refusalOf(ann.add(callId, [bob]));
+    await ann.end(callId);
+    expect(await bob.history()).toEqual(before);
+    expect([direct, added]).toMatchObject(Array(2).fill({ code: 'forbidden' }));
+  });
+
+  test('someone who lost their seat, and so has a record, can be added to that call again', async () => {
+    const { ann, bob, cat, dan } = await firm();
+    const callId = await conference(ann, [bob, cat]);
+    await cat.end(callId);
+    await ann.add(callId, [dan]);
+    await dan.decline(callId);
+    expect(await cat.history()).toHaveLength(1);
+    await ann.add(callId, [cat]);
+    expect(await seatStates(cat, callId)).toEqual(['joined', 'joined', 'invited']);
   });
 
   test('it expires', async () => {
