@@ -2,6 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@bulkhead/protocol/errors';
 import { INVITE_LIFETIME_MS } from '@bulkhead/protocol/limits/accounts';
+import { isOneOf } from '../database/bulk.ts';
 import type { Queries } from '../database/schema.ts';
 import type { Write } from '../database/write.ts';
 import { requireGoodStanding } from '../devices/tokens.ts';
@@ -52,11 +53,35 @@ export async function issueInvites(
       .onConflict((conflict) =>
         conflict
           .column('userId')
-          .doUpdateSet((row) => ({ hash: row.ref('excluded.hash'), expiresAt })),
+          .doUpdateSet((row) => ({ hash: row.ref('excluded.hash'), expiresAt, shownTo: null })),
       )
       .execute();
   });
   return invites;
+}
+
+export async function markShown(
+  write: Write,
+  invites: readonly Invite[],
+  adminId: string,
+): Promise<void> {
+  const hashes = invites.map(({ code }) => hashCode(code));
+  await write.db
+    .updateTable('invites')
+    .set({ shownTo: adminId })
+    .where(isOneOf(write, 'hash', hashes))
+    .execute();
+}
+
+/** Whoever holds a code can sign in as its person, and only an admin is trusted with that. */
+export async function withdrawInvitesShownTo(
+  { db, workspaceId }: Write,
+  shownTo: string,
+): Promise<void> {
+  await db
+    .deleteFrom('invites')
+    .where((row) => row.and({ workspaceId, shownTo }))
+    .execute();
 }
 
 /** Returns whether there was one. */

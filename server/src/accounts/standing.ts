@@ -8,7 +8,8 @@ import { voidTokens } from '../devices/tokens.ts';
 import { eraseNotesOn, noteLosses, noteRevokedDevices } from '../restore/notes.ts';
 import type { OrganisationChange, PersonChange } from '../walls/change.ts';
 import { isErased } from '../walls/edits.ts';
-import { withdrawInvite } from './invites.ts';
+import { isActiveAdmin } from '../walls/organisation.ts';
+import { withdrawInvite, withdrawInvitesShownTo } from './invites.ts';
 import { deletePasskeys } from './passkeys.ts';
 
 async function closeAccount(services: DeviceServices, write: Write, userId: string): Promise<void> {
@@ -35,6 +36,7 @@ async function followPerson(
     await deleteIdentity(write, userId);
     await eraseNotesOn(write, userId);
   }
+  if (isActiveAdmin(before) && !isActiveAdmin(after)) await withdrawInvitesShownTo(write, userId);
   if (before.role === 'admin' && after.role !== 'admin') {
     const consoles = (await devicesOf(write, userId)).filter(({ status }) => status === 'console');
     for (const device of consoles) await forgetDevice(services, write, device);

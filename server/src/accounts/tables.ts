@@ -35,7 +35,8 @@ interface SecretRow {
 
 export interface AccountTables {
   users: UserRow;
-  invites: SecretRow;
+  /** `shownTo` is the admin who saw its code, because it could not be emailed. */
+  invites: SecretRow & { shownTo: string | null };
   passcodes: SecretRow & { failures: number };
   passkeys: PasskeyRow;
   /** A challenge is stored only once it has been used, and only until it would have expired. */
@@ -60,6 +61,7 @@ export async function createAccountTables({ schema, bytes }: SchemaTools): Promi
     .addColumn('workspaceId', 'text', required)
     .addColumn('hash', 'text', (column) => column.notNull().unique())
     .addColumn('expiresAt', 'bigint', required)
+    .addColumn('shownTo', 'text')
     .execute();
   await schema
     .createTable('passcodes')

@@ -85,7 +85,7 @@ export const memberRoutes: Route[] = [
           issued: await invites.issueInvites(admin.write, [id]),
         };
       });
-      const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
+      const [invite = null] = await sendOrShow(services, caller, issued);
       return { member, invite };
     },
     { rate: INVITE_RATE },
@@ -101,7 +101,7 @@ export const memberRoutes: Route[] = [
         await audit({ action: 'invite.resend', userIds: [person.id], detail });
         return invites.issueInvites(write, [person.id]);
       });
-      const [invite = null] = await sendOrShow(services, caller.workspaceId, issued);
+      const [invite = null] = await sendOrShow(services, caller, issued);
       return { invite };
     },
     { rate: INVITE_RATE },

@@ -44,5 +44,5 @@ export async function importMembers(
       issued: await issueInvites(admin.write, newIds),
     };
   });
-  return { ...report, invites: await sendOrShow(services, actor.workspaceId, issued) };
+  return { ...report, invites: await sendOrShow(services, actor, issued) };
 }

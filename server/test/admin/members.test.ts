@@ -2,7 +2,7 @@ import { getMembership, inspectInvite } from '@bulkhead/protocol/accounts';
 import { applyChanges } from '@bulkhead/protocol/adminChanges';
 import * as members from '@bulkhead/protocol/adminMembers';
 import { completeDeletionRequest, requestDeletion } from '@bulkhead/protocol/deletionRequests';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { outcomeOf } from '../support/api.ts';
 import { seedFurtherDevice } from '../support/seed.ts';
 import { startTestServer } from '../support/server.ts';
@@ -53,6 +53,29 @@ test('an invite that cannot be emailed is shown to the admin', async () => {
   const { invite } = await officer.call(members.inviteMember, invitation('new@example.com'));
   expect(invite!.link).toContain(invite!.code);
   await server.close();
+});
+
+test.each([
+  { type: 'member.role', role: 'member' },
+  { type: 'member.suspend' },
+  { type: 'member.remove' },
+])('after $type, the invites that an admin was shown are void, and no others', async (change) => {
+  const { officer, ben, workspace, server, apply } = await newFirm();
+  await apply({ type: 'member.role', userId: ben.userId, role: 'admin' });
+  const { member } = await ben.call(members.inviteMember, invitation('mailed@example.com'));
+  const mailed = await server.mail.invite(member.email);
+  const mailIsDown = vi.spyOn(server.mail, 'send').mockRejectedValue(new Error('Mail is down'));
+  const shown = await ben.call(members.inviteMember, invitation('shown@example.com'));
+  const replaced = await ben.call(members.inviteMember, invitation('replaced@example.com'));
+  mailIsDown.mockRestore();
+  await officer.call(members.resendInvite, { params: { userId: replaced.member.id } });
+  const replacement = await server.mail.invite(replaced.member.email);
+
+  await apply({ ...change, userId: ben.userId });
+  const standings = [shown.invite!.code, mailed, replacement].map((invite) =>
+    outcomeOf(officer.call(inspectInvite, { body: { workspace: workspace.code, invite } })),
+  );
+  expect(await Promise.all(standings)).toEqual(['invite_not_valid', 'accepted', 'accepted']);
 });
 
 test('members are filtered by status, role and group', async () => {

@@ -168,7 +168,8 @@ CREATE TABLE public.invites (
     "userId" text NOT NULL,
     "workspaceId" text NOT NULL,
     hash text NOT NULL,
-    "expiresAt" bigint NOT NULL
+    "expiresAt" bigint NOT NULL,
+    "shownTo" text
 );
 CREATE TABLE public."jobRuns" (
     name text NOT NULL,
@@ -356,61 +357,61 @@ CREATE TABLE public.workspaces (
     epoch bigint NOT NULL,
     "createdAt" bigint NOT NULL
 );
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1, 1799249352695, 'workspace.create', '{}', '6aa213e1d4f33907702a578d96131ba214f5ebf46b5e5cefa0a03087ac6e7d02');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 2, 1799249352695, 'group.create', '{"kind":"ordinary"}', '7e7b54617df7254c0fbc173e8326353af6fd20b821987f19232a240576442405');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 3, 1799249352695, 'group.create', '{"kind":"ordinary"}', 'eb40378e4ab5af8272bb69e53bd995564cd282dd13430f542247ca3036fca426');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 4, 1799249352695, 'group.create', '{"kind":"ordinary"}', '778e7a65d3fa3a18f76c83d3e0c936e2d750e44be7068d7d9038c37f4aa9299d');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 5, 1799249352695, 'member.invite', '{"role":"member"}', '6ec8db3cc8a169061a4f7ad7c58d62197d1e2674fe4164706474f156b7bd8daa');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 6, 1799249352695, 'member.invite', '{"role":"admin"}', '029dbf43d20ceb4a11b128e381aa3f628619a458fa7d512738fe5ee557198d39');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 7, 1799249352695, 'group.assign', '{}', '4912859804b6dc4ac6096d38a6e70bb3d129464cfe3f67d0bb3e000c5084f738');
-INSERT INTO public."auditEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 8, 1799249352695, 'group.assign', '{}', '43192d542680f7741249fcf2191d8ce218bdc39fb1637baee2902e227cee0437');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 2, 0, 'group', 'KC8vffin6_TECixMi924HQ', '58c515905749dd7612b021f4ed0d663bc4ca7ae290a3d7a85a45c6aad5ea3b3c', '{"salt":"af6d4b0f-d282-45f7-bebc-84d70b82af72","name":"Buyer"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 3, 0, 'group', '3lIfkHH39Bl0W30eP51UFg', 'debf49a902d5dbab5a0fa8fdc1a2d1cbdc1cfbe2f5a8e20668218e238fc4ee12', '{"salt":"f880d40c-cb71-4215-81d1-57cb9fa00f57","name":"Team"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 4, 0, 'group', '2T7-JVDW9FzKGvYZg0JT3g', '4636bb467b4a1c5542be7f430aa8d2d7562496b462df66aff2809dec7a225d64', '{"salt":"a6b55dff-06cf-4778-bb0e-5274777357ea","name":"Seller"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 5, 0, 'person', 'PfK24cpwoqQYzohM1hw3pQ', 'ffe2f03ae9e1be1d0648b779eb877f8cb5b3843fca93c06223064e5dbff5306c', '{"salt":"dbc1da89-10d9-40e4-93ba-b87bec6794d3","name":"Carol","email":"carol@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 5, 1, 'person', 's0AQP9rjnABalTKMneA1qg', 'a67e33331d26977411d323a70db07440a2d6ce208eed93f67d99927640df1766', '{"salt":"50e6265c-9c4e-4069-83ba-78a8214f8abf","name":"Bob","email":"bob@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 6, 0, 'person', 'erhids4BAHgijrYPHJyM_Q', '4a26cb06fddcb975b5e6bfd131d1ca4cbc7884ec485813f1db85cbe5d0f86893', '{"salt":"c91d7966-c7d2-45d3-bd1e-78ad216da6d3","name":"Alice","email":"alice@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 7, 0, 'group', '3lIfkHH39Bl0W30eP51UFg', '36577a2d0430fec76a86bdc0741a4d33e29fb905ae70c56d404a4cdedc74f1e6', '{"salt":"150cdaca-db5f-4ec0-9a64-ff628f8c2f6c","name":"Team"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 7, 1, 'person', 'PfK24cpwoqQYzohM1hw3pQ', '301e026247e418caff839c97994228b4f2a8fd8e641ff0bac7bda689dbbfc2d2', '{"salt":"106f61cd-db11-4b33-ac71-58cf4006da70","name":"Carol","email":"carol@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 7, 2, 'person', 'erhids4BAHgijrYPHJyM_Q', '00131043a7bb885b71c7718ba2091920e5553a1bed149c14c863464cc1d95fb5', '{"salt":"dde81408-55d4-447a-b8b9-64a19076649c","name":"Alice","email":"alice@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 7, 3, 'person', 's0AQP9rjnABalTKMneA1qg', '8bb72104789cc6663c8b8600850a8d796ac93fcadaa126bf4f5f7e3f75312212', '{"salt":"b3396355-f331-4c4f-adf9-e1b9f3592b9c","name":"Bob","email":"bob@example.com"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 8, 0, 'group', '2T7-JVDW9FzKGvYZg0JT3g', '5f33945d5d1550d1be8eb5b7a285bb4b8a90f427541026c19492b2b05c527fec', '{"salt":"0bbc73dd-c81a-4182-a128-2b1f266ac015","name":"Seller"}');
-INSERT INTO public."auditSubjects" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 8, 1, 'person', 'erhids4BAHgijrYPHJyM_Q', 'b18f9c8fb2da3e156a63a373b0fe7427d45638a61893c141ab57e6d0e53dee41', '{"salt":"3d533cb0-d5db-4fa1-aa3f-040ca257f7b5","name":"Alice","email":"alice@example.com"}');
-INSERT INTO public."chainEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 'erhids4BAHgijrYPHJyM_Q', 0, '\x010016714d6b727769586535746870686c56716876354a3551166572686964733442414867696a725950484a794d5f510f1177ea9ea3968191253b85d9314bc6c241baeac7a1942134788b3ea0bce4896ce2c92d39dd7aa5dd4e93dbf0ac393008fb2d0db41bb3558fa72aae39040b36411af970dd93e3bfe78c78610fb9fbee725ace24055b7a4f3e3ce367c36c5e2d8527e682327b37c2e1bf990f8aca7c24b0634ff085b23d5708a6aa6d02c90ff27a9f5c21a5f21b04ef974f8a5aba253385413c03e7852d985bd70e083898c503');
-INSERT INTO public."chainEntries" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 's0AQP9rjnABalTKMneA1qg', 0, '\x010016714d6b727769586535746870686c56716876354a355116733041515039726a6e4142616c544b4d6e6541317167b1c0820de5d54023a741875bdb52019b69e6570002a0e2016072e4b14d2500d47b36e7a632959ec10981445cf0c0db6a8e1e96068a6eb22f0aa67ee44a3971c29c90820752c7bc5949f55b3452265f0dbbb423a6f817233825b7db3590a4e722c55a227c45d060570fdb44274af24e9bd48a626b72a3a7ffb1957a87b008760d006bfc51591187d39ba35734cdadebeed9c74e69ddf90316d39dfea3f6c75a05');
-INSERT INTO public."closedGroups" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 'KC8vffin6_TECixMi924HQ', 'Buyer', 'ordinary');
-INSERT INTO public."closedGroups" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, '3lIfkHH39Bl0W30eP51UFg', 'Team', 'ordinary');
-INSERT INTO public."closedGroups" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, '2T7-JVDW9FzKGvYZg0JT3g', 'Seller', 'ordinary');
-INSERT INTO public.devices VALUES ('JVLgApUdQlaaTZricYSaew', 'qMkrwiXe5thphlVqhv5J5Q', 'erhids4BAHgijrYPHJyM_Q', 'active', 'Test device', 'node', '\x6ce2c92d39dd7aa5dd4e93dbf0ac393008fb2d0db41bb3558fa72aae39040b36', '\x411af970dd93e3bfe78c78610fb9fbee725ace24055b7a4f3e3ce367c36c5e2d', NULL, 1799249352929, NULL, NULL, NULL, NULL);
-INSERT INTO public.devices VALUES ('TiQITwQcLcKWT64o3Rg_Dw', 'qMkrwiXe5thphlVqhv5J5Q', 's0AQP9rjnABalTKMneA1qg', 'active', 'Test device', 'node', '\x7b36e7a632959ec10981445cf0c0db6a8e1e96068a6eb22f0aa67ee44a3971c2', '\x9c90820752c7bc5949f55b3452265f0dbbb423a6f817233825b7db3590a4e722', NULL, 1799249353059, NULL, NULL, NULL, NULL);
-INSERT INTO public."documentSystems" VALUES ('qMkrwiXe5thphlVqhv5J5Q', '{"authType":"token","baseUrl":"https://documents.example.com","folderTemplate":"Chats","username":"exports"}', 'mSgYZzeL2ZzJD7Jn5UeFhdJqzU5VDcp-knYGlEI75cu7nJEv1j8HArfaha9PLg');
-INSERT INTO public."groupMembers" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 'PfK24cpwoqQYzohM1hw3pQ', '3lIfkHH39Bl0W30eP51UFg');
-INSERT INTO public."groupMembers" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 'erhids4BAHgijrYPHJyM_Q', '3lIfkHH39Bl0W30eP51UFg');
-INSERT INTO public."groupMembers" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 'erhids4BAHgijrYPHJyM_Q', '2T7-JVDW9FzKGvYZg0JT3g');
-INSERT INTO public."groupMembers" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 's0AQP9rjnABalTKMneA1qg', '3lIfkHH39Bl0W30eP51UFg');
-INSERT INTO public.identities VALUES ('erhids4BAHgijrYPHJyM_Q', 'qMkrwiXe5thphlVqhv5J5Q', '\x0f1177ea9ea3968191253b85d9314bc6c241baeac7a1942134788b3ea0bce489', 1799249352929);
-INSERT INTO public.identities VALUES ('s0AQP9rjnABalTKMneA1qg', 'qMkrwiXe5thphlVqhv5J5Q', '\xb1c0820de5d54023a741875bdb52019b69e6570002a0e2016072e4b14d2500d4', 1799249353059);
-INSERT INTO public.invites VALUES ('PfK24cpwoqQYzohM1hw3pQ', 'qMkrwiXe5thphlVqhv5J5Q', 'v91y4uYCU4SJ9X4jSdMnINnLoB4IlomEUPd4Nly1-FE', 1799854152695);
-INSERT INTO public."organisationJournal" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1, 1799249352695, '{"userIds":["PfK24cpwoqQYzohM1hw3pQ","erhids4BAHgijrYPHJyM_Q","s0AQP9rjnABalTKMneA1qg"],"groupIds":["KC8vffin6_TECixMi924HQ","3lIfkHH39Bl0W30eP51UFg","2T7-JVDW9FzKGvYZg0JT3g"]}');
-INSERT INTO public."organisationJournal" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 2, 1799249352929, '{"userIds":["erhids4BAHgijrYPHJyM_Q"],"groupIds":[]}');
-INSERT INTO public."organisationJournal" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 3, 1799249353059, '{"userIds":["s0AQP9rjnABalTKMneA1qg"],"groupIds":[]}');
-INSERT INTO public.passkeys VALUES ('vvHQKTY1He41gdQ63zF7Ng', 'JVLgApUdQlaaTZricYSaew', 'qMkrwiXe5thphlVqhv5J5Q', '3USphwmBg4Mbfz51YOGcDg', 'erhids4BAHgijrYPHJyM_Q', '\xa501020326200121582007716730f389669c27a109659bf8f4c59acdd5ce61414a72c3382a606d120ec0225820a83ce32ba7862402bf61679881bda432da426077d779496c1593e67e642497d4', 1, 1799249352929);
-INSERT INTO public.passkeys VALUES ('pS8RlyHTL8JT1MwbUKcKFA', 'TiQITwQcLcKWT64o3Rg_Dw', 'qMkrwiXe5thphlVqhv5J5Q', 'l7CYRUCSQxq9SklWAnlwmQ', 's0AQP9rjnABalTKMneA1qg', '\xa5010203262001215820cf656d1baed593de0ca4fbe834f4ee84b245a553282927bdebb62a57c9d5f2062258204387264e9f06d76172381f73100c4e40ff14af77586608807e22cfa8aa16f026', 1, 1799249353059);
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1, 1799251744453, 'workspace.create', '{}', '873438b9f762515a7036b977a40002656be2c6f341234a4cb3ed8821bac566b6');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 2, 1799251744453, 'group.create', '{"kind":"ordinary"}', '0f8782cb2ccbd529fa6e808a2c692fb48d4242493e43ac75500ba6e7cdb1b412');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 3, 1799251744453, 'group.create', '{"kind":"ordinary"}', 'faca995c1e215336347f1a33ffb592af904aed3c7ce8b87af42527eea6dda813');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 4, 1799251744453, 'group.create', '{"kind":"ordinary"}', '7b4ecfffc35656505d6597af1f191ad0e8489f4d92d64b5e8a1821e4fe5adeb8');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 5, 1799251744453, 'member.invite', '{"role":"member"}', '2c974f7b552e3c861829e1f0d025327497a98b93c5a393dbae3081160d2920c7');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 6, 1799251744453, 'member.invite', '{"role":"admin"}', '2ed5da64d7829a826042282b7dda6b5f42a5bc403c9bc832da535d9ea007e3ad');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 7, 1799251744453, 'group.assign', '{}', '0e01646d7e0ef30cb7546e60336e921c67d3ac5336a25ab5379997c276ef815c');
+INSERT INTO public."auditEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 8, 1799251744453, 'group.assign', '{}', '89b0872983170d51d7df99e7be93588146d90e1dcb2295fe55c883a6d9810666');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 2, 0, 'group', 'UIkml6U9pRBFzqtp9AYBXw', 'f2dc7fa69d8ec8e2c6bfb7d2fa270fb9c2074e0b88f00f8a7fa6e27f7537cb86', '{"salt":"f171917f-f24a-4a0b-adeb-d008cd2c5232","name":"Buyer"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 3, 0, 'group', 'Qnon7PBTovvr8jdvTFMeXg', '7f30c17b03008543e7a8289c99a64140f4b585c5de14d793a9e0c8aad064d6f5', '{"salt":"d4b9d9e7-b5e3-4714-9ac8-77d34be806ab","name":"Seller"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 4, 0, 'group', '3XTWWLVZz5cMKh2qNR5JPA', 'f503adad0e9b699f2a7dc40b7797047c79e6bf6c90b82fbbcca258ddb9059bbf', '{"salt":"0094eea4-d4df-44f3-aba1-e9175ad542b8","name":"Team"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 5, 0, 'person', '4qHCg3Ed4OwBaMwducJ4Jw', '0fd45bf476a184e7a7c4cb7e789a2ebb6fdc53888ebd475f680896124babacaa', '{"salt":"10252f4b-21c9-49c4-bc51-c3f698a1277b","name":"Carol","email":"carol@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 5, 1, 'person', 'dvdCU98s6oGLoBuyKYscGQ', '427213301b7e8a634aad87f14d3bcd8519583775a468c1598fa36f09827bc765', '{"salt":"9cb456ac-e7bd-42fb-9656-58c5a62e8209","name":"Bob","email":"bob@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 6, 0, 'person', 'r67w80CUQStRUQzzg-SV_A', '59d14718dc3180b0aa011b8b63ea8999399e817e8e3b587fc7cfe068e76f070e', '{"salt":"76df77be-a44c-4556-bb29-29dfba39816e","name":"Alice","email":"alice@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 7, 0, 'group', '3XTWWLVZz5cMKh2qNR5JPA', 'b1164cc8a7926b6436867c28c3fbc9ce63484a69c93e97bd7df6ba4bbb172dba', '{"salt":"65af8152-4634-4a57-9277-cab734736c17","name":"Team"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 7, 1, 'person', '4qHCg3Ed4OwBaMwducJ4Jw', '3dc99fa1ece31222f45e58d31e0a8a190f9c16ce1119804a252d18b8ba62c380', '{"salt":"23d54a48-6d02-4492-813a-3ab23306b001","name":"Carol","email":"carol@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 7, 2, 'person', 'dvdCU98s6oGLoBuyKYscGQ', '9a8f1a80e3311cbc06363a846c37818d9b90da8b424a7ccb8f7060cb1be16fba', '{"salt":"b86dfcd7-fb7c-4bd8-b0b4-f14d04f497d5","name":"Bob","email":"bob@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 7, 3, 'person', 'r67w80CUQStRUQzzg-SV_A', '1d152d06b03ed3b271efb993b68b72c9d17372ad7bbb322c2802b53b48f624fc', '{"salt":"060afbfb-5946-49dd-a2a5-31bd1a417293","name":"Alice","email":"alice@example.com"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 8, 0, 'group', 'Qnon7PBTovvr8jdvTFMeXg', 'a9bddb1983665270558bb6ec2c1c9b735393f21cd331e58563c8a8a99af055ae', '{"salt":"9858f72d-6521-4ef5-baab-78f72e7b94d7","name":"Seller"}');
+INSERT INTO public."auditSubjects" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 8, 1, 'person', 'r67w80CUQStRUQzzg-SV_A', '198b93ee0345eafa608afd002bea2d3accaf3cabd02d1a4322b3af85615dc136', '{"salt":"20e92b1c-7b89-40c9-b282-c851206ec65e","name":"Alice","email":"alice@example.com"}');
+INSERT INTO public."chainEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 'r67w80CUQStRUQzzg-SV_A', 0, '\x0100166866546e6f42584b7151654c516d58535237646757671672363777383043555153745255517a7a672d53565f41da01fa1320b69da6f93d6d47bd24993cf9607c3106b31fe093921b866599956149bfa2508c7f0181ccce185cad98b694a195f8edd72ddb857b4beb299e31a4df675a5fd2877880180cd114f664c3e4af4b96113da59730b2b62d1ebad6bf2266be3c259f38a42940a19fb78e75732a47416b932782867ab69c5cf84109d10eae06136828f093e9e92d2b990b5dc7f2e1b850e0e5960a20b582c3a037f5328d03');
+INSERT INTO public."chainEntries" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 'dvdCU98s6oGLoBuyKYscGQ', 0, '\x0100166866546e6f42584b7151654c516d5853523764675767166476644355393873366f474c6f4275794b59736347510825bc9b2cc276626a0a6880d9e7722b3f3fd82bc27973224cb326cbe6632c7ef17ea6cac7d8359864ac44845b575da8e1aafbb66406c4a2d262882ea137ca0d9b465f022b05e2a31ea317913054884e0d75269a5b4851762504a10abeab1874e5f1e6f9c6af2b95e7a95012997cd9b85bebb26f612bf1fdb8146ed8bf0f8e819911e86c54b64d24bfeeb808854e033b14d4d667739f25e576ca97871f793401');
+INSERT INTO public."closedGroups" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, 'UIkml6U9pRBFzqtp9AYBXw', 'Buyer', 'ordinary');
+INSERT INTO public."closedGroups" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, 'Qnon7PBTovvr8jdvTFMeXg', 'Seller', 'ordinary');
+INSERT INTO public."closedGroups" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, '3XTWWLVZz5cMKh2qNR5JPA', 'Team', 'ordinary');
+INSERT INTO public.devices VALUES ('jqmCrlGxt3vDLas4B9rc-A', 'hfTnoBXKqQeLQmXSR7dgWg', 'r67w80CUQStRUQzzg-SV_A', 'active', 'Test device', 'node', '\x49bfa2508c7f0181ccce185cad98b694a195f8edd72ddb857b4beb299e31a4df', '\x675a5fd2877880180cd114f664c3e4af4b96113da59730b2b62d1ebad6bf2266', NULL, 1799251744683, NULL, NULL, NULL, NULL);
+INSERT INTO public.devices VALUES ('89f4NGunwYTeY77kk8sdEg', 'hfTnoBXKqQeLQmXSR7dgWg', 'dvdCU98s6oGLoBuyKYscGQ', 'active', 'Test device', 'node', '\xf17ea6cac7d8359864ac44845b575da8e1aafbb66406c4a2d262882ea137ca0d', '\x9b465f022b05e2a31ea317913054884e0d75269a5b4851762504a10abeab1874', NULL, 1799251744833, NULL, NULL, NULL, NULL);
+INSERT INTO public."documentSystems" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', '{"authType":"token","baseUrl":"https://documents.example.com","folderTemplate":"Chats","username":"exports"}', 'Hc6G1xJdDdzPhBr1YthiPqNcvbqEDk6m49ZV9mWw6Sq60jgKUr8GSC7ozgiV7w');
+INSERT INTO public."groupMembers" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, '4qHCg3Ed4OwBaMwducJ4Jw', '3XTWWLVZz5cMKh2qNR5JPA');
+INSERT INTO public."groupMembers" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, 'dvdCU98s6oGLoBuyKYscGQ', '3XTWWLVZz5cMKh2qNR5JPA');
+INSERT INTO public."groupMembers" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, 'r67w80CUQStRUQzzg-SV_A', '3XTWWLVZz5cMKh2qNR5JPA');
+INSERT INTO public."groupMembers" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, 'r67w80CUQStRUQzzg-SV_A', 'Qnon7PBTovvr8jdvTFMeXg');
+INSERT INTO public.identities VALUES ('r67w80CUQStRUQzzg-SV_A', 'hfTnoBXKqQeLQmXSR7dgWg', '\xda01fa1320b69da6f93d6d47bd24993cf9607c3106b31fe093921b8665999561', 1799251744683);
+INSERT INTO public.identities VALUES ('dvdCU98s6oGLoBuyKYscGQ', 'hfTnoBXKqQeLQmXSR7dgWg', '\x0825bc9b2cc276626a0a6880d9e7722b3f3fd82bc27973224cb326cbe6632c7e', 1799251744833);
+INSERT INTO public.invites VALUES ('4qHCg3Ed4OwBaMwducJ4Jw', 'hfTnoBXKqQeLQmXSR7dgWg', 'JHzLaN05jfThp_4WT71QHmkfllH7GK0-4iWvt1dq4Zk', 1799856544453, NULL);
+INSERT INTO public."organisationJournal" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1, 1799251744453, '{"userIds":["4qHCg3Ed4OwBaMwducJ4Jw","dvdCU98s6oGLoBuyKYscGQ","r67w80CUQStRUQzzg-SV_A"],"groupIds":["UIkml6U9pRBFzqtp9AYBXw","Qnon7PBTovvr8jdvTFMeXg","3XTWWLVZz5cMKh2qNR5JPA"]}');
+INSERT INTO public."organisationJournal" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 2, 1799251744683, '{"userIds":["r67w80CUQStRUQzzg-SV_A"],"groupIds":[]}');
+INSERT INTO public."organisationJournal" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 3, 1799251744833, '{"userIds":["dvdCU98s6oGLoBuyKYscGQ"],"groupIds":[]}');
+INSERT INTO public.passkeys VALUES ('E1v-4skn2RXDR34GVQmfcQ', 'jqmCrlGxt3vDLas4B9rc-A', 'hfTnoBXKqQeLQmXSR7dgWg', 'pCk-yCb5P17BLnaeniKwyg', 'r67w80CUQStRUQzzg-SV_A', '\xa5010203262001215820e9cc610d78b426284f5555ec9072b7ec82f264097f328aedfa1d44c067af55792258201ee7fa44ba86f9b14275fa247b063b095883e781aec3b37798713dae0012beb7', 1, 1799251744683);
+INSERT INTO public.passkeys VALUES ('kRtSpra8Y6mzMn6_G59p4Q', '89f4NGunwYTeY77kk8sdEg', 'hfTnoBXKqQeLQmXSR7dgWg', 'vjVjMIWMi3nX3-ujpoaJsQ', 'dvdCU98s6oGLoBuyKYscGQ', '\xa50102032620012158204c380f0182c7bfc8685b592e2a411c5c782ba371216c35fb2663e737356f0d3a225820adcbc821162cf6cff1890d3ca2f6910dd62d82171ccb8ca51551606952d94ae2', 1, 1799251744833);
 INSERT INTO public."schemaVersions" VALUES (1);
-INSERT INTO public."spentChallenges" VALUES ('zk0pDL0-hM0s5v8pb-oBNdRF4ZLaWn-fce08HhWt8Xs', 'qMkrwiXe5thphlVqhv5J5Q', 1799249952824);
-INSERT INTO public."spentChallenges" VALUES ('fQ3t8elbRa0GFK9ncIopVFGysDrffB1ImoRXfT1GkBw', 'qMkrwiXe5thphlVqhv5J5Q', 1799249953027);
-INSERT INTO public.standings VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, NULL, 'PfK24cpwoqQYzohM1hw3pQ', 'invited', 'member');
-INSERT INTO public.standings VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, 1799249352929, 'erhids4BAHgijrYPHJyM_Q', 'invited', 'admin');
-INSERT INTO public.standings VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352929, NULL, 'erhids4BAHgijrYPHJyM_Q', 'active', 'admin');
-INSERT INTO public.standings VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249352695, 1799249353059, 's0AQP9rjnABalTKMneA1qg', 'invited', 'member');
-INSERT INTO public.standings VALUES ('qMkrwiXe5thphlVqhv5J5Q', 1799249353059, NULL, 's0AQP9rjnABalTKMneA1qg', 'active', 'member');
-INSERT INTO public.tokens VALUES ('JVLgApUdQlaaTZricYSaew', 'qMkrwiXe5thphlVqhv5J5Q', 'erhids4BAHgijrYPHJyM_Q', '7-7ZgHVAzw4gKPYK2p9Aifqfri-dVCqJQECfY0c2s5M', 0);
-INSERT INTO public.tokens VALUES ('TiQITwQcLcKWT64o3Rg_Dw', 'qMkrwiXe5thphlVqhv5J5Q', 's0AQP9rjnABalTKMneA1qg', 'Yjm27n6cFQNHs5IjAytg8XO4G9ADfBn1-VCJdlzkVnc', 0);
-INSERT INTO public.users VALUES ('PfK24cpwoqQYzohM1hw3pQ', 'qMkrwiXe5thphlVqhv5J5Q', 'carol@example.com', 'Carol', 'member', 'invited', 1799249352695);
-INSERT INTO public.users VALUES ('erhids4BAHgijrYPHJyM_Q', 'qMkrwiXe5thphlVqhv5J5Q', 'alice@example.com', 'Alice', 'admin', 'active', 1799249352695);
-INSERT INTO public.users VALUES ('s0AQP9rjnABalTKMneA1qg', 'qMkrwiXe5thphlVqhv5J5Q', 'bob@example.com', 'Bob', 'member', 'active', 1799249352695);
-INSERT INTO public."workspaceCounters" VALUES ('qMkrwiXe5thphlVqhv5J5Q', 3, 2, 0);
-INSERT INTO public.workspaces VALUES ('qMkrwiXe5thphlVqhv5J5Q', 'firm-714d6b727769', 'Example LLP', '#CC3E70', NULL, 0, 1799249352695);
+INSERT INTO public."spentChallenges" VALUES ('DJQ01vMl4xopGCV7z6HZb4YOikacudj3tk3KGf-8E3M', 'hfTnoBXKqQeLQmXSR7dgWg', 1799252344570);
+INSERT INTO public."spentChallenges" VALUES ('qjFMXWBkLEyrPAelncnqqNMVjYucevD1Sesv08PKIK4', 'hfTnoBXKqQeLQmXSR7dgWg', 1799252344791);
+INSERT INTO public.standings VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, NULL, '4qHCg3Ed4OwBaMwducJ4Jw', 'invited', 'member');
+INSERT INTO public.standings VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, 1799251744683, 'r67w80CUQStRUQzzg-SV_A', 'invited', 'admin');
+INSERT INTO public.standings VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744683, NULL, 'r67w80CUQStRUQzzg-SV_A', 'active', 'admin');
+INSERT INTO public.standings VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744453, 1799251744833, 'dvdCU98s6oGLoBuyKYscGQ', 'invited', 'member');
+INSERT INTO public.standings VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 1799251744833, NULL, 'dvdCU98s6oGLoBuyKYscGQ', 'active', 'member');
+INSERT INTO public.tokens VALUES ('jqmCrlGxt3vDLas4B9rc-A', 'hfTnoBXKqQeLQmXSR7dgWg', 'r67w80CUQStRUQzzg-SV_A', '9PtJs3gHLkc3WORjxI8pJ2VbxP5Suewc0-hyHI42b50', 0);
+INSERT INTO public.tokens VALUES ('89f4NGunwYTeY77kk8sdEg', 'hfTnoBXKqQeLQmXSR7dgWg', 'dvdCU98s6oGLoBuyKYscGQ', 'o3kNmZnaEVRlnst-WukmzIPXjwQe9qtylckE0vHnDRI', 0);
+INSERT INTO public.users VALUES ('4qHCg3Ed4OwBaMwducJ4Jw', 'hfTnoBXKqQeLQmXSR7dgWg', 'carol@example.com', 'Carol', 'member', 'invited', 1799251744453);
+INSERT INTO public.users VALUES ('r67w80CUQStRUQzzg-SV_A', 'hfTnoBXKqQeLQmXSR7dgWg', 'alice@example.com', 'Alice', 'admin', 'active', 1799251744453);
+INSERT INTO public.users VALUES ('dvdCU98s6oGLoBuyKYscGQ', 'hfTnoBXKqQeLQmXSR7dgWg', 'bob@example.com', 'Bob', 'member', 'active', 1799251744453);
+INSERT INTO public."workspaceCounters" VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 3, 2, 0);
+INSERT INTO public.workspaces VALUES ('hfTnoBXKqQeLQmXSR7dgWg', 'firm-6866546e6f42', 'Example LLP', '#CC3E70', NULL, 0, 1799251744453);
 ALTER TABLE ONLY public.allowances
     ADD CONSTRAINT "allowancesKey" PRIMARY KEY ("workspaceId", key);
 ALTER TABLE ONLY public."attachmentReaders"
