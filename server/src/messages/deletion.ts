@@ -12,7 +12,14 @@ import { frameHandler, writeAs } from '../socket/handler.ts';
 import { forbidden, known, requireAdmin } from '../walls/gate.ts';
 import { loadRecipients } from './audiences.ts';
 import type { MessageName } from './hooks.ts';
-import { forgetMessages, isLive, type LiveMessage, loadMessage, messageKey } from './ledger.ts';
+import {
+  forgetMessages,
+  isLive,
+  type LiveMessage,
+  loadMessage,
+  messageKey,
+  recordAsDeleted,
+} from './ledger.ts';
 
 /** Each recipient's present devices, of those that it was sent to, and the one that sent it. */
 async function holdersOf({ write, routing }: ChatContext, message: LiveMessage): Promise<string[]> {
@@ -80,7 +87,9 @@ export const deletionHandler = frameHandler(deleteMessage, 'chat', (call) =>
         row.and([isOneOf(write, 'deviceId', deviceIds), row.and({ senderId, messageId, chatId })]),
       'deleted',
     );
-    await forgetMessages(write, [key]);
+    if (message) await forgetMessages(write, [key]);
+    // It may have overtaken its message, which its sender is handing back after a restore.
+    else if (senderId === deletedBy) await recordAsDeleted(write, key);
     for (const hook of hooks.deleted) await hook(write, call.fields);
     const order = message?.order ?? 0;
     post(

@@ -65,6 +65,23 @@ export async function loadMessages(
 export const loadMessage = async (write: Write, key: string): Promise<MessageRow | undefined> =>
   (await loadMessages(write, [key])).get(key);
 
+/** Leaves what deleting a message would, so that one which comes late is taken for a retry. */
+export const recordAsDeleted = (write: Write, key: string): Promise<void> =>
+  insertMessages(write, [
+    {
+      key,
+      workspaceId: write.workspaceId,
+      senderId: null,
+      senderDeviceId: null,
+      chatId: null,
+      audienceId: null,
+      sentAt: write.now,
+      order: 0,
+      retentionSeconds: null,
+      sweepAt: write.now + ENVELOPE_LIFETIME_MS,
+    },
+  ]);
+
 /** When a message that has no timer is forgotten, in the metadata mode that forgets. */
 export const FORGET_TIME = sql<number>`"sentAt" + ${ENVELOPE_LIFETIME_MS}`;
 

@@ -1,4 +1,4 @@
-import { changeRoster, leaveChat } from '@bulkhead/protocol/frames';
+import { changeRoster, deleteMessage, leaveChat } from '@bulkhead/protocol/frames';
 import { MAX_PEOPLE_PER_NOTE, MAX_RESTORED_CHAIN_BYTES } from '@bulkhead/protocol/limits/restore';
 import { restoreMessage, restoreRosters } from '@bulkhead/protocol/restore';
 import { createChain, generateDeviceKeys, type Roster, signRoster } from '@bulkhead/crypto';
@@ -59,6 +59,16 @@ test('a message that is handed back twice waits once', async () => {
   await alice.socket.request(restoreMessage, message);
   await bob.socket.settle();
   expect(messageIdsOf(bob)).toEqual([message.header.messageId]);
+});
+
+test('a message that is handed back behind its own deletion stays deleted', async () => {
+  const { alice, bob } = await justReleased();
+  const message = backdated(alice, bob);
+  const { chatId, messageId } = message.header;
+  await alice.socket.request(deleteMessage, { chatId, senderId: alice.userId, messageId });
+  expect(await outcomeOf(alice.socket.request(restoreMessage, message))).toBe('forbidden');
+  await bob.socket.settle();
+  expect(messageIdsOf(bob)).toEqual([]);
 });
 
 test('two lost copies of one envelope are one fault', async () => {

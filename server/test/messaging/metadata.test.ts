@@ -2,6 +2,7 @@ import { deleteMessage, markRead, watchPresence } from '@bulkhead/protocol/frame
 import { ENVELOPE_LIFETIME_MS } from '@bulkhead/protocol/limits/messages';
 import type { Policy } from '@bulkhead/protocol/workspace';
 import { expect, test } from 'vitest';
+import { newId } from '../../src/secrets.ts';
 import {
   connect,
   DAY_MS,
@@ -88,7 +89,7 @@ test('a forgotten message can be deleted across a wall, in a chat that its sende
 
   for (const name of names) await alice.socket.request(deleteMessage, name);
   expect(await bob.socket.waitForMail('message.delete', 2)).toMatchObject(names);
-  const unused = { ...names[0]!, chatId: between(alice, carol) };
+  const unused = { ...names[0]!, messageId: newId(), chatId: between(alice, carol) };
   expect(await refusalOf(alice.socket.request(deleteMessage, unused))).toMatchObject({
     code: 'forbidden',
   });
