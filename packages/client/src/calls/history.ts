@@ -35,6 +35,8 @@ export class CallHistory {
       records.flatMap((record) => {
         const earlier = entries.get(record.callId);
         if (earlier && earlier.version > record.version) return [];
+        // A caller chooses the id, and a server that keeps no history cannot tell that it is old.
+        if (earlier && earlier.startedAt !== record.startedAt) return [];
         const seen = silently || record.outcome !== 'missed' || (earlier?.seen ?? false);
         const entry = { ...record, seen };
         if (!earlier && !silently) added.push(entry);

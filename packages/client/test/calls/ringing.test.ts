@@ -42,6 +42,19 @@ describe('ringing', () => {
     expect(phone.notices).toEqual([{ chatId: CHAT, callId: CALL, unread: true }]);
   });
 
+  test('a later call under the same id leaves the first one’s record alone', async () => {
+    const { phone, stateOf, time } = await bobsPhone();
+    const first = stateOf([seat(bob, 'left')], false);
+    const second = stateOf([seat(bob, 'cancelled')], false);
+    Object.assign(first.record, { outcome: 'completed', durationMs: 5000 });
+    Object.assign(second.record, { startedAt: 9000 });
+    for (const call of [first, second]) {
+      phone.hear({ event: 'call.state', call });
+      await time.advance();
+    }
+    expect(phone.calls.history.get()).toMatchObject([first.record]);
+  });
+
   test('a device that loses the server stops ringing by itself', async () => {
     const { phone, ring, time } = await bobsPhone();
     await ring();
