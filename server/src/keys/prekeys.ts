@@ -69,22 +69,26 @@ export async function storePrekeys(
 
 async function takeOneTimePrekeys(write: Write, deviceIds: readonly string[]): Promise<Claimed> {
   const { db } = write;
+  // Each statement repeats it. Given only the pairs, SQLite would read every device's prekeys.
+  const isAsked = isOneOf(write, 'deviceId', deviceIds);
   const firstOfEach = db
     .selectFrom('oneTimePrekeys')
     .select((row) => ['deviceId', row.fn.min('id').as('id')])
-    .where(isOneOf(write, 'deviceId', deviceIds))
+    .where(isAsked)
     .where('bytes', 'is not', null)
     .groupBy('deviceId')
     .$asTuple('deviceId', 'id');
   const taken = await db
     .selectFrom('oneTimePrekeys')
     .select(['deviceId', 'id', 'bytes'])
+    .where(isAsked)
     .where((row) => row(row.refTuple('deviceId', 'id'), 'in', firstOfEach))
     .$narrowType<{ bytes: Uint8Array }>()
     .execute();
   await db
     .updateTable('oneTimePrekeys')
     .set({ bytes: null })
+    .where(isAsked)
     .where((row) => row(row.refTuple('deviceId', 'id'), 'in', firstOfEach))
     .execute();
 
