@@ -13,8 +13,6 @@ const STEPS: [title: string, command: string, ...args: string[]][] = [
     'vitest',
     'run',
     'server/test',
-    // It starts a PostgreSQL of its own in the pass above.
-    '--exclude=server/test/care/backup.test.ts',
   ],
   ['Phone screens', 'npm', 'test', '-s', '--workspace', 'app'],
   ['Soak', 'node', 'soak/main.ts', '--messages', '2000'],
