@@ -142,7 +142,9 @@ export const messageTrials: Trials = {
       }));
       let answers = 0;
       alice.socket.socket.on('message', () => answers++).send(pack(volley));
-      await alice.socket.until(() => alice.socket.frames.at(-1)?.ref === volley.length - 1);
+      await alice.socket.until(() =>
+        alice.socket.frames.some(({ ref }) => ref === volley.length - 1),
+      );
       assert(answers >= 4, `The volley was answered in ${answers} parts`);
       await bob.socket.waitForMail('message.send', volley.length);
       assert.deepEqual(
