@@ -21,7 +21,8 @@ import { registerSocket } from './socket/socket.ts';
 export async function createApp(services: Services): Promise<FastifyInstance> {
   const { tls, trustedProxies, appDirectory } = services.config;
   const http = { maxHeaderSize: MAX_HEADER_BYTES };
-  const transport = { http, https: tls && { ...http, ...readCertificate(tls) } };
+  const https = tls && { ...http, ...readCertificate(tls), handshakeTimeout: STALLED_REQUEST_MS };
+  const transport = { http, https };
   const app: FastifyInstance = Fastify({
     ...transport,
     trustProxy: trustedProxies.length > 0 && trustedProxies,

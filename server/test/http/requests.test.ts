@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { getMembership, getServerInfo, lookUpWorkspace } from '@bulkhead/protocol/accounts';
 import { searchMembers } from '@bulkhead/protocol/adminMembers';
 import { SOCKET_PATH } from '@bulkhead/protocol/frames';
+import { SHUTDOWN_GRACE_MS } from '@bulkhead/protocol/limits/accounts';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import type { Environment } from '../../src/config/config.ts';
@@ -16,6 +18,7 @@ import { beginSending } from '../files/transfers.ts';
 import { apiAt, outcomeOf } from '../support/api.ts';
 import { seedDevices } from '../support/seed.ts';
 import { startTestServer } from '../support/server.ts';
+import { selfSignedTls } from '../support/tls.ts';
 
 const appDirectory = mkdtempSync(join(tmpdir(), 'bulkhead-app-'));
 mkdirSync(join(appDirectory, 'assets'));
@@ -240,5 +243,18 @@ test('a request in progress when the server stops is still answered', async () =
   slow.end(`"invite":"${people.bob.invite}"}`);
   const [response] = await once(slow, 'response');
   expect(response.resume().statusCode).toBe(200);
+  await stopped;
+});
+
+test('a connection that never begins its TLS handshake does not keep the server from stopping', async () => {
+  const tls = await selfSignedTls();
+  onTestFinished(tls.remove);
+  const own = await serverWith({ ...tls.env, PUBLIC_URL: 'https://localhost' });
+  const silent = connect(own.running.port, '127.0.0.1');
+  onTestFinished(() => void silent.destroy());
+  await once(own.running.app.server, 'connection');
+
+  const stopped = own.stop();
+  await expect.poll(() => silent.closed).toBe(true);
   await stopped;
 });
