@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { freePort } from '../server/test/support/postgres.ts';
+import { freePort } from '../server/test/support/ports.ts';
 import { startSmtpServer } from '../server/test/support/smtp.ts';
 import { expect, test } from './support/fixtures.ts';
 import { message, openChat, send, startChat } from './support/screens.ts';

@@ -1,7 +1,7 @@
 /** Three server processes on real PostgreSQL and SeaweedFS, each behind a door that fails over. */
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
-import { startS3 } from '../../server/test/files/programs.ts';
+import { startS3 } from '../../server/test/files/stores.ts';
 import { TestClock } from '../../server/test/support/clock.ts';
 import { Inbox } from '../../server/test/support/mail.ts';
 import { createPlace } from '../../server/test/support/place.ts';

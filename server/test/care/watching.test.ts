@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { openOffice, sendDirect } from '../messaging/office.ts';
 import { startCoturn } from '../relay/coturn.ts';
 import { runCli } from '../support/cli.ts';
-import { freePort } from '../support/postgres.ts';
+import { freePort } from '../support/ports.ts';
 import { startTestServer } from '../support/server.ts';
 import { startSmtpServer } from '../support/smtp.ts';
 import { selfSignedTls } from '../support/tls.ts';

@@ -9,7 +9,7 @@ import { newId } from '../../src/secrets.ts';
 import { between, DAY_MS, MINUTE_MS, openOffice, setMembers } from '../messaging/office.ts';
 import { outcomeOf } from '../support/api.ts';
 import { startTestServer, type TestServer } from '../support/server.ts';
-import { startS3 } from './programs.ts';
+import { startS3 } from './stores.ts';
 import { attach, beginUpload, download, upload } from './transfers.ts';
 
 const MIB = 2 ** 20;

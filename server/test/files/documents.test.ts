@@ -20,7 +20,7 @@ import { saveSystem } from '../../src/documents/settings.ts';
 import { openOffice, useServer } from '../messaging/office.ts';
 import { outcomeOf } from '../support/api.ts';
 import { startTestServer } from '../support/server.ts';
-import { startWebDav } from './programs.ts';
+import { startWebDav } from './stores.ts';
 import { CLIENT, type Failure, startDocumentStandIn, TOKEN } from './standIn.ts';
 import { beginSending } from './transfers.ts';
 

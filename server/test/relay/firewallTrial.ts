@@ -9,10 +9,12 @@ import { startBystander } from './bystander.ts';
 import { COTURN_FOLDER, startCoturn } from './coturn.ts';
 
 const HOST = '10.77.0.1';
+/** Every port is free here. This one begins like the TLS port, and must not be mistaken for it. */
+const PORT = 44_341;
 
 execFileSync('ip', ['link', 'set', 'lo', 'up']);
 execFileSync('ip', ['address', 'add', HOST, 'dev', 'lo']);
-const coturn = await startCoturn(HOST);
+const coturn = await startCoturn(HOST, PORT);
 const bystander = await startBystander(HOST);
 const settings = { kind: 'external' as const, urls: [coturn.urls.udp], secret: coturn.secret };
 const relay = await startRelay(settings, { clock: systemClock, log: console });

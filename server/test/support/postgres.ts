@@ -1,26 +1,17 @@
 /** A throw-away PostgreSQL on loopback, from the system's own package. */
 import { execFile, execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { globSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { freePort } from './ports.ts';
 
 export interface Postgres {
   /** For `TEST_DATABASE_URL` or `createPlace`. */
   url: string;
   restart(): Promise<void>;
   close(): Promise<void>;
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
 }
 
 /** Debian keeps PostgreSQL's programs off the usual one. */

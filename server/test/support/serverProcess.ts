@@ -11,6 +11,7 @@ import { TestClock } from './clock.ts';
 import { COMPILE_CACHE } from './compileCache.ts';
 import { Inbox } from './mail.ts';
 import { createPlace } from './place.ts';
+import { freePort } from './ports.ts';
 import { keepLog, type TestServerOptions, type TestTarget } from './server.ts';
 
 const RESET_PEAK = '5';
@@ -52,7 +53,7 @@ export async function startServerProcess(
   const clock = options.clock ?? new TestClock();
   const mail = options.mail instanceof Inbox ? options.mail : new Inbox();
   const logs: string[] = [];
-  const env = { ...place.env, ...options.env };
+  const env = { ...place.env, PORT: String(await freePort()), ...options.env };
 
   async function start(): Promise<ChildProcess> {
     const mailMode = options.mail === 'configured' ? 'configured' : 'captured';

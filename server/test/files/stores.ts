@@ -1,41 +1,10 @@
 /** Real peers on loopback: rclone for WebDAV and SeaweedFS for S3. */
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
-import { setTimeout as pause } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
-import { freePort } from '../support/postgres.ts';
-
-const KEPT_OUTPUT_CHARACTERS = 4000;
-
-/** Resolves with a function that ends the program and deletes its folder. */
-async function runUntilReady(
-  folder: string,
-  [program, ...args]: [string, ...string[]],
-  isReady: () => Promise<boolean>,
-) {
-  const child = spawn(program, args, {
-    cwd: folder,
-    env: { PATH: process.env.PATH, HOME: folder },
-    stdio: ['ignore', 'ignore', 'pipe'],
-  });
-  let output = '';
-  child.stderr.on('data', (text) => (output = (output + text).slice(-KEPT_OUTPUT_CHARACTERS)));
-  await once(child, 'spawn');
-  const killWithTests = () => child.kill('SIGKILL');
-  process.once('exit', killWithTests);
-  while (!(await isReady().catch(() => false))) {
-    if (child.exitCode !== null) throw new Error(`${program} ended:\n${output}`);
-    await pause(100);
-  }
-  return async () => {
-    process.off('exit', killWithTests);
-    if (child.kill('SIGKILL')) await once(child, 'exit');
-    await rm(folder, { recursive: true, force: true });
-  };
-}
+import { freePort } from '../support/ports.ts';
+import { runUntilReady } from '../support/program.ts';
 
 export async function startWebDav() {
   const folder = await mkdtemp(join(tmpdir(), 'bulkhead-webdav-'));
@@ -77,13 +46,12 @@ export async function startS3() {
   ];
   await writeFile(join(folder, 'identities.json'), JSON.stringify({ identities }));
 
-  const ports = new Set<number>();
   const flags = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
     `-${part}.port`,
     `-${part}.port.grpc`,
   ]);
-  while (ports.size < flags.length) ports.add(await freePort());
-  const endpoint = `http://127.0.0.1:${[...ports][0]}`;
+  const ports = await Promise.all(flags.map(freePort));
+  const endpoint = `http://127.0.0.1:${ports[0]}`;
   const client = new AwsClient({ ...keys, service: 's3', retries: 0 });
   const ask = (method: string, path: string, body?: string) =>
     client.fetch(`${endpoint}/files${path}`, { method, body });
@@ -105,7 +73,7 @@ export async function startS3() {
       '-s3.port.iceberg=0',
       '-s3.localSocket=s3.sock',
       '-filer.localSocket=filer.sock',
-      ...[...ports].map((port, index) => `${flags[index]}=${port}`),
+      ...ports.map((port, index) => `${flags[index]}=${port}`),
     ],
     async () => {
       await ask('PUT', '');
