@@ -7,7 +7,6 @@ import { join } from 'node:path';
 import { getMembership, getServerInfo, lookUpWorkspace } from '@bulkhead/protocol/accounts';
 import { searchMembers } from '@bulkhead/protocol/adminMembers';
 import { SOCKET_PATH } from '@bulkhead/protocol/frames';
-import { SHUTDOWN_GRACE_MS } from '@bulkhead/protocol/limits/accounts';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import type { Environment } from '../../src/config/config.ts';
