@@ -30,4 +30,4 @@ process.on('message', async (target: Pick<TestClock, 'offsetMs' | 'stoppedAt'>) 
 process.once('SIGTERM', () => process.disconnect!());
 // Also when the test's process dies, so that no server is left behind.
 process.once('disconnect', () => void server.close());
-report({ port: server.port });
+report({ listening: true });

@@ -16,7 +16,7 @@ import { keepLog, type TestServerOptions, type TestTarget } from './server.ts';
 
 const RESET_PEAK = '5';
 
-export type ChildReport = { port: number } | { mail: Mail } | { advanced: true };
+export type ChildReport = { listening: true } | { mail: Mail } | { advanced: true };
 
 export interface ServerProcess extends TestTarget {
   child: ChildProcess;
@@ -67,7 +67,7 @@ export async function startServerProcess(
     child.on('message', (report: ChildReport) => {
       if ('mail' in report) void mail.send(report.mail);
     });
-    env.PORT = String((await nextReport(child, 'port')).port);
+    await nextReport(child, 'listening');
     return child;
   }
 
